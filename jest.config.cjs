@@ -1,0 +1,22 @@
+// The `node` projects run as real ES modules and need --experimental-vm-modules, which breaks the
+// React Native ones. scripts/jest.js picks the flag for each.
+const nodeProject = (displayName, ...testMatch) => ({
+  displayName,
+  testEnvironment: 'node',
+  transform: {},
+  testMatch: testMatch.map(pattern => `<rootDir>/${pattern}`),
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist']
+})
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    nodeProject('lib', 'lib/**/*.spec.js'),
+    nodeProject('server', 'server/**/*.spec.js'),
+    nodeProject('store', 'src/store/**/*.spec.js', 'bin/**/*.spec.js'),
+    nodeProject('system', 'test/system/**/*.spec.js'),
+    nodeProject('field', 'test/field/**/*.spec.js'),
+    '<rootDir>/test/screens/jest.config.cjs',
+    '<rootDir>/test/phone/jest.config.cjs'
+  ]
+}

@@ -1,0 +1,62 @@
+import { M_PER_NM, wrapDeg, wrapLon } from './geo.js'
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js'
+
+export const UNKNOWN = '—'
+
+export const UNITS = {
+  nautical: { label: 'Knots and nautical miles', speed: 'kn', distance: 'nm', perNm: 1 },
+  metric: { label: 'Kilometres', speed: 'km/h', distance: 'km', perNm: M_PER_NM / 1000 },
+  statute: { label: 'Statute miles', speed: 'mph', distance: 'mi', perNm: M_PER_NM / 1609.344 }
+}
+
+const pad = (value, width) => String(value).padStart(width, '0')
+
+function formatAngle (deg, width, hemispheres) {
+  const milliMinutes = Math.round(Math.abs(deg) * 60_000)
+  const minutes = ((milliMinutes % 60_000) / 1000).toFixed(3)
+  return `${pad(Math.floor(milliMinutes / 60_000), width)}°${pad(minutes, 6)}′${hemispheres[deg < 0 ? 1 : 0]}`
+}
+
+/** 54°30.120′N 010°15.000′E */
+export function formatPosition (position) {
+  return position ? `${formatAngle(position.lat, 2, 'NS')} ${formatAngle(wrapLon(position.lon), 3, 'EW')}` : UNKNOWN
+}
+
+/** 087° */
+export const formatCourse = deg => deg == null ? UNKNOWN : `${pad(wrapDeg(Math.round(deg)), 3)}°`
+
+/** The figure alone, for places that set the unit apart. */
+export const speedFigure = (kn, units = 'nautical') => kn == null ? UNKNOWN : (kn * UNITS[units].perNm).toFixed(1)
+
+export function distanceFigure (nm, units = 'nautical') {
+  if (nm == null) return UNKNOWN
+  const value = nm * UNITS[units].perNm
+  return value.toFixed(value < 100 ? 2 : 1)
+}
+
+export const formatSpeed = (kn, units = 'nautical') =>
+  kn == null ? UNKNOWN : `${speedFigure(kn, units)} ${UNITS[units].speed}`
+
+export const formatDistance = (nm, units = 'nautical') =>
+  nm == null ? UNKNOWN : `${distanceFigure(nm, units)} ${UNITS[units].distance}`
+
+/** 45 s, 12 min, 3 h 41 min, 2 d 5 h */
+export function formatDuration (ms) {
+  if (ms == null) return UNKNOWN
+  const count = (unitMs, withinMs = Infinity) => Math.floor((Math.max(0, ms) % withinMs) / unitMs)
+  if (ms < MINUTE_MS) return `${count(SECOND_MS)} s`
+  if (ms < HOUR_MS) return `${count(MINUTE_MS)} min`
+  if (ms < DAY_MS) return `${count(HOUR_MS)} h ${count(MINUTE_MS, HOUR_MS)} min`
+  return `${count(DAY_MS)} d ${count(HOUR_MS, DAY_MS)} h`
+}
+
+/** A running stopwatch: 0:07:05 */
+export function formatElapsed (ms) {
+  const seconds = Math.max(0, Math.floor(ms / SECOND_MS))
+  return `${Math.floor(seconds / 3600)}:${pad(Math.floor(seconds / 60) % 60, 2)}:${pad(seconds % 60, 2)}`
+}
+
+/** 1 point, 13,292 points */
+export function formatCount (count, noun) {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`
+}

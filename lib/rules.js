@@ -1,0 +1,19 @@
+// Each input's rule, once, as JSON Schema. The server validates with it, and forms derive their
+// checks from it. `description` is what the user reads when the rule is broken.
+
+const NOT_BLANK = '\\S'
+
+export const RULES = {
+  email: {
+    type: 'string',
+    maxLength: 254,
+    pattern: '^\\s*[^\\s@<>,;"]+@[^\\s@<>,;"]+\\s*$',
+    description: 'Enter an e-mail address, such as name@example.org.'
+  },
+  password: { type: 'string', minLength: 8, maxLength: 256, description: 'Use 8 to 256 characters.' },
+  displayName: { type: 'string', maxLength: 80, pattern: NOT_BLANK, description: 'Enter a name of up to 80 characters.' },
+  boatName: { type: 'string', maxLength: 80, pattern: NOT_BLANK, description: 'Enter a name of up to 80 characters.' },
+  lengthM: { type: 'number', minimum: 0.5, maximum: 500, description: 'Enter a length from 0.5 to 500 metres.' },
+  mmsi: { type: 'string', pattern: '^[0-9]{9}$', description: 'An MMSI has 9 digits.' },
+  note: { type: 'string', maxLength: 280, description: 'Use up to 280 characters.' }
+}

@@ -1,0 +1,14 @@
+import { toIso } from '../time.js'
+import { READINGS } from './point.js'
+
+export const CSV_HEADER = 'time,lat,lon,sog,cog,tws,twa,depth\n'
+
+export function toCsvRows (points) {
+  let text = ''
+  for (const point of points) {
+    text += `${toIso(point.t)},${point.lat.toFixed(7)},${point.lon.toFixed(7)}`
+    for (const { name } of READINGS) text += `,${point[name] ?? ''}`
+    text += '\n'
+  }
+  return text
+}

@@ -1,0 +1,21 @@
+import { distanceNm } from '../geo.js'
+import { HOUR_MS } from '../time.js'
+
+export const MAX_BOAT_KN = 60
+
+const reachNm = (a, b) => MAX_BOAT_KN * Math.abs(b.t - a.t) / HOUR_MS
+
+/** Whether no boat could have gone from point `a` to point `b` in the time between them. */
+export const isJump = (a, b) => distanceNm(a, b) > reachNm(a, b)
+
+/** What the leg between two consecutive points adds to a trip's distance. */
+export function legNm (a, b) {
+  const nm = distanceNm(a, b)
+  return nm > reachNm(a, b) ? 0 : nm
+}
+
+export function trackNm (points) {
+  let nm = 0
+  for (let i = 1; i < points.length; i++) nm += legNm(points[i - 1], points[i])
+  return nm
+}

@@ -1,0 +1,1 @@
+module.exports = { displayName: 'phone', rootDir: '../..', testMatch: ['<rootDir>/test/phone/**/*.spec.js'] }

@@ -1,0 +1,1 @@
+module.exports = { displayName: 'screens', rootDir: '../..', testMatch: ['<rootDir>/test/screens/**/*.spec.js'] }
