@@ -1,0 +1,19 @@
+// XMLHttpRequest, because its timeout is native. On Android, fetch has none and settles through a
+// timer, and timers freeze while the app is in the background.
+export function http ({ method, url, headers = {}, body, timeoutMs }) {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest()
+    request.open(method, url)
+    request.timeout = timeoutMs
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
+
+    request.onload = () => resolve({
+      status: request.status,
+      text: request.responseText,
+      retryAfterS: Number(request.getResponseHeader('retry-after')) || undefined
+    })
+    request.onerror = request.onabort = () => reject(new Error('The server could not be reached'))
+    request.ontimeout = () => reject(new Error('The server did not answer in time'))
+    request.send(body ?? null)
+  })
+}

@@ -1,0 +1,34 @@
+// Everything that the store needs from a phone or a browser. Imports without an extension have a .web.js twin.
+import { battery } from './battery'
+import { files } from './files'
+import { http } from './http.js'
+import { identity } from './identity'
+import { newId } from './ids.js'
+import { location } from './location'
+import { network } from './network'
+import { notifications, service } from './notifications'
+import { createLocalPush } from './push.js'
+import { readiness } from './readiness'
+import { screen } from './screen.js'
+import { openSocket } from './socket.js'
+import { storage } from './storage.js'
+import { tabs } from './tabs'
+
+export const device = {
+  ...identity,
+  now: () => Date.now(),
+  newId,
+  storage,
+  http,
+  openSocket,
+  network,
+  screen,
+  location,
+  service,
+  notifications,
+  readiness,
+  battery,
+  tabs,
+  files,
+  push: createLocalPush(notifications)
+}

@@ -1,0 +1,29 @@
+import NetInfo from '@react-native-community/netinfo'
+
+import { SECOND_MS } from '../../lib/time.js'
+
+const listeners = new Set()
+let probedUrl = null
+
+// NetInfo probes Google unless it is configured before its first listener, and configuring drops its listeners.
+function probe (serverUrl) {
+  probedUrl = serverUrl
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl}/health/reachable`,
+    reachabilityShortTimeout: 30 * SECOND_MS,
+    reachabilityShouldRun: () => listeners.size > 0
+  })
+  // Wi-Fi without internet counts as connected, since the server may be on board.
+  NetInfo.addEventListener(({ isConnected }) => listeners.forEach(listener => listener(isConnected !== false)))
+}
+
+export const network = {
+  watch (serverUrl, onChange) {
+    listeners.add(onChange)
+    if (serverUrl !== probedUrl) probe(serverUrl)
+    return () => {
+      listeners.delete(onChange)
+      if (listeners.size === 0) probedUrl = null
+    }
+  }
+}

@@ -1,0 +1,11 @@
+export const network = {
+  watch (serverUrl, onChange) {
+    const report = () => onChange(navigator.onLine)
+    window.addEventListener('online', report)
+    window.addEventListener('offline', report)
+    return () => {
+      window.removeEventListener('online', report)
+      window.removeEventListener('offline', report)
+    }
+  }
+}

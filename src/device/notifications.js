@@ -1,0 +1,149 @@
+// The only file that knows Notifee, so that its maintained fork, react-native-notify-kit, is a one-line change.
+import notifee, {
+  AlarmType, AndroidCategory, AndroidForegroundServiceType, AndroidImportance, AndroidVisibility, EventType, TriggerType
+} from '@notifee/react-native'
+import { Platform } from 'react-native'
+
+import { permissions } from './permissions'
+import { screen } from './screen.js'
+
+const IS_ANDROID = Platform.OS === 'android'
+const CHANNELS = [
+  { id: 'recording', name: 'Recording in progress', importance: AndroidImportance.LOW, badge: false },
+  { id: 'warnings', name: 'Warnings', importance: AndroidImportance.HIGH, sound: 'default' },
+  { id: 'notices', name: 'Notices', importance: AndroidImportance.LOW }
+]
+
+// Notifee runs calls on a thread pool, where a cancel could overtake the call that it is meant to undo.
+let lastCall = Promise.resolve()
+function inTurn (call) {
+  const result = lastCall.then(call)
+  lastCall = result.catch(() => {})
+  return result
+}
+
+let hasChannels = false
+async function describeForAndroid ({ actions }, channelId) {
+  if (!hasChannels) await notifee.createChannels(CHANNELS)
+  hasChannels = true
+  return {
+    channelId,
+    smallIcon: 'ic_notification',
+    visibility: AndroidVisibility.PUBLIC,
+    pressAction: { id: 'default' },
+    actions: actions.map(({ id, title, opensApp }) => ({
+      title, pressAction: { id, ...(opensApp && { launchActivity: 'default' }) }
+    }))
+  }
+}
+
+// iOS takes buttons from categories, which can only be set all together.
+const categories = new Map()
+async function describeForIos ({ id, actions }, isAudible) {
+  const buttons = actions.map(({ id, title, opensApp }) => ({ id, title, foreground: Boolean(opensApp) }))
+  categories.set(id, { id, actions: buttons })
+  if (buttons.length > 0) await notifee.setNotificationCategories([...categories.values()])
+  return { categoryId: id, ...(isAudible && { sound: 'default', interruptionLevel: 'timeSensitive' }) }
+}
+
+// Android reads titles and bodies as HTML, and they can hold a boat's name.
+const asText = text => IS_ANDROID ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text
+
+async function describe ({ id, title, body, actions = [] }, channelId) {
+  const look = IS_ANDROID
+    ? { android: await describeForAndroid({ actions }, channelId) }
+    : { ios: await describeForIos({ id, actions }, channelId === 'warnings') }
+  return { id, title: asText(title), body: asText(body), ...look }
+}
+
+async function triggerAt (timestamp) {
+  // Asked for an exact alarm without the permission, Notifee reports success and schedules nothing.
+  const isExact = await permissions.hasExactAlarms()
+  const type = isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE
+  return { type: TriggerType.TIMESTAMP, timestamp, alarmManager: { type } }
+}
+
+const actionHandlers = new Set()
+// A press that launched the app arrives before the store has loaded.
+const earlyPresses = []
+
+async function handleEvent ({ type, detail }) {
+  if (type !== EventType.ACTION_PRESS) return
+  if (actionHandlers.size === 0) earlyPresses.push(detail.pressAction.id)
+  await Promise.all([...actionHandlers].map(handler => handler(detail.pressAction.id)))
+}
+
+export const notifications = {
+  show: notice => inTurn(async () => {
+    await notifee.displayNotification(await describe(notice, notice.isAudible ? 'warnings' : 'notices'))
+  }),
+  schedule: notice => inTurn(async () => {
+    await notifee.createTriggerNotification(await describe(notice, 'warnings'), await triggerAt(notice.at))
+  }),
+  cancel: id => inTurn(() => notifee.cancelNotification(id)),
+  onAction (handler) {
+    actionHandlers.add(handler)
+    // Later, so that everyone who subscribes at launch hears them.
+    Promise.resolve().then(() => earlyPresses.splice(0).forEach(id => actionHandlers.forEach(each => each(id))))
+    return () => actionHandlers.delete(handler)
+  }
+}
+
+// While a runner is pending, Android keeps JS timers going and our patch holds a wake lock.
+const pendingRunners = []
+let isServiceOn = false
+
+const runService = () => new Promise(resolve => isServiceOn ? pendingRunners.push(resolve) : resolve())
+
+// Android answers these two cases by crashing the app from inside the service, where no promise can reject.
+async function assertServiceMayStart () {
+  const { location } = await permissions.checkLocation()
+  if (location === 'denied' || location === 'unasked') throw new Error('Recording needs the location permission')
+  if (location !== 'always' && !screen.isVisible()) throw new Error('Recording can only start while the app is open')
+}
+
+async function showService (notice) {
+  if (!isServiceOn) await assertServiceMayStart()
+  const { android, ...text } = await describe({ ...notice, id: 'service' }, 'recording')
+  const wasOn = isServiceOn
+  isServiceOn = true
+  try {
+    await notifee.displayNotification({
+      ...text,
+      android: {
+        ...android,
+        asForegroundService: true,
+        foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
+        category: AndroidCategory.SERVICE,
+        ongoing: true,
+        autoCancel: false,
+        onlyAlertOnce: true
+      }
+    })
+  } catch (error) {
+    isServiceOn = wasOn
+    throw error
+  }
+}
+
+async function stopService () {
+  if (!isServiceOn) return
+  isServiceOn = false
+  pendingRunners.splice(0).forEach(finish => finish())
+  await notifee.stopForegroundService()
+}
+
+// iOS has no such service: there, the running location watch keeps the app awake.
+export const service = {
+  show: async notice => { if (IS_ANDROID) await inTurn(() => showService(notice)) },
+  stop: () => inTurn(stopService)
+}
+
+export const checkBatteryUnrestricted = async () => IS_ANDROID ? !await notifee.isBatteryOptimizationEnabled() : null
+
+// Must run as the bundle loads, because the system also starts the app with no screen to deliver a press.
+export function registerBackgroundWork () {
+  notifee.registerForegroundService(runService)
+  notifee.onBackgroundEvent(handleEvent)
+  notifee.onForegroundEvent(handleEvent)
+}

@@ -1,0 +1,3 @@
+import 'react-native-get-random-values'
+
+export const randomBytes = count => crypto.getRandomValues(new Uint8Array(count))
