@@ -1,0 +1,29 @@
+import { ErrorBoundary } from 'react-error-boundary'
+import { StatusBar } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider, useSelector } from 'react-redux'
+
+import { useScheme } from './hooks/useScheme.js'
+import { CrashNotice } from './navigation/CrashNotice.jsx'
+import { Navigator } from './navigation/Navigator.jsx'
+import { Splash } from './navigation/Splash.jsx'
+import { selectIsReady } from './store/index.js'
+import { ThemeProvider } from './styles/index.js'
+import { NoticeProvider } from './ui/index.js'
+
+function ThemedApp () {
+  const isReady = useSelector(selectIsReady)
+
+  return (
+    <ThemeProvider scheme={useScheme()}>
+      <StatusBar barStyle='light-content' />
+      <ErrorBoundary FallbackComponent={CrashNotice}>
+        {isReady ? <NoticeProvider><Navigator /></NoticeProvider> : <Splash />}
+      </ErrorBoundary>
+    </ThemeProvider>
+  )
+}
+
+export default function App ({ store }) {
+  return <Provider store={store}><SafeAreaProvider><ThemedApp /></SafeAreaProvider></Provider>
+}

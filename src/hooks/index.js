@@ -1,0 +1,3 @@
+export { useMutation } from './useMutation.js'
+export { useNow } from './useNow.js'
+export { useQuery } from './useQuery.js'

@@ -1,0 +1,19 @@
+import { lazy } from 'react'
+
+// `access`: 'account' (the default) needs a sign-in, 'guest' is shown only without one, 'anyone' works either way.
+// `parent` is the screen that lies beneath when this one is opened by its address.
+// Of the screens that are allowed, the first is home.
+export const SCREENS = [
+  { name: 'Map', path: 'app', title: 'Map', load: () => import('../screens/MapScreen/MapScreen.jsx') },
+  { name: 'SignIn', path: 'app/sign-in', title: 'Sign in', access: 'guest', load: () => import('../screens/SignInScreen/SignInScreen.jsx') },
+  { name: 'Boats', path: 'app/boats', title: 'Boats & sharing', load: () => import('../screens/BoatsScreen/BoatsScreen.jsx') },
+  { name: 'Boat', path: 'app/boats/:boatId', title: 'Boat', parent: 'Boats', load: () => import('../screens/BoatScreen/BoatScreen.jsx') },
+  { name: 'Trips', path: 'app/trips', title: 'Trips', load: () => import('../screens/TripsScreen/TripsScreen.jsx') },
+  { name: 'Trip', path: 'app/trips/:tripId', title: 'Trip', parent: 'Trips', load: () => import('../screens/TripScreen/TripScreen.jsx') },
+  { name: 'Uploads', path: 'app/uploads', title: 'Uploads', load: () => import('../screens/UploadsScreen/UploadsScreen.jsx') },
+  { name: 'Guide', path: 'app/guide', title: 'Recording guide', load: () => import('../screens/GuideScreen/GuideScreen.jsx') },
+  { name: 'Settings', path: 'app/settings', title: 'Settings', load: () => import('../screens/SettingsScreen/SettingsScreen.jsx') },
+  { name: 'About', path: 'app/about', title: 'About', parent: 'Settings', load: () => import('../screens/AboutScreen/AboutScreen.jsx') }
+].map(screen => ({ access: 'account', component: lazy(screen.load), ...screen }))
+
+export const screensFor = isSignedIn => SCREENS.filter(({ access }) => access !== (isSignedIn ? 'guest' : 'account'))

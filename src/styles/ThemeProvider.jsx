@@ -1,0 +1,13 @@
+import { useMemo } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { PaperProvider } from 'react-native-paper'
+
+import { buildTheme, sizeClassOf } from './theme.js'
+
+export function ThemeProvider ({ scheme, children }) {
+  const { width, fontScale } = useWindowDimensions()
+  const sizeClass = sizeClassOf(width)
+  const theme = useMemo(() => buildTheme({ scheme, sizeClass, fontScale }), [scheme, sizeClass, fontScale])
+
+  return <PaperProvider theme={theme}>{children}</PaperProvider>
+}

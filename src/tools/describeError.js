@@ -1,0 +1,8 @@
+const READ_ONLY = 'This boat is read-only for you. Only its owner can change it.'
+
+/** What to tell the user about a failed call, `{ status, code, message }`. */
+export function describeError ({ status, code, message }) {
+  if (status === 0) return 'The server can’t be reached. Check your connection and try again.'
+  if (status === 403 && code === 'read_only') return READ_ONLY
+  return message || 'Something went wrong. Please try again.'
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native'
+import { Text } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles/index.js'
+import { Button } from './Button.jsx'
+import { Icon } from './Icon.jsx'
+import { toneOf } from './tones.js'
+
+/** A message that stays while its cause lasts. `tone`: neutral, info, ok, caution, danger. `action`: `{ label, onPress }`. */
+export function Banner ({ tone = 'info', icon, title, message, action, style }) {
+  const { ground, ink, icon: toneIcon } = toneOf(useTheme(), tone)
+  const styles = useStyles(stylesFor)
+  const isUrgent = tone === 'danger' || tone === 'caution'
+
+  return (
+    <View role={isUrgent ? 'alert' : 'status'} aria-live='polite' style={[styles.banner, { backgroundColor: ground }, style]}>
+      <View style={styles.message}>
+        <Icon name={icon ?? toneIcon} size={22} color={ink} />
+        <View style={styles.texts}>
+          {!!title && <Text variant='titleSmall' style={{ color: ink }}>{title}</Text>}
+          {!!message && <Text variant='bodyMedium' style={{ color: ink }}>{message}</Text>}
+        </View>
+      </View>
+      {!!action && <Button kind='text' textColor={ink} labelStyle={styles.action} {...action} />}
+    </View>
+  )
+}
+
+const stylesFor = ({ space }) => ({
+  banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', paddingRight: space(0.5) },
+  message: { flexDirection: 'row', flexGrow: 1, flexBasis: 220, gap: space(1.5), padding: space(1.5), paddingLeft: space(2) },
+  texts: { flex: 1, justifyContent: 'center' },
+  action: { textDecorationLine: 'underline' }
+})

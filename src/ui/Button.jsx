@@ -1,0 +1,34 @@
+import { Button as PaperButton } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles/index.js'
+
+const MODES = { main: 'contained', outlined: 'outlined', text: 'text' }
+
+/** `kind` is main (filled, one to a screen), outlined or text. `isDanger` marks an action that destroys something. */
+export function Button ({ label, kind = 'outlined', isDanger, isBusy, disabled, style, ...rest }) {
+  const { colors } = useTheme()
+  const styles = useStyles(stylesFor)
+  const paint = kind === 'main'
+    ? { buttonColor: isDanger ? colors.error : colors.action, textColor: isDanger ? colors.onError : colors.onAction }
+    : { textColor: isDanger ? colors.error : colors.primary }
+
+  return (
+    <PaperButton
+      mode={MODES[kind]}
+      accessibilityLabel={label}
+      loading={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      {...paint}
+      {...rest}
+    >
+      {label}
+    </PaperButton>
+  )
+}
+
+const stylesFor = ({ radius, touchSize }) => ({
+  button: { borderRadius: radius, maxWidth: '100%' },
+  content: { minHeight: touchSize }
+})

@@ -1,0 +1,39 @@
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+
+import { Banner } from './Banner.jsx'
+import { ConfirmDialog } from './ConfirmDialog.jsx'
+import { Dialog } from './Dialog.jsx'
+import { Stack } from './Stack.jsx'
+import { useAttempt } from './useAttempt.js'
+
+/**
+ * A short form: `children({ control, submit, form })` gives its Fields. It closes once `onSubmit(values)` is done,
+ * unless that resolves to `{ error }`. Only Cancel drops typed text without asking.
+ */
+export function FormDialog ({ defaultValues, submitLabel = 'Save', isDanger, onSubmit, onDismiss, children, ...dialog }) {
+  const form = useForm({ defaultValues })
+  const { isDirty } = form.formState
+  const [isAsking, setIsAsking] = useState(false)
+  const { attempt, isBusy, failure } = useAttempt(onSubmit, onDismiss)
+  const submit = () => isBusy || form.handleSubmit(values => attempt(values))()
+  const actions = [{ label: 'Cancel', onPress: onDismiss }, { label: submitLabel, kind: 'main', isDanger, isBusy, onPress: submit }]
+
+  return (
+    <>
+      <Dialog actions={actions} onDismiss={isDirty ? () => setIsAsking(true) : onDismiss} {...dialog}>
+        <Stack isPadded gap={1.5}>{children({ control: form.control, submit, form })}</Stack>
+        {!!failure && <Banner tone='caution' message={failure} />}
+      </Dialog>
+      {isAsking && (
+        <ConfirmDialog
+          title='Discard what you typed?'
+          confirmLabel='Discard'
+          cancelLabel='Keep editing'
+          onConfirm={onDismiss}
+          onDismiss={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  )
+}

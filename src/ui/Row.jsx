@@ -1,0 +1,54 @@
+import { View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles/index.js'
+import { Icon } from './Icon.jsx'
+
+/**
+ * A list row. `right` is shown inside the part that is pressed, and `actions` (buttons of their own) beside it.
+ * `isLink` adds the chevron of a row that opens another screen.
+ */
+export function Row ({ title, detail, icon, iconColor, right, actions, isLink, isSelected, isDanger, children, ...press }) {
+  const { colors } = useTheme()
+  const styles = useStyles(stylesFor)
+
+  const content = (
+    <View style={styles.content}>
+      {!!icon && <Icon name={icon} color={isDanger ? colors.error : iconColor} />}
+      <View style={styles.texts}>
+        <Text variant='titleMedium' style={isDanger && styles.danger}>{title}</Text>
+        {!!detail && <Text variant='bodyMedium' style={styles.detail}>{detail}</Text>}
+        {children}
+      </View>
+      {right}
+      {isLink && <Icon name='chevron-right' />}
+    </View>
+  )
+
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      {press.onPress
+        ? <TouchableRipple role='button' style={styles.main} {...press}>{content}</TouchableRipple>
+        : <View style={styles.main}>{content}</View>}
+      {!!actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors, space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colors.primaryContainer },
+  main: { flex: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(2),
+    minHeight: 56,
+    paddingHorizontal: space(2),
+    paddingVertical: space(1.25)
+  },
+  texts: { flex: 1 },
+  detail: { color: colors.onSurfaceVariant },
+  danger: { color: colors.error },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: space(0.5) }
+})

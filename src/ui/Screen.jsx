@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useGoBack } from '../navigation/useGoBack.js'
+import { useStyles } from '../styles/index.js'
+import { AppBar } from './AppBar.jsx'
+
+/**
+ * A screen's frame: app bar, safe areas, room for the keyboard, and a scrolling column of readable width.
+ * `actions` are `{ icon, label, onPress }`. `footer` stays at the bottom, for the main button.
+ * With `isFilled` the children take all the room, and scroll and keep clear of the home bar by themselves.
+ */
+export function Screen ({ title, subtitle, actions, footer, isFilled, hasBack = true, children }) {
+  const styles = useStyles(stylesFor)
+  const { bottom, left, right } = useSafeAreaInsets()
+  const goBack = useGoBack()
+
+  return (
+    <KeyboardAvoidingView behavior='padding' style={styles.screen}>
+      <AppBar title={title} subtitle={subtitle} actions={actions} onBack={hasBack ? goBack : undefined} />
+      <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+        {isFilled
+          ? children
+          : (
+            <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.column}>
+              {children}
+              {!footer && <View style={{ height: bottom }} />}
+            </ScrollView>
+            )}
+        {!!footer && (
+          <View style={[styles.footer, { paddingBottom: bottom }]}><View style={styles.buttons}>{footer}</View></View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const stylesFor = ({ colors, columnWidth, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  column: { flexGrow: 1, width: '100%', maxWidth: columnWidth, alignSelf: 'center', paddingBottom: space(2) },
+  footer: { borderTopWidth: 1, borderColor: colors.outlineVariant },
+  buttons: { width: '100%', maxWidth: columnWidth, alignSelf: 'center', gap: space(1), padding: space(2) }
+})

@@ -1,0 +1,43 @@
+import { ScrollView, View } from 'react-native'
+import { Text } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles/index.js'
+import { IconButton } from './IconButton.jsx'
+import { Panel } from './Panel.jsx'
+
+/**
+ * Rises from the bottom of a phone, and is centred on a wider screen. Open for as long as it is rendered.
+ * Children reach from edge to edge, as rows do; `footer` stays in view while they scroll.
+ */
+export function Sheet ({ title, footer, onDismiss, children }) {
+  const { sizeClass } = useTheme()
+  const styles = useStyles(stylesFor)
+
+  return (
+    <Panel label={title} isAtBottom={sizeClass === 'compact'} onDismiss={onDismiss}>
+      <View style={styles.head}>
+        <Text role='heading' aria-level={2} variant='titleLarge' numberOfLines={2} style={styles.title}>{title}</Text>
+        <IconButton icon='close' label='Close' onPress={onDismiss} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps='handled' style={styles.body} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </Panel>
+  )
+}
+
+const stylesFor = ({ colors, space }) => ({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space(0.5),
+    paddingLeft: space(2),
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant
+  },
+  title: { flex: 1 },
+  body: { flexGrow: 0 },
+  content: { paddingBottom: space(1) },
+  footer: { gap: space(1), padding: space(2), paddingTop: space(1) }
+})

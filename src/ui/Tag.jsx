@@ -1,0 +1,33 @@
+import { View } from 'react-native'
+import { Text } from 'react-native-paper'
+
+import { useStyles, useTheme } from '../styles/index.js'
+import { Icon } from './Icon.jsx'
+import { toneOf } from './tones.js'
+
+/** A word or two of state, such as "Recording". */
+export function Tag ({ label, icon, tone = 'neutral' }) {
+  const { ground, ink } = toneOf(useTheme(), tone)
+  const styles = useStyles(stylesFor)
+
+  return (
+    <View style={[styles.tag, { backgroundColor: ground }]}>
+      {!!icon && <Icon name={icon} size={14} color={ink} />}
+      <Text variant='labelMedium' style={[styles.label, { color: ink }]}>{label}</Text>
+    </View>
+  )
+}
+
+const stylesFor = ({ space }) => ({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space(0.5),
+    maxWidth: '100%',
+    paddingHorizontal: space(0.75),
+    paddingVertical: space(0.25),
+    borderRadius: 3
+  },
+  label: { flexShrink: 1 }
+})

@@ -1,0 +1,35 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
+import { useContext, useEffect } from 'react'
+import { BackHandler, StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
+
+// Paper's portal rather than a native Modal: iOS refuses to present one Modal while another is closing.
+
+/** Covers the app, and takes the back button and the screen reader's attention. */
+export function ModalLayer ({ label, onDismiss, children }) {
+  const navigation = useContext(NavigationContext)
+  const route = useContext(NavigationRouteContext)
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss()
+      return true
+    })
+    return () => subscription.remove()
+  }, [onDismiss])
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View role='dialog' aria-modal aria-label={label} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+            {children}
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  )
+}
+
+/** Floats above everything, open dialogs included. */
+export const TopLayer = Portal

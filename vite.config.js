@@ -1,0 +1,21 @@
+import react from '@vitejs/plugin-react'
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vite'
+
+const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url))
+
+export default defineConfig(({ mode }) => ({
+  root: pathTo('web'),
+  base: '/app/',
+  plugins: [react()],
+  resolve: {
+    extensions: ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^expo-font$/, replacement: pathTo('web/noExpoFont.js') }
+    ]
+  },
+  define: { __DEV__: mode !== 'production', global: 'globalThis' },
+  worker: { format: 'es' },
+  build: { outDir: pathTo('dist/portal'), emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1200 }
+}))

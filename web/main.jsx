@@ -1,0 +1,9 @@
+import { createRoot } from 'react-dom/client'
+
+import App from '../src/App.jsx'
+import { device } from '../src/device/index.js'
+import { createAppStore } from '../src/store/index.js'
+
+const { store } = createAppStore(device)
+
+createRoot(document.getElementById('root')).render(<App store={store} />)
