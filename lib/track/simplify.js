@@ -1,11 +1,19 @@
 import { M_PER_DEG, RAD_PER_DEG, wrapLon } from '../geo.js'
 import { LEG } from './line.js'
 
+// A zigzag splits next to one end every time, which costs n². Spans this deep are halved instead.
+const MAX_FREE_DEPTH = 24
+// A vertex weighs less than the one whose span it splits, so that equal errors don't all go at once.
+const CHILD_SHARE = 0.999
+// A break has two ends, so breaks take half of the vertices at most.
+const VERTICES_PER_BREAK = 4
+
 // Douglas-Peucker, with each vertex measured against where the shortcut puts the boat at that
 // vertex's time. So a change of speed on a straight course survives, as a turn does.
-function weigh (line, first, last, floorM2, weights) {
-  const spans = [first, last, Infinity]
+function weigh (line, first, last, floorM2, emphasis, weights) {
+  const spans = [first, last, Number.MAX_VALUE, 0]
   while (spans.length > 0) {
+    const depth = spans.pop()
     const ceiling = spans.pop()
     const end = spans.pop()
     const start = spans.pop()
@@ -20,31 +28,59 @@ function weigh (line, first, last, floorM2, weights) {
       const { t, lat, lon } = line[i]
       const north = (lat - a.lat - latPerMs * (t - a.t)) * M_PER_DEG
       const east = wrapLon(lon - a.lon - lonPerMs * (t - a.t)) * eastM
-      const offM2 = north * north + east * east
+      const offM2 = (north * north + east * east) * (emphasis ? emphasis[i] * emphasis[i] : 1)
       if (offM2 > worstM2) {
         worstM2 = offM2
         worst = i
       }
     }
     if (worst < 0) continue
-    weights[worst] = Math.min(worstM2, ceiling)
-    spans.push(start, worst, weights[worst], worst, end, weights[worst])
+    const isLopsided = Math.min(worst - start, end - worst) * 8 < end - start
+    const split = isLopsided && depth >= MAX_FREE_DEPTH ? (start + end) >> 1 : worst
+    weights[split] = Math.min(worstM2, ceiling)
+    const childCeiling = weights[split] * CHILD_SHARE
+    spans.push(start, split, childCeiling, depth + 1, split, end, childCeiling, depth + 1)
   }
 }
 
+/** The indexes at which a gap or a hidden stretch ends: all of them, or the longest `max`. */
+function findBreaks (line, max, emphasis) {
+  const breaks = []
+  for (let i = 1; i < line.length; i++) if (line[i].leg !== LEG.sailed) breaks.push(i)
+  if (breaks.length <= max) return breaks
+  const rank = i => (line[i].t - line[i - 1].t) * (emphasis?.[i] ?? 1)
+  return breaks.sort((a, b) => rank(b) - rank(a)).slice(0, max).sort((a, b) => a - b)
+}
+
+/** A leg that stands for several is drawn as what took most of its time. */
+function keepVertices (line, isKept) {
+  const kept = []
+  const msByLeg = Object.values(LEG).map(() => 0)
+  line.forEach((vertex, i) => {
+    msByLeg[vertex.leg] += i === 0 ? 1 : vertex.t - line[i - 1].t
+    if (!isKept(i)) return
+    const leg = msByLeg.indexOf(Math.max(...msByLeg))
+    kept.push(leg === vertex.leg ? vertex : { ...vertex, leg })
+    msByLeg.fill(0)
+  })
+  return kept
+}
+
 /**
- * Drops the vertices that lie within `toleranceM` of the rest, then the least telling ones until
- * `maxVertices` remain. The ends of the line, of its gaps and of its hidden stretches always stay.
+ * Drops the vertices that lie within `toleranceM` of the rest, then the least telling ones until `maxVertices`
+ * remain. The ends of the line stay. So do those of its gaps and hidden stretches, unless they would take over half
+ * of the vertices: then the longest stay. `emphasis` has a factor for each vertex, by which its error counts.
  */
-export function simplifyLine (line, { toleranceM = 0, maxVertices = Infinity }) {
+export function simplifyLine (line, { toleranceM = 0, maxVertices = Infinity, emphasis }) {
+  if (line.length === 0) return []
+  const maxBreaks = line.length > maxVertices ? Math.floor(maxVertices / VERTICES_PER_BREAK) : Infinity
   const weights = new Float64Array(line.length)
   let first = 0
-  for (let i = 1; i <= line.length; i++) {
-    if (i < line.length && line[i].leg === LEG.sailed) continue
-    weights[first] = weights[i - 1] = Infinity
-    weigh(line, first, i - 1, toleranceM * toleranceM, weights)
-    first = i
+  for (const next of [...findBreaks(line, maxBreaks, emphasis), line.length]) {
+    weights[first] = weights[next - 1] = Infinity
+    weigh(line, first, next - 1, toleranceM * toleranceM, emphasis, weights)
+    first = next
   }
   const cutoff = line.length > maxVertices ? weights.slice().sort()[line.length - maxVertices - 1] : 0
-  return line.filter((_, i) => weights[i] > cutoff || weights[i] === Infinity)
+  return keepVertices(line, i => weights[i] > cutoff || weights[i] === Infinity)
 }
