@@ -1,0 +1,40 @@
+import { M_PER_DEG, RAD_PER_DEG, distanceM, wrapLon } from './geo.js'
+import { MINUTE_MS } from './time.js'
+
+// A hidden circle is centred on the cell of a grid that holds the place, not on the place. The grid is shifted by a
+// random amount for each boat. Offsets drawn afresh would cancel out over many trips from one berth, and a fixed
+// offset could be read off a moving boat. A cell tells no more however often it is seen.
+
+/** A trip's start and its end each last this long and this many points, so that one bad fix cannot move a circle. */
+export const END_MS = 2 * MINUTE_MS
+export const END_POINTS = 3
+
+// Cells are powers of two degrees, so that the cells of a wide radius are made of whole cells of a narrow one.
+const WIDEST_CELL_DEG = 8
+const powerOfTwoBelow = value => 2 ** Math.floor(Math.log2(value))
+const cellMiddle = (deg, stepDeg, shiftDeg) => (Math.floor((deg - shiftDeg) / stepDeg) + 0.5) * stepDeg + shiftDeg
+
+/**
+ * The circle `{lat, lon, radiusM}` that hides everything within `radiusM` of `place`.
+ * `shift` is the boat's `{north, east}`, each from 0 to 1.
+ */
+export function hiddenCircle (place, { radiusM, shift }) {
+  const heightDeg = powerOfTwoBelow(radiusM / M_PER_DEG)
+  const lat = cellMiddle(place.lat, heightDeg, shift.north)
+  const widthDeg = Math.min(WIDEST_CELL_DEG, powerOfTwoBelow(heightDeg * Math.SQRT2 / Math.abs(Math.cos(lat * RAD_PER_DEG))))
+  const lon = wrapLon(cellMiddle(place.lon, widthDeg, shift.east * WIDEST_CELL_DEG))
+  const toCornerM = side => distanceM({ lat, lon }, { lat: lat + side * heightDeg / 2, lon: lon + widthDeg / 2 })
+  return { lat, lon, radiusM: radiusM + Math.max(toCornerM(1), toCornerM(-1)) }
+}
+
+/** The circles of a trip, given its first points and its last ones, each oldest first. */
+export function hiddenCircles (first, last, hiding) {
+  const places = [
+    ...first.filter(({ t }, i) => i < END_POINTS || t - first[0].t <= END_MS),
+    ...last.filter(({ t }, i) => i >= last.length - END_POINTS || last.at(-1).t - t <= END_MS)
+  ]
+  const circles = places.map(place => hiddenCircle(place, hiding))
+  return [...new Map(circles.map(circle => [`${circle.lat} ${circle.lon}`, circle])).values()]
+}
+
+export const isHidden = (point, circles) => circles.some(circle => distanceM(circle, point) <= circle.radiusM)
