@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import App from './src/App.jsx'
+import { device } from './src/device/index.js'
+import { registerBackgroundWork } from './src/device/notifications'
+import { createAppStore } from './src/store/index.js'
+
+registerBackgroundWork()
+
+// Made here and not in a component: Android destroys the screens, or never makes them, while recording goes on.
+export const { store } = createAppStore(device)
+
+registerRootComponent(() => createElement(App, { store }))
