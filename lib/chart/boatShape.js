@@ -1,0 +1,44 @@
+import { destination, M_PER_NM, unwrapLon, wrapDeg, wrapLon } from '../geo.js'
+
+/** The course line reaches as far as the boat goes in this time: a tenth of its speed, in miles. */
+export const COURSE_LINE_MIN = 6
+/** Below this speed a receiver's course is noise. */
+const MIN_STEERAGE_KN = 0.5
+const CIRCLE_SIDES = 48
+
+/** The course to draw for a position, or null when it has none worth showing. */
+export const courseOf = ({ cogDeg, sogKn }) => cogDeg != null && (sogKn ?? Infinity) >= MIN_STEERAGE_KN ? cogDeg : null
+
+const feature = (kind, type, coordinates) => ({ type: 'Feature', properties: { kind }, geometry: { type, coordinates } })
+
+function offset (position, courseDeg, rangeM) {
+  const { lat, lon } = destination(position, courseDeg, rangeM)
+  return [unwrapLon(lon, position.lon), lat]
+}
+
+/** The accuracy circle of a position, and the course line if wanted, as GeoJSON. */
+export function boatShape (position, hasCourseLine) {
+  const features = []
+  if (position.accuracyM > 0) {
+    const ring = Array.from({ length: CIRCLE_SIDES }, (_, i) => offset(position, -360 * i / CIRCLE_SIDES, position.accuracyM))
+    features.push(feature('accuracy', 'Polygon', [[...ring, ring[0]]]))
+  }
+  if (hasCourseLine && courseOf(position) !== null && position.sogKn != null) {
+    const end = offset(position, position.cogDeg, position.sogKn * M_PER_NM * COURSE_LINE_MIN / 60)
+    features.push(feature('course', 'LineString', [[position.lon, position.lat], end]), feature('ahead', 'Point', end))
+  }
+  return { type: 'FeatureCollection', features }
+}
+
+/** The position `share` of the way from one fix to the next, turning by the short way. It never passes `to`. */
+export function between (from, to, share) {
+  if (share >= 1) return to
+  const mix = (a, b) => a + (b - a) * share
+  const canTurn = from.cogDeg != null && to.cogDeg != null
+  return {
+    ...to,
+    lat: mix(from.lat, to.lat),
+    lon: wrapLon(mix(from.lon, unwrapLon(to.lon, from.lon))),
+    cogDeg: canTurn ? wrapDeg(mix(from.cogDeg, unwrapLon(to.cogDeg, from.cogDeg))) : to.cogDeg
+  }
+}

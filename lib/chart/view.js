@@ -1,0 +1,65 @@
+import { EARTH_RADIUS_M, RAD_PER_DEG, unwrapLon, wrapLon } from '../geo.js'
+
+// Web Mercator as both map libraries use it. Bounds are [w, s, e, n], with e > 180 across the antimeridian.
+
+const WORLD_PX = 512
+const MAX_LAT = 85.051129
+
+/** From 0 at 180° W to 1 at 180° E. */
+export const lonToX = lon => (lon + 180) / 360
+
+/** From 0 at the chart's northern edge to 1 at its southern. */
+export function latToY (lat) {
+  const onChart = Math.max(-MAX_LAT, Math.min(MAX_LAT, lat))
+  return 0.5 - Math.asinh(Math.tan(onChart * RAD_PER_DEG)) / (2 * Math.PI)
+}
+
+export const yToLat = y => Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RAD_PER_DEG
+
+export const metresPerPx = (lat, zoom) =>
+  2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RAD_PER_DEG) / (WORLD_PX * 2 ** zoom)
+
+/** The bounds of `{lat, lon}` positions, each reached from the one before by the short way; null without any. */
+export function boundsOf (positions) {
+  if (positions.length === 0) return null
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity]
+  let lon = positions[0].lon
+  for (const position of positions) {
+    lon = unwrapLon(position.lon, lon)
+    west = Math.min(west, lon)
+    east = Math.max(east, lon)
+    south = Math.min(south, position.lat)
+    north = Math.max(north, position.lat)
+  }
+  return normalBounds([west, south, east, north])
+}
+
+/** The same area with its western edge in [-180, 180), and no wider than the world. */
+export function normalBounds ([west, south, east, north]) {
+  const widthDeg = east - west
+  if (widthDeg >= 360) return [-180, south, 180, north]
+  const shiftDeg = wrapLon(west) - west
+  return [west + shiftDeg, south, east + shiftDeg, north]
+}
+
+/** Grown on every side by `share` of its size. */
+export function growBounds ([west, south, east, north], share) {
+  const lonDeg = (east - west) * share
+  const latDeg = (north - south) * share
+  return normalBounds([west - lonDeg, Math.max(-90, south - latDeg), east + lonDeg, Math.min(90, north + latDeg)])
+}
+
+export function boundsContain ([west, south, east, north], [innerWest, innerSouth, innerEast, innerNorth]) {
+  const shiftDeg = innerWest < west ? 360 : 0
+  return innerSouth >= south && innerNorth <= north && (east - west >= 360 || innerEast + shiftDeg <= east)
+}
+
+/** The centre and zoom that show all of `bounds` in an area of that many pixels. */
+export function fitBounds ([west, south, east, north], { width, height }, maxZoom) {
+  const [top, bottom] = [latToY(north), latToY(south)]
+  const scale = Math.min(Math.max(1, width) / ((east - west) / 360), Math.max(1, height) / (bottom - top)) / WORLD_PX
+  return {
+    center: { lat: yToLat((top + bottom) / 2), lon: wrapLon((west + east) / 2) },
+    zoom: Math.max(0, Math.min(maxZoom, Math.log2(scale)))
+  }
+}
