@@ -30,25 +30,27 @@ const WORDS = {
   waiting: () => ['Waiting for a first fix', 'The trip has started, but no position has come yet.'],
   live: ({ fix }) => ['Live', fix],
   stationary: ({ since, fix }) => [`Stationary since ${since}`, fix],
-  hidden: () => ['Under way', 'The skipper keeps the newest part of the track hidden.'],
+  hidden: () => ['In contact', 'The skipper keeps the newest part of the track hidden.'],
   noFix: ({ since }) => [`No position since ${since}`, 'The boat is in contact, but has sent no newer fix.'],
   noContact: ({ since }) => [
     `No contact since ${since}`,
     'This is normal beyond mobile coverage. The track fills in when the boat is back in range.'
   ],
-  stopped: ({ since, ago }) => ['Stopped by the skipper', `Recording ended ${ago} ago (${since}).`],
-  ended: ({ since, ago }) => ['Ended after lying still', `Recording ended by itself ${ago} ago (${since}).`]
+  stopped: ({ when }) => ['Stopped by the skipper', `Recording ended${when}.`],
+  ended: ({ when }) => ['Ended after lying still', `Recording ended by itself${when}.`]
 }
 
-function judge ({ trip, isHiding, stationarySince }, fixMs, contactMs, nowMs) {
+function judge ({ trip, position, isHiding, stationarySince }, fixMs, contactMs, nowMs) {
   if (!trip) return [PRESENCE.notStarted, null]
   if (trip.state === 'closed') {
     return [trip.endReason === 'stationary' ? PRESENCE.ended : PRESENCE.stopped, toMs(trip.endAt)]
   }
 
   const startMs = toMs(trip.startAt)
-  const hasFix = fixMs !== null && (trip.pointCount > 0 || fixMs >= startMs)
+  const hasFix = fixMs !== null && (position.tripId ? position.tripId === trip.id : trip.pointCount > 0 || fixMs >= startMs)
   const heardMs = contactMs ?? (hasFix ? fixMs : startMs)
+  // A link that hides the berth may show no time at all yet.
+  if (heardMs === null) return [PRESENCE.waiting, null]
   // Nothing is sent until the first fix, which can take minutes in either mode.
   const { staleMs } = hasFix ? MODES[trip.mode] : MODES.normal
 
@@ -74,9 +76,10 @@ export function presenceOf (status, nowMs) {
   const fixAgeMs = fixMs === null ? null : Math.max(0, nowMs - fixMs)
 
   const [state, sinceMs] = judge(status ?? {}, fixMs, contactMs, nowMs)
+  const since = sinceMs === null ? null : formatMoment(sinceMs, nowMs)
   const [label, detail] = WORDS[state]({
-    since: sinceMs === null ? null : formatMoment(sinceMs, nowMs),
-    ago: formatDuration(nowMs - sinceMs),
+    since,
+    when: since ? ` ${formatDuration(nowMs - sinceMs)} ago (${since})` : '',
     fix: fixAgeMs === null ? 'No position is shown.' : `Last fix ${formatDuration(fixAgeMs)} ago`
   })
   const isCurrent = (state === PRESENCE.live || state === PRESENCE.stationary) &&

@@ -63,3 +63,9 @@ test('a link that hides the newest stretch is neither live nor out of contact', 
   expect(judged({ isHiding: true, fixAgeMs: 10 * MINUTE_MS, contactAgeMs: 0 })).toMatchObject({ state: 'hidden', isCurrent: false })
   expect(judged({ isHiding: true, position: null })).toMatchObject({ state: 'hidden', fixAgeMs: null })
 })
+
+test('a hidden trip of which nothing is shown names no times', () => {
+  const hidden = trip => judged({ isHiding: true, position: null, contactAt: null, trip: { startAt: null, ...trip } })
+  expect(hidden({ state: 'closed', endAt: null }).detail).toBe('Recording ended.')
+  expect(hidden().state).toBe('waiting')
+})

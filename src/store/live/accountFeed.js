@@ -1,0 +1,62 @@
+import { CLOSE } from '../../../lib/live.js'
+import { alertReceived } from '../alerts/index.js'
+import { selectBoats } from '../apis/boats.js'
+import { serverApi } from '../apis/serverApi.js'
+import { selectIsVisible } from '../launch/index.js'
+import { selectAccessToken, selectAccount, selectIsSignedIn, selectServerUrl } from '../session/selectors.js'
+import { followFeed } from './feed.js'
+import { accountChanged, alertsChosen, connectionChanged } from './slice.js'
+
+const selectIsWatching = state => selectIsSignedIn(state) && selectIsVisible(state)
+
+// With the screen off nobody looks at positions, and a recording phone would pay to hear its own.
+function selectKey (state) {
+  if (selectIsWatching(state)) return `positions ${selectAccount(state)}`
+  return selectIsSignedIn(state) && state.live.hasAlerts ? `alerts ${selectAccount(state)}` : null
+}
+
+const roll = names => names.sort().join()
+
+/** Follows every boat that the signed-in account may see. */
+export function startAccountFeed (context) {
+  const { dispatch, getState, watch, server } = context
+  const invalidate = tag => dispatch(serverApi.util.invalidateTags([tag]))
+  const setConnection = connection => dispatch(connectionChanged({ shareToken: null, connection }))
+
+  function onStatus ({ boats, isComplete }) {
+    invalidate('Trips')
+    if (!isComplete) return
+    const listed = selectBoats(getState()) ?? []
+    const isListed = roll(listed.map(({ id, name }) => id + name)) === roll(boats.map(b => b.boatId + b.boatName))
+    if (!isListed) invalidate('Boats')
+  }
+
+  function onMessage (message) {
+    if ('hasAlerts' in message) dispatch(alertsChosen(message.hasAlerts))
+    if (message.type === 'status') onStatus(message)
+    if (message.type === 'boats') invalidate('Boats')
+    if (message.type === 'alert') dispatch(alertReceived(message))
+  }
+
+  watch(selectAccount, account => dispatch(accountChanged(account)))
+  watch(selectIsWatching, isWatching => setConnection(isWatching ? 'connecting' : 'off'))
+
+  return followFeed(context, selectKey, () => {
+    const alertsOnly = !selectIsVisible(getState())
+    let accessToken
+    return {
+      serverUrl: selectServerUrl(getState()),
+      shareToken: null,
+      hello () {
+        accessToken = selectAccessToken(getState())
+        return { accessToken, alertsOnly }
+      },
+      onMessage,
+      async onLost (code) {
+        const isCured = code === CLOSE.tokenRefused && !(await server.refresh(accessToken)).error
+        if (selectIsWatching(getState())) setConnection(isCured ? 'connecting' : 'unreachable')
+        return isCured
+      }
+    }
+  })
+}

@@ -1,0 +1,41 @@
+import { isRetryHint } from '../launch/index.js'
+import { keepConnected } from './connection.js'
+import { createReceiver } from './receiver.js'
+
+/**
+ * Keeps a socket open for as long as `selectKey` gives a key, and a new one for each new key.
+ * `describe()` then gives `{serverUrl, shareToken, hello, onMessage?, onLost}`, as `keepConnected` takes them.
+ */
+export function followFeed (context, selectKey, describe) {
+  let connection
+  let receiver
+
+  function stop () {
+    connection?.stop()
+    receiver?.reset()
+  }
+
+  context.listen(isRetryHint, () => connection?.retry())
+
+  context.watch(selectKey, key => {
+    stop()
+    if (!key) return
+    const { serverUrl, shareToken, hello, onMessage, onLost } = describe()
+    const own = receiver = createReceiver(context, shareToken)
+    connection = keepConnected({
+      device: context.device,
+      serverUrl,
+      hello,
+      onMessage (message) {
+        own.receive(message)
+        onMessage?.(message)
+      },
+      onLost (code) {
+        own.reset()
+        return onLost(code)
+      }
+    })
+  })
+
+  return stop
+}

@@ -1,0 +1,2 @@
+export * from './selectors.js'
+export { linkClosed, linkOpened, positionsReceived, statusesReceived, trackChanged } from './slice.js'

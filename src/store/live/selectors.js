@@ -1,0 +1,16 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+const selectStatusesById = ({ live }) => live.statuses ?? live.savedStatuses
+
+/** A BoatStatus as the server sends it, except that `position.t` is in ms. Offline, it is the last one heard. */
+export const selectBoatStatus = (state, boatId) => selectStatusesById(state)[boatId] ?? null
+export const selectBoatStatuses = createSelector(selectStatusesById, statuses => Object.values(statuses))
+
+/** 'connecting', 'live', 'unreachable', or 'off' while signed out or out of sight. */
+export const selectLiveConnection = state => state.live.connection
+
+/** Add it to the device's clock to get the server's, by which ages are told. */
+export const selectServerOffsetMs = state => state.live.offsetMs
+
+/** The open trip link, `{token, serverUrl, connection, status, offsetMs}`, or null. Its connection can also be 'dead'. */
+export const selectLink = state => state.live.link

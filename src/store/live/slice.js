@@ -1,0 +1,88 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { boatLost } from '../apis/boats.js'
+
+// `statuses` changes with every position, so the saved copy follows it only at calmer moments.
+const NO_ACCOUNT = { account: null, connection: 'off', offsetMs: 0, hasAlerts: false, statuses: null, savedStatuses: {} }
+
+const feedOf = (state, shareToken) => shareToken ? (state.link?.token === shareToken ? state.link : null) : state
+
+function save (state) {
+  if (state.statuses) state.savedStatuses = state.statuses
+}
+
+function move (status, { boatId, distanceNm, batteryPercent, stationarySince, ...position }, contactAt) {
+  status.position = position
+  status.contactAt = contactAt
+  status.batteryPercent = batteryPercent ?? status.batteryPercent
+  status.stationarySince = stationarySince ?? null
+  if (status.trip?.id === position.tripId) status.trip.distanceNm = distanceNm ?? status.trip.distanceNm
+}
+
+// Actions from a socket carry its `shareToken`, which is null on the account's feed.
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState: { ...NO_ACCOUNT, link: null },
+  reducers: {
+    accountChanged (state, { payload: account }) {
+      if (state.account !== account) Object.assign(state, NO_ACCOUNT, { account })
+    },
+
+    alertsChosen (state, { payload }) { state.hasAlerts = payload },
+
+    linkOpened (state, { payload: { token, serverUrl } }) {
+      if (state.link?.token === token && state.link.serverUrl === serverUrl) return
+      state.link = { token, serverUrl, connection: 'connecting', status: null, offsetMs: 0 }
+    },
+
+    linkClosed (state) { state.link = null },
+
+    connectionChanged (state, { payload: { shareToken, connection } }) {
+      const feed = feedOf(state, shareToken)
+      if (!feed) return
+      feed.connection = connection
+      if (connection === 'dead') feed.status = null
+      save(state)
+    },
+
+    clockSynced (state, { payload: { shareToken, offsetMs } }) {
+      const feed = feedOf(state, shareToken)
+      if (feed) feed.offsetMs = offsetMs
+      save(state)
+    },
+
+    /** With `isComplete` the feed has just been joined: these are all its boats, and news may have been missed. */
+    statusesReceived (state, { payload: { shareToken, boats, isComplete } }) {
+      const feed = feedOf(state, shareToken)
+      if (!feed) return
+      feed.connection = 'live'
+      if (shareToken) {
+        feed.status = boats[0] ?? null
+      } else {
+        state.statuses = { ...isComplete ? {} : state.statuses, ...Object.fromEntries(boats.map(b => [b.boatId, b])) }
+        save(state)
+      }
+    },
+
+    /** Oldest first, maybe several of one boat. One that `isAhead` is not part of the track. */
+    positionsReceived (state, { payload: { shareToken, positions, contactAt } }) {
+      const feed = feedOf(state, shareToken)
+      for (const position of new Map(positions.map(each => [each.boatId, each])).values()) {
+        const status = shareToken ? feed?.status : state.statuses?.[position.boatId]
+        if (status) move(status, position, contactAt)
+      }
+    },
+
+    /** `{shareToken, boatId, tripId, from, to}`: that span of the trip has points which no position brought. */
+    trackChanged () {}
+  },
+  extraReducers: builder => builder.addCase(boatLost, (state, { payload: boatId }) => {
+    delete state.statuses?.[boatId]
+    delete state.savedStatuses[boatId]
+  })
+})
+
+export const {
+  accountChanged, alertsChosen, linkOpened, linkClosed, connectionChanged, clockSynced,
+  statusesReceived, positionsReceived, trackChanged
+} = liveSlice.actions
