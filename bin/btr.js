@@ -1,0 +1,22 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs'
+
+import { program } from 'commander'
+
+import { serve } from './commands/serve.js'
+
+// Each adds its command to the program, and imports what is slow to load only when it runs.
+const COMMANDS = [
+  serve
+]
+
+const { description, version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'))
+program.name('btr').description(description).version(version).showHelpAfterError('Add --help for usage.')
+for (const addCommand of COMMANDS) addCommand(program)
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  console.error(`btr: ${error.message || error.code}`)
+  process.exit(1)
+}

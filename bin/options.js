@@ -1,0 +1,14 @@
+import { InvalidArgumentError, Option } from 'commander'
+
+export const dataOption = () => new Option('--data <dir>', 'the server\'s data folder').default('./data').env('BTR_DATA')
+
+export function parsePort (text) {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('Use a port from 0 to 65535.')
+  return Number(text)
+}
+
+export function parseTime (text) {
+  const ms = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN
+  if (Number.isNaN(ms)) throw new InvalidArgumentError('Use an ISO 8601 time, such as 2026-06-21T12:00:00Z.')
+  return ms
+}

@@ -1,0 +1,93 @@
+import { UNITS } from '../../lib/format.js'
+import { RULES } from '../../lib/rules.js'
+import { ApiError, unauthorized } from '../http/errors.js'
+import { NO_CONTENT, TEXT, object, oneOf } from '../http/schemas.js'
+import { PASSWORD_RATE_LIMIT } from './passwordCheck.js'
+import { hashPassword } from './passwordHash.js'
+import { findUser, findUserByEmail, insertUser, normalizeEmail, toUser } from './users.js'
+
+const SETTINGS = { theme: oneOf(['light', 'dark', 'auto']), units: oneOf(Object.keys(UNITS)) }
+const SECRET = { type: 'string', maxLength: 1024 }
+const REFRESH = object({ refreshToken: SECRET }, ['refreshToken'])
+const USER = object({ id: TEXT, email: TEXT, displayName: TEXT, ...SETTINGS })
+export const SIGNED_IN = object({ user: USER, accessToken: TEXT, refreshToken: TEXT })
+
+export function accountRoutes (app) {
+  const { db, config, clock, sessions } = app
+  const signIn = async user => ({ user: toUser(user), ...await sessions.start(user.id) })
+
+  function replyWith (user) {
+    if (!user) throw unauthorized()
+    return toUser(user)
+  }
+
+  app.post('/auth/register', {
+    config: { access: 'anyone', rateLimit: PASSWORD_RATE_LIMIT },
+    schema: {
+      summary: 'Create an account and sign in. Where sign-up is closed, this needs the token of an invite',
+      body: object(
+        { email: RULES.email, password: RULES.password, displayName: RULES.displayName, inviteToken: SECRET },
+        ['email', 'password', 'displayName']
+      ),
+      response: { 200: SIGNED_IN }
+    }
+  }, async ({ body }) => {
+    if (!config.isSignUpOpen && !await app.signUp.isInvited({ ...body, email: normalizeEmail(body.email) })) {
+      throw new ApiError(403, 'sign_up_closed', 'This server takes new accounts by invitation only.')
+    }
+    const passwordHash = await hashPassword(body.password, config.passwordCost)
+    const user = await insertUser(db, { ...body, passwordHash }, clock.now())
+    if (!user) throw new ApiError(409, 'email_taken', 'This e-mail address has an account already. Sign in instead.')
+    return signIn(user)
+  })
+
+  app.post('/auth/login', {
+    config: { access: 'anyone', rateLimit: PASSWORD_RATE_LIMIT },
+    schema: {
+      summary: 'Sign in',
+      body: object({ email: SECRET, password: SECRET }, ['email', 'password']),
+      response: { 200: SIGNED_IN }
+    }
+  }, async request => {
+    const email = normalizeEmail(request.body.email)
+    const user = await findUserByEmail(db, email)
+    if (!await app.checkPassword(request, user ?? { email }, request.body.password)) {
+      throw new ApiError(401, 'wrong_credentials', 'The e-mail address or the password is wrong.')
+    }
+    return signIn(user)
+  })
+
+  app.post('/auth/refresh', {
+    config: { access: 'anyone', isFrequent: true },
+    schema: { summary: 'Trade a refresh token for new tokens. Safe to repeat', body: REFRESH, response: { 200: SIGNED_IN } }
+  }, async ({ body }) => {
+    const { userId, ...tokens } = await sessions.refresh(body.refreshToken)
+    return { user: replyWith(await findUser(db, userId)), ...tokens }
+  })
+
+  app.post('/auth/logout', {
+    config: { access: 'anyone' },
+    schema: { summary: 'End the session of a refresh token', body: REFRESH, response: NO_CONTENT }
+  }, async ({ body }, reply) => {
+    await sessions.endByToken(body.refreshToken)
+    return reply.code(204).send()
+  })
+
+  app.get('/me', {
+    config: { access: 'account' },
+    schema: { summary: 'The signed-in user', response: { 200: USER } }
+  }, async ({ session }) => replyWith(await findUser(db, session.userId)))
+
+  app.patch('/me', {
+    config: { access: 'account' },
+    schema: {
+      summary: 'Change the user\'s name, theme or units',
+      body: object({ displayName: RULES.displayName, ...SETTINGS }),
+      response: { 200: USER }
+    }
+  }, async ({ session, body: { displayName, theme, units } }) => {
+    const id = session.userId
+    const update = db.updateTable('users').set({ id, displayName: displayName?.trim(), theme, units }).where('id', '=', id)
+    return replyWith(await update.returningAll().executeTakeFirst())
+  })
+}

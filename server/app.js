@@ -1,0 +1,36 @@
+import { accounts } from './accounts/index.js'
+import { boats } from './boats/index.js'
+import { createClock } from './clock.js'
+import { database } from './db/index.js'
+import { createEvents } from './events.js'
+import { createHttpServer, http } from './http/index.js'
+import { points } from './points/index.js'
+import { trips } from './trips/index.js'
+import { workers } from './workers/index.js'
+
+// Fastify plugins, loaded in this order. Each may use what those before it decorate the app with.
+const DOMAINS = [
+  database,
+  workers,
+  http,
+  accounts,
+  boats,
+  trips,
+  points
+]
+
+/** The whole server for a config from `makeConfig`, migrated and ready to listen. */
+export async function buildApp (config) {
+  const app = createHttpServer(config)
+  app.decorate('config', config)
+  app.decorate('clock', createClock(config.startAt))
+  app.decorate('events', createEvents(app.log))
+  for (const domain of DOMAINS) app.register(domain)
+  try {
+    await app.ready()
+  } catch (error) {
+    await app.close()
+    throw error
+  }
+  return app
+}

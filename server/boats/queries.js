@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto'
+
+import { missingError, rememberDeleted } from '../db/deletedIds.js'
+import { locked } from '../db/kysely.js'
+import { notFound, readOnly } from '../http/errors.js'
+
+/** Selects the Boats that a user may see. */
+export function boatsOf (db, userId) {
+  return db.selectFrom('boatMembers')
+    .innerJoin('boats', 'boats.id', 'boatMembers.boatId')
+    .innerJoin('users', 'users.id', 'boats.ownerId')
+    .select(['boats.id', 'ownerId', 'users.displayName as ownerName', 'role', 'name', 'lengthM', 'mmsi'])
+    .where('boatMembers.userId', '=', userId)
+}
+
+export const listBoats = (db, userId) => boatsOf(db, userId).orderBy('boatMembers.createdAt').orderBy('boats.id').execute()
+
+/** The Boat with the user's role on it, or undefined for a stranger. */
+export const findBoat = (db, userId, boatId) => boatsOf(db, userId).where('boats.id', '=', boatId).executeTakeFirst()
+
+export async function requireMember (db, userId, boatId) {
+  const boat = await findBoat(db, userId, boatId)
+  if (!boat) throw notFound('boat')
+  return boat
+}
+
+export async function requireOwner (db, userId, boatId) {
+  const boat = await findBoat(db, userId, boatId)
+  if (!boat) throw await missingError(db, 'boat', boatId, userId)
+  if (boat.role !== 'owner') throw readOnly()
+  return boat
+}
+
+export async function insertBoat (trx, ownerId, { name, lengthM, mmsi }, now) {
+  const boatId = randomUUID()
+  await trx.insertInto('boats').values({ id: boatId, ownerId, name, lengthM, mmsi, createdAt: now }).execute()
+  await trx.insertInto('boatMembers').values({ boatId, userId: ownerId, role: 'owner', createdAt: now }).execute()
+  await trx.insertInto('boatContacts').values({ boatId }).execute()
+  return boatId
+}
+
+/** Deletes a boat with all that belongs to it, and announces that. */
+export async function deleteBoat ({ db, clock, events }, { id, ownerId }) {
+  const members = await db.transaction().execute(async trx => {
+    const boat = trx.selectFrom('boats').where('id', '=', id)
+    await locked(trx, boat.select('id')).execute()
+    // Uploads lock this row first, so taking it now cannot deadlock with them.
+    await trx.deleteFrom('boatContacts').where('boatId', '=', id).execute()
+    await rememberDeleted(trx, boat, ownerId, clock.now())
+    await rememberDeleted(trx, trx.selectFrom('trips').where('boatId', '=', id), ownerId, clock.now())
+    const members = await trx.deleteFrom('boatMembers').where('boatId', '=', id).returning('userId').execute()
+    await trx.deleteFrom('boats').where('id', '=', id).execute()
+    return members
+  })
+  events.emit('boatDeleted', { boatId: id, memberIds: members.map(member => member.userId) })
+}

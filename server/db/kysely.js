@@ -1,0 +1,39 @@
+import {
+  CamelCasePlugin, Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler,
+  SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler
+} from 'kysely'
+
+// SQLite does roll schema changes back, so a migration that is cut short leaves nothing behind.
+class TransactionalSqliteAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl () { return true }
+}
+
+const ENGINES = {
+  sqlite: { Adapter: TransactionalSqliteAdapter, Introspector: SqliteIntrospector, Compiler: SqliteQueryCompiler },
+  postgres: { Adapter: PostgresAdapter, Introspector: PostgresIntrospector, Compiler: PostgresQueryCompiler }
+}
+
+/** Names are camelCase in code and snake_case in the database. */
+export function createKysely (engine, driver) {
+  const { Adapter, Introspector, Compiler } = ENGINES[engine]
+  return new Kysely({
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new Adapter(),
+      createIntrospector: db => new Introspector(db),
+      createQueryCompiler: () => new Compiler()
+    }
+  })
+}
+
+/** A driver without transactions of its own, which hands each compiled query to `executeQuery`. */
+export function plainDriver (executeQuery) {
+  const nothing = async () => {}
+  return { init: nothing, acquireConnection: async () => ({ executeQuery }), releaseConnection: nothing, destroy: nothing }
+}
+
+export const engineOf = db => db.getExecutor().adapter instanceof PostgresAdapter ? 'postgres' : 'sqlite'
+
+/** Keeps the selected rows from other writers until the transaction ends. SQLite has one writer anyway. */
+export const locked = (trx, query, tables) => engineOf(trx) === 'postgres' ? query.forUpdate(tables) : query

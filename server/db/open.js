@@ -1,0 +1,34 @@
+import { mkdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import { migrate } from './migrate.js'
+import { IN_MEMORY, openSqlite } from './sqlite.js'
+
+export const sqliteFileIn = dataDir => join(dataDir, 'btr.sqlite')
+
+async function connect ({ databaseUrl, isInMemory, dataDir }) {
+  if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl)
+  if (isInMemory) return openSqlite(IN_MEMORY)
+  const file = sqliteFileIn(dataDir)
+  await mkdir(dataDir, { recursive: true, mode: 0o700 })
+  await writeFile(file, '', { flag: 'wx', mode: 0o600 }).catch(error => {
+    if (error.code !== 'EEXIST') throw error
+  })
+  return openSqlite(file)
+}
+
+/**
+ * The migrated database of a config, as `{ db, transact, close }`. `db` is Kysely.
+ * `transact(moduleUrl, input)` runs that module's default export, `(trx, input)`, as one transaction next to the
+ * database: on SQLite's own thread, where its statements cost the main thread nothing.
+ */
+export async function openDatabase (config) {
+  const database = await connect(config)
+  try {
+    await migrate(database.db)
+  } catch (error) {
+    await database.close()
+    throw error
+  }
+  return database
+}

@@ -1,0 +1,75 @@
+import { once } from 'node:events'
+import { Worker } from 'node:worker_threads'
+
+import { createCaller } from './calls.js'
+import { createKysely } from './kysely.js'
+
+export const IN_MEMORY = ':memory:'
+
+async function startThread (file, isWriter) {
+  const worker = new Worker(new URL('./sqliteThread.js', import.meta.url), { workerData: { file, isWriter } })
+  const call = createCaller(worker)
+  // Only a failure to open is caught. A thread that dies later takes the process with it, to be restarted.
+  const opening = new AbortController()
+  await Promise.race([call({ sql: 'select 1' }), once(worker, 'exit', opening)])
+  opening.abort()
+  return {
+    call,
+    async stop () {
+      await call({ close: true })
+      await worker.terminate()
+    }
+  }
+}
+
+/** Returns `takeTurn()`, which waits for those before it and resolves to the function that ends the turn. */
+function createTurns () {
+  let last = Promise.resolve()
+  return () => new Promise(resolve => {
+    last = last.then(() => new Promise((_resolve) => resolve(_resolve)))
+  })
+}
+
+/** Writes take turns on one thread. Reads have another, so they do not wait for a commit. */
+export async function openSqlite (file) {
+  const writer = await startThread(file, true)
+  const reader = file === IN_MEMORY ? null : await startThread(file, false)
+  const takeTurn = createTurns()
+
+  async function write (message) {
+    const endTurn = await takeTurn()
+    return writer.call(message).finally(endTurn)
+  }
+
+  const db = createKysely('sqlite', {
+    async init () {},
+    async acquireConnection () {
+      return {
+        endTurn: null,
+        executeQuery ({ sql, parameters, query }) {
+          if (this.endTurn) return writer.call({ sql, parameters })
+          return reader && query.kind === 'SelectQueryNode' ? reader.call({ sql, parameters }) : write({ sql, parameters })
+        }
+      }
+    },
+    async beginTransaction (connection) {
+      connection.endTurn = await takeTurn()
+      await writer.call({ sql: 'begin immediate' })
+    },
+    commitTransaction: () => writer.call({ sql: 'commit' }),
+    rollbackTransaction: () => writer.call({ sql: 'rollback' }),
+    async releaseConnection (connection) { connection.endTurn?.() },
+    async destroy () {}
+  })
+
+  return {
+    db,
+    transact: (task, input) => write({ task: task.href, input }),
+    async close () {
+      await db.destroy()
+      await takeTurn()
+      await reader?.stop()
+      await writer.stop()
+    }
+  }
+}

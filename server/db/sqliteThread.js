@@ -1,0 +1,61 @@
+// One SQLite connection on a thread of its own, so that waiting for the disk never holds up requests.
+import { parentPort, workerData } from 'node:worker_threads'
+
+import Database from 'better-sqlite3'
+import { LRUCache } from 'lru-cache'
+
+import { answerCalls } from './calls.js'
+
+const { file, isWriter } = workerData
+
+const sqlite = new Database(file, { timeout: 10_000 })
+if (isWriter) {
+  sqlite.pragma('auto_vacuum = INCREMENTAL')
+  sqlite.pragma('journal_mode = WAL')
+  sqlite.pragma('synchronous = FULL')
+  sqlite.pragma('wal_autocheckpoint = 8000')
+  sqlite.pragma(`journal_size_limit = ${64 * 2 ** 20}`)
+} else {
+  sqlite.pragma('query_only = ON')
+}
+
+const statements = new LRUCache({
+  maxSize: 500_000,
+  sizeCalculation: (statement, sql) => sql.length,
+  memoMethod: sql => sqlite.prepare(sql)
+})
+
+function executeQuery ({ sql, parameters = [] }) {
+  // After some faults, such as a full disk, SQLite has rolled back by itself.
+  if (sql === 'rollback' && !sqlite.inTransaction) return { rows: [] }
+  const statement = statements.memo(sql)
+  if (statement.reader) return { rows: statement.all(parameters) }
+  return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) }
+}
+
+const tasks = new Map()
+
+async function loadTask (url) {
+  const [{ createKysely, plainDriver }, task] = await Promise.all([import('./kysely.js'), import(url)])
+  const trx = createKysely('sqlite', plainDriver(executeQuery))
+  tasks.set(url, input => task.default(trx, input))
+}
+
+async function transact ({ task, input }) {
+  if (!tasks.has(task)) await loadTask(task)
+  executeQuery({ sql: 'begin immediate' })
+  try {
+    const result = await tasks.get(task)(input)
+    executeQuery({ sql: 'commit' })
+    return result
+  } catch (error) {
+    executeQuery({ sql: 'rollback' })
+    throw error
+  }
+}
+
+answerCalls(parentPort, message => {
+  if (message.sql) return executeQuery(message)
+  if (message.task) return transact(message)
+  if (message.close) sqlite.close()
+})

@@ -1,0 +1,35 @@
+import { EventEmitter } from 'node:events'
+
+/**
+ * What the server announces once it is committed. Payloads survive JSON, so they can pass between processes.
+ * Times are in ms, except inside `trip`, which is a Trip as the API sends it.
+ *
+ *   points         { boatId, tripId, position, points, addedCount, addedFrom, isLate, distanceNm, pointCount,
+ *                    maxSogKn, lastPointAt, contactAt, batteryPercent, stationarySince }
+ *                  `position` is the boat's new latest position, or null if the upload did not move it.
+ *                  `points` are the newest 20 of those added, and `addedFrom` is the time of the oldest added.
+ *                  `isLate` says that a newer position was known already.
+ *   position       The same for a live-only position, which adds nothing to the track.
+ *   tripChanged    { boatId, trip, change: 'started'|'closed'|'edited' }
+ *   tripDeleted    { boatId, tripId }
+ *   boatChanged    { boatId, ownerId, isNew }
+ *   boatDeleted    { boatId, memberIds }
+ *   sessionEnded   { userId, sessionId }
+ *   resync         Events may have been missed, so whatever was learnt from them must be read again.
+ */
+export function createEvents (log) {
+  const events = new EventEmitter({ captureRejections: true }).setMaxListeners(0)
+  const report = (err, event) => log.error({ err, event }, 'An event listener failed')
+  events[EventEmitter.captureRejectionSymbol] = report
+
+  // The change is already committed, so a listener's fault must not fail the request that made it.
+  events.emit = (event, ...payload) => {
+    try {
+      return EventEmitter.prototype.emit.call(events, event, ...payload)
+    } catch (error) {
+      report(error, event)
+      return true
+    }
+  }
+  return events
+}

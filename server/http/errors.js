@@ -1,0 +1,20 @@
+/** A refusal that the client is told as `{code, message}`. */
+export class ApiError extends Error {
+  constructor (statusCode, code, message, retryAfterS) {
+    super(message)
+    Object.assign(this, { statusCode, code, retryAfterS })
+  }
+}
+
+export const invalid = message => new ApiError(400, 'invalid_input', message)
+export const unauthorized = () => new ApiError(401, 'unauthorized', 'Sign in to continue.')
+export const readOnly = () => new ApiError(403, 'read_only', 'This boat is shared with you to view. Only its owner can do that.')
+export const notFound = noun => new ApiError(404, 'not_found', `There is no such ${noun}.`)
+export const gone = noun => new ApiError(410, 'deleted', `This ${noun} has been deleted.`)
+export const busy = () => new ApiError(503, 'busy', 'The server is busy. Try again in a moment.', 5)
+
+export function tooMany (waitMs) {
+  const seconds = Math.ceil(waitMs / 1000)
+  const wait = seconds > 90 ? `${Math.ceil(seconds / 60)} min` : `${seconds} s`
+  return new ApiError(429, 'too_many_requests', `Too many attempts. Try again in ${wait}.`, seconds)
+}

@@ -1,0 +1,41 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import fastifyStatic from '@fastify/static'
+
+import { ApiError } from './errors.js'
+
+const route = { config: { access: 'anyone' }, schema: { hide: true } }
+
+async function readPage (portalDir) {
+  try {
+    return await readFile(join(portalDir, 'index.html'), 'utf8')
+  } catch (error) {
+    if (error.code !== 'ENOENT') throw error
+    throw new ApiError(404, 'portal_missing', 'The portal has not been built. Run "npm start" to build it.')
+  }
+}
+
+export async function servePortal (app) {
+  const { portalDir } = app.config
+  await app.register(fastifyStatic, { root: portalDir, serve: false, preCompressed: true, suppressWarning: true })
+
+  /** Sends the portal's page, as `edit(html)` changes it. */
+  app.decorateReply('sendPortal', async function (edit = html => html) {
+    const html = edit(await readPage(portalDir))
+    await this.helmet()
+    return this.type('text/html; charset=utf-8').header('x-robots-tag', 'noindex, nofollow').send(html)
+  })
+
+  app.get('/', route, (request, reply) => reply.redirect('/app/'))
+  app.get('/app', route, (request, reply) => reply.redirect('/app/'))
+  app.get('/robots.txt', route, (request, reply) => reply.send('User-agent: *\nDisallow: /app/\n'))
+
+  app.get('/app/*', route, (request, reply) => {
+    const path = request.params['*']
+    const isFile = /\.\w+$/.test(path) && path !== 'index.html'
+    if (!isFile) return reply.sendPortal()
+    // Vite names what it puts in assets/ after the content.
+    return reply.sendFile(path, path.startsWith('assets/') ? { maxAge: '1y', immutable: true } : {})
+  })
+}

@@ -1,0 +1,22 @@
+// Parts for the routes' JSON Schemas, which validate requests, shape replies and make /openapi.json.
+import { toIso } from '../../lib/time.js'
+
+export const TEXT = { type: 'string' }
+export const NUMBER = { type: 'number' }
+export const COUNT = { type: 'integer' }
+export const FLAG = { type: 'boolean' }
+export const ID = { type: 'string', format: 'uuid', description: 'Use a UUID.' }
+export const TIME = {
+  type: 'string',
+  format: 'date-time',
+  description: 'Use an ISO 8601 time from 1970 to 2199 with its zone, such as 2026-06-21T12:00:00Z.'
+}
+export const NO_CONTENT = { 204: { type: 'null', description: 'Done' } }
+
+export const object = (properties, required = []) => ({ type: 'object', properties, required })
+export const list = items => ({ type: 'array', items })
+export const oneOf = values => ({ type: 'string', enum: values })
+export const orNull = schema => ({ ...schema, type: [schema.type, 'null'], ...schema.enum && { enum: [...schema.enum, null] } })
+
+export const isoOrNull = ms => ms == null ? null : toIso(ms)
+export const msOrNull = iso => iso == null ? null : Date.parse(iso)

@@ -1,0 +1,47 @@
+import Ajv from 'ajv'
+
+import { invalid } from './errors.js'
+
+const DATE_TIME = /^(?:19[7-9]|2[01]\d)\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{1,9})?(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/
+
+// Date.parse would read 30 February as a day in March.
+function isDateTime (text) {
+  if (!DATE_TIME.test(text)) return false
+  const day = +text[8] * 10 + +text[9]
+  return day <= 28 || day <= new Date(Date.UTC(+text.slice(0, 4), +text.slice(5, 7), 0)).getUTCDate()
+}
+
+const FORMATS = { 'date-time': isDateTime, uuid: /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i }
+
+/** Addresses hold only text, so their values are converted. In a body, null or "5" never becomes a number. */
+export function createValidatorCompiler () {
+  const options = { formats: FORMATS, useDefaults: true, removeAdditional: true, allowUnionTypes: true, verbose: true }
+  const bodies = new Ajv(options)
+  const addresses = new Ajv({ ...options, coerceTypes: 'array' })
+  return ({ schema, httpPart }) => (httpPart === 'body' ? bodies : addresses).compile(schema)
+}
+
+export function describeInvalid ([{ instancePath, keyword, params, parentSchema, message }], part) {
+  const path = instancePath.split('/').slice(1)
+  if (keyword === 'required') return invalid(`${[...path, params.missingProperty].join('.')} is missing.`)
+  const field = path.join('.') || `The ${part}`
+  if (parentSchema?.description) return invalid(`${field}: ${parentSchema.description}`)
+  if (keyword === 'enum') return invalid(`${field} must be one of: ${params.allowedValues.map(String).join(', ')}.`)
+  return invalid(`${field} ${message}.`)
+}
+
+const BYTE_ORDER_MARK = 0xfeff
+
+/** An empty body counts as none. NUL is refused here for every route, because PostgreSQL cannot store it. */
+export function parseJsonBody (request, bytes, done) {
+  const text = bytes.toString()
+  if (text === '') return done(null, undefined)
+  if (text.includes('\\u0000') && /(?<!\\)(\\\\)*\\u0000/.test(text)) return done(invalid('Text cannot hold a NUL character.'))
+  let body
+  try {
+    body = JSON.parse(text.charCodeAt(0) === BYTE_ORDER_MARK ? text.slice(1) : text)
+  } catch {
+    return done(invalid('The body is not valid JSON.'))
+  }
+  done(null, body)
+}

@@ -1,0 +1,17 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../lib/time.js'
+
+// docs/server.md states these. Limits per address are wide, because a marina or a carrier shares one.
+export const LIMITS = {
+  bodyBytes: 256 * 1024,
+  requestMs: 2 * MINUTE_MS,
+  requestsPerAccountPerMinute: 60_000,
+  passwordChecksPerAddressPerMinute: 300,
+  waitingPasswordChecks: 200,
+  wrongPasswords: { perAccountAndAddress: 10, perAccount: 100, windowMs: 15 * MINUTE_MS },
+  waitingPoints: 500_000,
+  waitingJobs: 500,
+  boatsPerAccount: 1000,
+  pointsPerRead: { usual: 5000, most: 20_000 },
+  accessTokenMs: HOUR_MS,
+  idleSessionMs: 400 * DAY_MS
+}

@@ -1,0 +1,54 @@
+// What was last heard from each boat. Times are in ms.
+import { MINUTE_MS } from '../../lib/time.js'
+import { packPoint, unpack } from './packing.js'
+
+const IDS_PER_QUERY = 5000
+
+export const toContact = ({ boatId, tripId, position, contactAt, batteryPercent, stationarySince }) =>
+  ({ boatId, tripId, position: position && unpack(position)[0], contactAt, batteryPercent, stationarySince })
+
+/**
+ * A Map from boat id to `{ boatId, tripId, position, contactAt, batteryPercent, stationarySince }`.
+ * `tripId` is the trip that `position` came from. All but `boatId` are null until the boat has been heard.
+ */
+export async function readContacts (db, boatIds) {
+  const contacts = new Map()
+  for (let i = 0; i < boatIds.length; i += IDS_PER_QUERY) {
+    const ids = boatIds.slice(i, i + IDS_PER_QUERY)
+    const rows = await db.selectFrom('boatContacts').selectAll().where('boatId', 'in', ids).execute()
+    for (const row of rows) contacts.set(row.boatId, toContact(row))
+  }
+  return contacts
+}
+
+/** Applies an upload, whose newest point is `newest`, to `contact`. Returns whether that is the boat's position now. */
+export function hear (contact, { tripId, receivedAt, batteryPercent, stationarySince }, newest) {
+  const known = contact.position
+  // A position from a clock that ran far ahead would otherwise hide every true one after it.
+  const moves = !!newest && (!known || newest.t > known.t || (known.t > receivedAt + MINUTE_MS && newest.t !== known.t))
+  if (moves) Object.assign(contact, { tripId, position: newest })
+  contact.contactAt = receivedAt
+
+  // A backlog says how things stood then, not now.
+  const isCurrent = moves || (contact.tripId === tripId && (!newest || newest.t === known.t))
+  if (isCurrent) contact.stationarySince = stationarySince
+  if (isCurrent || contact.tripId === tripId) contact.batteryPercent = batteryPercent ?? (moves ? null : contact.batteryPercent)
+  return moves
+}
+
+/** If the boat's position came from a trip that was just deleted, falls back on the newest point that is left. */
+export async function forgetPosition (trx, boatId, deletedTripId) {
+  const newest = await trx.selectFrom('trips').innerJoin('tracks', 'tracks.tripId', 'trips.id')
+    .select(['tripId', 'tail', 'lastPointAt'])
+    .where('boatId', '=', boatId).where('tail', 'is not', null)
+    .orderBy('lastPointAt', 'desc').limit(1).executeTakeFirst()
+  await trx.updateTable('boatContacts')
+    .set({
+      tripId: newest?.tripId ?? null,
+      position: newest ? packPoint(unpack(newest.tail).at(-1)) : null,
+      contactAt: newest?.lastPointAt ?? null,
+      batteryPercent: null,
+      stationarySince: null
+    })
+    .where('boatId', '=', boatId).where('tripId', '=', deletedTripId).execute()
+}

@@ -1,0 +1,77 @@
+import { Readable } from 'node:stream'
+
+import { CSV_HEADER } from '../../lib/track/csv.js'
+import { COUNT, NO_CONTENT, TEXT, list, msOrNull, object } from '../http/schemas.js'
+import { END_REASON } from '../trips/schemas.js'
+import { createGroupCommit } from './groupCommit.js'
+import { POINT, POINTS_QUERY, POINTS_UPLOAD, POSITION_UPLOAD, toRange } from './schemas.js'
+
+const RENDER_POINTS = new URL('./renderPoints.js', import.meta.url)
+
+async function * csvOf (workers, tripId) {
+  yield CSV_HEADER
+  for (let from = null; ;) {
+    const { text, lastPointAt } = await workers.run(RENDER_POINTS, { format: 'csvPage', tripId, from })
+    if (lastPointAt === undefined) return
+    yield text
+    from = lastPointAt + 1
+  }
+}
+
+export async function points (app) {
+  const { clock, workers } = app
+  const commits = createGroupCommit(app)
+  app.addHook('onClose', commits.finish)
+
+  function store ({ params, body }, points, isLiveOnly) {
+    return commits.store({
+      tripId: params.id,
+      count: points.length,
+      isLiveOnly,
+      receivedAt: clock.now(),
+      batteryPercent: body.batteryPercent ?? null,
+      stationarySince: msOrNull(body.stationarySince)
+    }, points)
+  }
+
+  app.post('/trips/:id/points', {
+    config: { access: 'tripRecorder', isFrequent: true },
+    schema: {
+      summary: 'Add points to a trip. The reply comes once they are on disk, and a repeat adds nothing',
+      body: POINTS_UPLOAD,
+      response: { 200: object({ acknowledged: COUNT, endReason: END_REASON }) }
+    }
+  }, async request => {
+    const { points } = request.body
+    const endReason = await store(request, points, false)
+    return { acknowledged: points.length, endReason: endReason ?? undefined }
+  })
+
+  app.post('/trips/:id/position', {
+    config: { access: 'tripRecorder', isFrequent: true },
+    schema: {
+      summary: 'Show the boat\'s position ahead of a backlog, without adding it to the track',
+      body: POSITION_UPLOAD,
+      response: NO_CONTENT
+    }
+  }, async (request, reply) => {
+    await store(request, [request.body.position], true)
+    return reply.code(204).send()
+  })
+
+  app.get('/trips/:id/points', {
+    config: { access: 'tripMember' },
+    schema: { summary: 'A trip\'s points, oldest first', querystring: POINTS_QUERY, response: { 200: list(POINT) } }
+  }, async ({ trip, query }, reply) => {
+    const { text } = await workers.run(RENDER_POINTS, { format: 'json', tripId: trip.id, ...toRange(query) })
+    return reply.type('application/json').send(text)
+  })
+
+  app.get('/trips/:id/export.csv', {
+    config: { access: 'tripMember' },
+    schema: { summary: 'A trip as CSV', response: { 200: { content: { 'text/csv': { schema: TEXT } } } } }
+  }, ({ trip }, reply) => reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="trip-${trip.startAt.slice(0, 10)}.csv"`)
+    .send(Readable.from(csvOf(workers, trip.id), { objectMode: false })))
+}

@@ -1,0 +1,47 @@
+import { unpack } from './packing.js'
+
+const CHUNKS_PER_PAGE = 64
+const END_OF_TIME = Number.MAX_SAFE_INTEGER
+
+/**
+ * Up to `limit` packed chunks `{ lastPointAt, points }` that reach `from` or later, and after them the track's tail.
+ * One statement reads both, so that a tail which is sealed meanwhile is not missed.
+ */
+export function readChunks (db, tripId, from, limit) {
+  const sealed = db.selectFrom('trackChunks').select(['lastPointAt', 'points'])
+    .where('tripId', '=', tripId).where('lastPointAt', '>=', from).orderBy('lastPointAt').limit(limit)
+  const tail = db.selectFrom('tracks').select(['lastPointAt', 'tail as points'])
+    .where('tripId', '=', tripId).where('lastPointAt', '>=', from)
+  return db.selectFrom(sealed.as('sealed')).selectAll().unionAll(tail).orderBy('lastPointAt').execute()
+}
+
+/**
+ * A trip's points with `from <= t <= to` (ms), oldest first, as arrays of a few thousand.
+ * It holds no connection between pages, and works with a worker's `db` too.
+ */
+export async function * readPoints (db, tripId, { from, to } = {}) {
+  from = Math.ceil(Math.max(from ?? -END_OF_TIME, -END_OF_TIME))
+  to ??= END_OF_TIME
+  while (from <= Math.min(to, END_OF_TIME)) {
+    const chunks = await readChunks(db, tripId, from, CHUNKS_PER_PAGE)
+    const points = []
+    for (const chunk of chunks.slice(0, CHUNKS_PER_PAGE)) {
+      unpack(chunk.points, points)
+      if (chunk.lastPointAt >= to) break
+    }
+    const wanted = points.filter(point => point.t >= from && point.t <= to)
+    if (wanted.length > 0) yield wanted
+    if (chunks.length <= CHUNKS_PER_PAGE) return
+    from = points.at(-1).t + 1
+  }
+}
+
+/** The first `limit` of the points that `readPoints` gives. */
+export async function listPoints (db, tripId, { from, to, limit }) {
+  let points = []
+  for await (const page of readPoints(db, tripId, { from, to })) {
+    points = points.concat(page)
+    if (points.length >= limit) break
+  }
+  return points.slice(0, limit)
+}

@@ -1,0 +1,68 @@
+import fastifyPlugin from 'fastify-plugin'
+
+import { RULES } from '../../lib/rules.js'
+import { requireOwner } from '../boats/queries.js'
+import { gone } from '../http/errors.js'
+import { ID, NO_CONTENT, list, object, orNull } from '../http/schemas.js'
+import { defineTripAccess } from './access.js'
+import { deleteTrip, putTrip, setNote } from './changes.js'
+import { findTrip, listTrips } from './queries.js'
+import { TRIP, TRIP_TO_PUT } from './schemas.js'
+
+function fromBody ({ mode, deviceId, deviceName, takeOver, ...body }) {
+  const startAt = Date.parse(body.startAt)
+  // A phone's clock can step back during a trip, and a refusal would leave that trip open for ever.
+  const endAt = body.endAt ? Math.max(startAt, Date.parse(body.endAt)) : null
+  return { mode, startAt, endAt, endReason: endAt === null ? null : body.endReason ?? 'manual', deviceId, deviceName, takeOver }
+}
+
+export const trips = fastifyPlugin(async app => {
+  const { db } = app
+  defineTripAccess(app)
+
+  async function reread (id) {
+    const trip = await findTrip(db, id)
+    if (!trip) throw gone('trip')
+    return trip
+  }
+
+  app.put('/trips/:id', {
+    config: { access: 'tripOwnerOrNew' },
+    schema: {
+      summary: 'Start a trip, change its mode or close it. A repeat never reopens a trip or changes its boat',
+      params: object({ id: ID }),
+      body: TRIP_TO_PUT,
+      response: { 200: TRIP }
+    }
+  }, async ({ params: { id }, session, boat, body }) => {
+    boat ??= await requireOwner(db, session.userId, body.boatId)
+    await putTrip(app, { id, boatId: boat.id, ...fromBody(body) })
+    return reread(id)
+  })
+
+  app.get('/boats/:id/trips', {
+    config: { access: 'boatMember' },
+    schema: { summary: 'A boat\'s trips, newest first', response: { 200: list(TRIP) } }
+  }, ({ boat }) => listTrips(db, boat.id))
+
+  app.get('/trips/:id', {
+    config: { access: 'tripMember' },
+    schema: { summary: 'One trip', response: { 200: TRIP } }
+  }, async ({ trip }) => trip)
+
+  app.patch('/trips/:id', {
+    config: { access: 'tripOwner' },
+    schema: { summary: 'Set the skipper\'s note', body: object({ note: orNull(RULES.note) }, ['note']), response: { 200: TRIP } }
+  }, async ({ trip, body }) => {
+    await setNote(app, trip.id, body.note?.trim() || null)
+    return reread(trip.id)
+  })
+
+  app.delete('/trips/:id', {
+    config: { access: 'tripOwner' },
+    schema: { summary: 'Delete a trip with its points and links', response: NO_CONTENT }
+  }, async ({ trip, boat }, reply) => {
+    await deleteTrip(app, trip, boat.ownerId)
+    return reply.code(204).send()
+  })
+})

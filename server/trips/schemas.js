@@ -1,0 +1,34 @@
+import { MODES } from '../../lib/track/point.js'
+import { COUNT, FLAG, ID, NUMBER, TEXT, TIME, object, oneOf, orNull } from '../http/schemas.js'
+
+const MODE = oneOf(Object.keys(MODES))
+const LABEL = orNull({ type: 'string', maxLength: 200 })
+export const END_REASON = oneOf(['manual', 'stationary', 'takeover'])
+
+export const TRIP = object({
+  id: TEXT,
+  boatId: TEXT,
+  mode: MODE,
+  state: oneOf(['recording', 'closed']),
+  startAt: TEXT,
+  endAt: orNull(TEXT),
+  endReason: orNull(END_REASON),
+  deviceId: orNull(TEXT),
+  deviceName: orNull(TEXT),
+  note: orNull(TEXT),
+  distanceNm: NUMBER,
+  pointCount: COUNT,
+  maxSogKn: orNull(NUMBER),
+  lastPointAt: orNull(TEXT)
+})
+
+export const TRIP_TO_PUT = object({
+  boatId: ID,
+  mode: MODE,
+  startAt: TIME,
+  endAt: orNull(TIME),
+  endReason: orNull(END_REASON),
+  deviceId: LABEL,
+  deviceName: LABEL,
+  takeOver: FLAG
+}, ['boatId', 'mode', 'startAt'])

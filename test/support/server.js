@@ -1,0 +1,57 @@
+import { buildApp } from '../../server/app.js'
+import { makeConfig } from '../../server/config.js'
+import { createClient } from './serverClient.js'
+import { createDatabase } from './serverDatabase.js'
+
+export { PASSWORD, sail } from './serverClient.js'
+
+export const IS_POSTGRES = !!process.env.TEST_DATABASE_URL
+
+/**
+ * The real server in this process, on a free port: in memory, or on a new PostgreSQL database when
+ * TEST_DATABASE_URL is set. `overrides` replace fields of server/config.js. A second server on the same
+ * PostgreSQL database is `startServer({ databaseUrl: first.app.config.databaseUrl })`.
+ * Beside the helpers of serverClient.js it has `app`, `url`, `clock`, `logs`, `addViewer` and `close`.
+ */
+export async function startServer (overrides = {}) {
+  const database = IS_POSTGRES && !('databaseUrl' in overrides) ? await createDatabase() : null
+  const logs = []
+  const app = await buildApp({
+    ...makeConfig({ memory: true, port: 0, logLevel: 'debug' }, {}),
+    databaseUrl: database?.url ?? null,
+    passwordCost: { N: 16, r: 1, p: 1 },
+    logStream: {
+      write (line) {
+        logs.push(line)
+        if (process.env.TEST_LOG) process.stderr.write(line)
+      }
+    },
+    ...overrides
+  })
+  await app.listen({ host: '127.0.0.1', port: app.config.port })
+  const client = createClient(app.localUrl(), app.clock.now)
+
+  return {
+    ...client,
+    app,
+    url: app.localUrl(),
+    clock: app.clock,
+    logs,
+
+    /** A new account that may view the boat, without going through an invite. */
+    async addViewer (boat, fields) {
+      const account = await client.signUp({ displayName: 'Crew', ...fields })
+      const member = { boatId: boat.id, userId: account.user.id, role: 'viewer', createdAt: app.clock.now() }
+      await app.db.insertInto('boatMembers').values(member).execute()
+      return account
+    },
+
+    async close () {
+      client.disconnect()
+      const closing = app.close()
+      app.server.closeAllConnections()
+      await closing
+      await database?.drop()
+    }
+  }
+}
