@@ -1,0 +1,49 @@
+import { isJump } from '../track/distance.js'
+import { toPoint } from '../track/point.js'
+import { createTimeCheck, undoRollover } from './time.js'
+
+/** Worse than this, a position comes from mobile masts or an approximate-location permission. */
+export const MAX_ACCURACY_M = 200
+
+const MAX_VOTES = 10
+
+function isUsable ({ t, lat, lon, accuracyM }) {
+  return [t, lat, lon].every(Number.isFinite) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 &&
+    (lat !== 0 || lon !== 0) && !(accuracyM > MAX_ACCURACY_M)
+}
+
+// Fixes vote on where the boat is, so that a wrong first fix cannot make the right ones look like jumps.
+function createJumpCheck () {
+  let believed = null
+  let rival = null
+  const join = (camp, fix) => camp && !isJump(camp.fix, fix) && { fix, votes: Math.min(camp.votes + 1, MAX_VOTES) }
+
+  return fix => {
+    const joined = join(believed, fix)
+    if (!joined) {
+      rival = join(rival, fix) || { fix, votes: 1 }
+      if (believed && rival.votes <= believed.votes && rival.votes < MAX_VOTES) return true
+    }
+    believed = joined || rival
+    rival = null
+    return false
+  }
+}
+
+/**
+ * Returns a function that takes each raw fix and the device's clock, and gives the clean fixes to act on:
+ * usually that one, sometimes none, or several that were held back.
+ * A clean fix is `{point, accuracyM, receivedAt, isJump}`.
+ */
+export function createFixFilter () {
+  const checkTime = createTimeCheck()
+  const checkJump = createJumpCheck()
+
+  return (raw, nowMs) => {
+    if (!isUsable(raw)) return []
+    return checkTime({ ...raw, t: undoRollover(Math.round(raw.t), nowMs), receivedAt: nowMs }).map(fix => {
+      const point = toPoint(fix)
+      return { point, accuracyM: fix.accuracyM ?? null, receivedAt: fix.receivedAt, isJump: checkJump(point) }
+    })
+  }
+}

@@ -1,0 +1,40 @@
+import { backoffMs } from '../../../lib/backoff.js'
+import { MINUTE_MS } from '../../../lib/time.js'
+import { isRetryHint } from '../launch/index.js'
+import { selectAccount, selectIsSignedIn } from '../session/selectors.js'
+import { isPassing } from '../session/serverClient.js'
+import { setActiveBoat } from '../settings/slice.js'
+import { createBoat, listBoats } from './boats.js'
+import { serverApi } from './serverApi.js'
+
+/** Keeps the list of boats current while someone is signed in, since every screen depends on it. */
+export function startBoatList ({ dispatch, getState, listen, watch }) {
+  let subscription
+  watch(state => selectIsSignedIn(state) && selectAccount(state), account => {
+    subscription?.unsubscribe()
+    subscription = account ? dispatch(listBoats.initiate()) : null
+  })
+
+  listen(createBoat.matchFulfilled, ({ payload: boat }) => {
+    dispatch(serverApi.util.updateQueryData('listBoats', undefined, boats => {
+      if (!boats.some(({ id }) => id === boat.id)) boats.push(boat)
+    }))
+    dispatch(setActiveBoat(boat.id))
+  })
+
+  let timer
+  let failures = 0
+  function refetch () {
+    clearTimeout(timer)
+    if (selectIsSignedIn(getState())) subscription?.refetch()
+  }
+  listen(isRetryHint, refetch)
+  listen(listBoats.matchFulfilled, () => { failures = 0 })
+  listen(listBoats.matchRejected, ({ payload: error }) => {
+    if (!error || !isPassing(error)) return
+    clearTimeout(timer)
+    timer = setTimeout(refetch, backoffMs(++failures, 2 * MINUTE_MS))
+  })
+
+  return () => clearTimeout(timer)
+}

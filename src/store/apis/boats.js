@@ -1,0 +1,29 @@
+import { createAction, createSelector } from '@reduxjs/toolkit'
+
+import { KEPT_OFFLINE } from './offlineCopies.js'
+import { serverApi } from './serverApi.js'
+
+export const { endpoints: { listBoats, createBoat, updateBoat, deleteBoat } } = serverApi.injectEndpoints({
+  endpoints: build => ({
+    listBoats: build.query({ query: () => ({ path: '/boats' }), providesTags: ['Boats'], ...KEPT_OFFLINE }),
+    createBoat: build.mutation({ query: body => ({ method: 'POST', path: '/boats', body }), invalidatesTags: ['Boats'] }),
+    updateBoat: build.mutation({
+      query: ({ id, ...body }) => ({ method: 'PATCH', path: `/boats/${id}`, body }),
+      invalidatesTags: ['Boats']
+    }),
+    deleteBoat: build.mutation({ query: id => ({ method: 'DELETE', path: `/boats/${id}` }), invalidatesTags: ['Boats'] })
+  })
+})
+
+/** Its payload is the id of a boat that this account can no longer see. Whatever holds its data drops it. */
+export const boatLost = createAction('boats/lost')
+
+const selectBoatsQuery = listBoats.select()
+
+/** The account's own and shared boats, or undefined until they are first known. */
+export const selectBoats = state => selectBoatsQuery(state).data
+
+export const selectActiveBoat = createSelector(
+  [selectBoats, state => state.settings.activeBoatId],
+  (boats = [], id) => boats.find(boat => boat.id === id) ?? boats.find(boat => boat.role === 'owner') ?? boats[0] ?? null
+)

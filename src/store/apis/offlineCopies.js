@@ -1,0 +1,45 @@
+import { selectAccount } from '../session/selectors.js'
+import { serverApi } from './serverApi.js'
+
+// Android refuses rows near 2 MB. Lists are newest first, so the oldest entries are left out.
+const MAX_ENTRIES = 3000
+
+const prefixOf = account => `copy/${account}/`
+
+// Copies are a convenience: the server has the originals, so a failure here is not worth a word.
+const ignore = () => {}
+
+/**
+ * Spread into a query whose argument is a boat's id, or nothing. Its last reply is saved on the device,
+ * and shown until the server gives a new one.
+ */
+export const KEPT_OFFLINE = {
+  keepUnusedDataFor: Infinity,
+
+  onQueryStarted (arg, { dispatch, getState, getCacheEntry, queryFulfilled, extra: { device: { storage } } }) {
+    const account = selectAccount(getState())
+    const { endpointName } = getCacheEntry()
+    const key = `${prefixOf(account)}${endpointName}/${arg ?? ''}`
+    const isCurrent = () => account && selectAccount(getState()) === account
+    const isWanted = () => isCurrent() && getCacheEntry().data === undefined
+
+    async function restore () {
+      const text = isWanted() && await storage.getItem(key)
+      if (!text || !isWanted()) return
+      dispatch(serverApi.util.upsertQueryEntries([{ endpointName, arg, value: JSON.parse(text) }], { keepRequestState: true }))
+    }
+
+    const save = ({ data }) =>
+      isCurrent() && storage.setItem(key, JSON.stringify(Array.isArray(data) ? data.slice(0, MAX_ENTRIES) : data))
+
+    restore().catch(ignore)
+    queryFulfilled.then(save).catch(ignore)
+  }
+}
+
+/** Removes an account's copies, but for those of `keptBoats` if given. */
+export function pruneCopies (storage, account, keptBoats) {
+  const keptArgs = keptBoats ? ['', ...keptBoats.map(boat => boat.id)] : []
+  const isStale = key => key.startsWith(prefixOf(account)) && !keptArgs.includes(key.slice(key.lastIndexOf('/') + 1))
+  return storage.getAllKeys().then(keys => storage.removeMany(keys.filter(isStale))).catch(ignore)
+}

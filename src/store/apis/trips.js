@@ -1,0 +1,38 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { toIso } from '../../../lib/time.js'
+import { selectLocalTrips } from '../queue/selectors.js'
+import { KEPT_OFFLINE } from './offlineCopies.js'
+import { serverApi } from './serverApi.js'
+
+export const { endpoints: { listTrips, getTrip, deleteTrip, setTripNote } } = serverApi.injectEndpoints({
+  endpoints: build => ({
+    listTrips: build.query({ query: boatId => ({ path: `/boats/${boatId}/trips` }), providesTags: ['Trips'], ...KEPT_OFFLINE }),
+    getTrip: build.query({ query: id => ({ path: `/trips/${id}` }), providesTags: ['Trips'] }),
+    deleteTrip: build.mutation({ query: id => ({ method: 'DELETE', path: `/trips/${id}` }), invalidatesTags: ['Trips'] }),
+    setTripNote: build.mutation({
+      query: ({ id, note }) => ({ method: 'PATCH', path: `/trips/${id}`, body: { note } }),
+      invalidatesTags: ['Trips']
+    })
+  })
+})
+
+function toListed ({ id, boatId, mode, startAt, endAt, endReason, pointCount, distanceNm, maxSogKn, waiting, refused }) {
+  const times = { startAt: toIso(startAt), endAt: endAt && toIso(endAt), state: endAt ? 'closed' : 'recording' }
+  return { id, boatId, mode, ...times, endReason, pointCount, distanceNm, maxSogKn, isOnDevice: true, waiting, refused }
+}
+
+/**
+ * A boat's trips, newest first: the server's list with this device's unfinished uploads laid over it.
+ * Those have `isOnDevice`, and counts of points `waiting` and `refused`.
+ */
+export const selectBoatTrips = createSelector(
+  [(state, boatId) => listTrips.select(boatId)(state).data, selectLocalTrips, (state, boatId) => boatId],
+  (listed = [], local, boatId) => {
+    const own = local.filter(trip => trip.boatId === boatId)
+    if (own.length === 0) return listed
+    const trips = new Map(listed.map(trip => [trip.id, trip]))
+    for (const trip of own) trips.set(trip.id, { ...trips.get(trip.id), ...toListed(trip) })
+    return [...trips.values()].sort((a, b) => a.startAt < b.startAt ? 1 : -1)
+  }
+)

@@ -1,0 +1,90 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+
+import { serverApi } from './apis/serverApi.js'
+import { launched } from './launch/index.js'
+import { createPersistence } from './persistence.js'
+import { createPages } from './queue/pages.js'
+import { createReducer } from './reducers.js'
+import { APP_SERVICES } from './services.js'
+import { createServerClient } from './session/serverClient.js'
+
+// A listener that throws is reported by the middleware and stops no other.
+function createHooks (listeners, getState) {
+  const listen = (trigger, effect) =>
+    listeners.startListening({ matcher: trigger.match ?? trigger, effect: action => effect(action) })
+
+  function watch (selector, effect) {
+    let value = selector(getState())
+    const stop = listen(() => selector(getState()) !== value, () => {
+      const previous = value
+      value = selector(getState())
+      return effect(value, previous)
+    })
+    effect(value, undefined)
+    return stop
+  }
+
+  const until = (selector, timeoutMs) => new Promise(resolve => {
+    if (selector(getState())) return resolve()
+    const timer = timeoutMs && setTimeout(finish, timeoutMs)
+    const stop = listen(() => selector(getState()), finish)
+    function finish () {
+      clearTimeout(timer)
+      resolve(stop())
+    }
+  })
+
+  return { listen, watch, until }
+}
+
+/**
+ * The whole app but its screens, on the given device.
+ *
+ * Thunks get one context as their extra argument, and services get the same as their only one:
+ * - `device`, `dispatch`, `getState`, `server` (the HTTP client), `persistence` and `pages`;
+ * - `listen(actionCreator or matcher, effect)`;
+ * - `watch(selector, effect)`, called now and on each change, with the new and the previous value;
+ * - `until(selector, timeoutMs?)`, a promise;
+ * - `delayLaunch(promise)`, for what a service must load before the first screen.
+ *
+ * Services start once the saved state is loaded, and may return a function that stops them.
+ */
+export function createAppStore (device, services = APP_SERVICES) {
+  const loading = []
+  const context = { device, delayLaunch: promise => loading.push(promise) }
+  const persistence = context.persistence = createPersistence(context)
+  context.pages = createPages(context)
+  const listeners = createListenerMiddleware()
+
+  const store = configureStore({
+    reducer: createReducer(persistence),
+    middleware: defaults => defaults({ thunk: { extraArgument: context }, immutableCheck: false, serializableCheck: false })
+      .prepend(listeners.middleware)
+      .concat(serverApi.middleware),
+    // The default waits for an animation frame, and none comes with the screen off.
+    enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
+    devTools: false
+  })
+  const { dispatch, getState } = store
+  Object.assign(context, { dispatch, getState }, createHooks(listeners, getState))
+  context.server = createServerClient(context)
+
+  let stops = []
+  const ready = persistence.start(store).then(async () => {
+    stops = services.map(start => start(context))
+    await Promise.all(loading)
+    dispatch(launched())
+  })
+
+  async function dispose () {
+    await ready
+    listeners.clearListeners()
+    for (const stop of stops) stop?.()
+    dispatch(serverApi.util.resetApiState())
+    await Promise.all([persistence.flush(), context.pages.flush()])
+  }
+
+  return { store, ready, dispose }
+}
+
+export { selectIsReady } from './launch/index.js'

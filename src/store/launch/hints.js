@@ -1,0 +1,21 @@
+import { selectServerUrl } from '../session/selectors.js'
+import { networkChanged, visibilityChanged } from './index.js'
+
+export function startHints ({ device, dispatch, watch, persistence }) {
+  dispatch(visibilityChanged(device.screen.isVisible()))
+  const stopScreen = device.screen.watch(isVisible => {
+    dispatch(visibilityChanged(isVisible))
+    if (!isVisible) persistence.flush()
+  })
+
+  let stopNetwork
+  watch(selectServerUrl, serverUrl => {
+    stopNetwork?.()
+    stopNetwork = serverUrl ? device.network.watch(serverUrl, isConnected => dispatch(networkChanged(isConnected))) : null
+  })
+
+  return () => {
+    stopScreen()
+    stopNetwork?.()
+  }
+}

@@ -1,0 +1,24 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit'
+
+// The state of this run of the app: loaded or not, in front or not, and whether its storage works.
+export const launchSlice = createSlice({
+  name: 'launch',
+  initialState: { isReady: false, isVisible: false, isReadable: true, unwritable: { state: false, points: false } },
+  reducers: {
+    launched (state) { state.isReady = true },
+    visibilityChanged (state, { payload }) { state.isVisible = payload },
+    networkChanged () {},
+    storageReadChanged (state, { payload }) { state.isReadable = payload },
+    storageWriteChanged (state, { payload }) { Object.assign(state.unwritable, payload) }
+  }
+})
+
+export const { launched, visibilityChanged, networkChanged, storageReadChanged, storageWriteChanged } = launchSlice.actions
+
+/** Matches the moments at which whatever waits for the server should try again at once. */
+export const isRetryHint = action => isAnyOf(visibilityChanged, networkChanged)(action) && action.payload
+
+export const selectIsReady = state => state.launch.isReady
+export const selectIsVisible = state => state.launch.isVisible
+export const selectIsStorageUnreadable = state => !state.launch.isReadable
+export const selectIsStorageFull = ({ launch }) => launch.unwritable.state || launch.unwritable.points

@@ -1,0 +1,91 @@
+import { createMigrate, getStoredState, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
+
+import { backoffMs, sleep } from '../../lib/backoff.js'
+import { storageReadChanged, storageWriteChanged } from './launch/index.js'
+
+/** Saves slices with redux-persist, each under its own key, without its ways of losing them. */
+export function createPersistence (context) {
+  const { storage } = context.device
+  const configs = new Map()
+  const unwritten = new Map()
+  let persistor
+  let isLeading = false
+
+  // redux-persist takes a failed read for an empty store and then overwrites it, so reads never fail.
+  async function readSurely (read) {
+    for (let failures = 1; ; failures++) {
+      try {
+        const value = await read()
+        if (failures > 1) context.dispatch(storageReadChanged(true))
+        return value
+      } catch {
+        context.dispatch(storageReadChanged(false))
+        await sleep(backoffMs(failures))
+      }
+    }
+  }
+
+  // A write that fails goes again with the next one.
+  async function write (changes) {
+    for (const [key, value] of changes) unwritten.set(key, value)
+    const entries = [...unwritten]
+    if (entries.length === 0) return
+    const wasFailing = context.getState().launch.unwritable.state
+    try {
+      await storage.setMany(Object.fromEntries(entries))
+      for (const [key, value] of entries) if (unwritten.get(key) === value) unwritten.delete(key)
+      if (wasFailing) context.dispatch(storageWriteChanged({ state: false }))
+    } catch {
+      if (!wasFailing) context.dispatch(storageWriteChanged({ state: true }))
+    }
+  }
+
+  async function read (key) {
+    const config = configs.get(key)
+    return config.migrate(await getStoredState(config).catch(() => undefined), config.version)
+  }
+
+  return {
+    readSurely,
+    read,
+
+    /**
+     * `fields` are saved. `migrations` maps each format version from 2 on to the function that upgrades to it.
+     * A slice that `belongsToLeader` is loaded and saved only by the browser tab that records.
+     */
+    persist (key, reducer, { fields, migrations = {}, belongsToLeader = false }) {
+      const config = {
+        key,
+        whitelist: fields,
+        version: Math.max(1, ...Object.keys(migrations)),
+        migrate: createMigrate(migrations),
+        timeout: 0,
+        storage: {
+          getItem: name => readSurely(() => storage.getItem(name)),
+          setItem: async (name, value) => (isLeading || !belongsToLeader) && write([[name, value]])
+        },
+        belongsToLeader,
+        getStoredState: belongsToLeader ? async () => undefined : undefined
+      }
+      configs.set(key, config)
+      return persistReducer(config, reducer)
+    },
+
+    start: store => new Promise(resolve => { persistor = persistStore(store, null, resolve) }),
+
+    async lead (isStillWanted) {
+      for (const { key, belongsToLeader } of configs.values()) {
+        if (belongsToLeader) context.dispatch({ type: REHYDRATE, key, payload: await read(key) })
+      }
+      if (isStillWanted()) isLeading = true
+    },
+
+    resign () { isLeading = false },
+
+    /** redux-persist writes from a timer, which Android freezes in the background. This writes now. */
+    async flush () {
+      await persistor.flush()
+      await write([])
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import { createFixFilter } from '../../../lib/fixes/filter.js'
+import { SECOND_MS } from '../../../lib/time.js'
+import { selectIsVisible } from '../launch/index.js'
+import { selectReadiness } from '../readiness/selectors.js'
+import { selectIsOnDuty } from '../recording/selectors.js'
+import { atMostEvery, ticked, tickIfDue } from '../time/index.js'
+import { selectSilenceMs } from './selectors.js'
+import { fixReceived, locationFailed, watchChanged } from './slice.js'
+
+const REWATCH_MS = 30 * SECOND_MS
+
+const selectIsLocationNeeded = state =>
+  selectIsOnDuty(state) || (state.position.isWantedOnScreen && selectIsVisible(state))
+
+const selectPermission = state => `${selectReadiness(state)?.location} ${selectReadiness(state)?.isLocationOn}`
+
+/** The app's one location watch. Whatever needs fixes listens for `fixReceived`. */
+export function startLocationWatch ({ device, dispatch, getState, listen, watch }) {
+  const filter = createFixFilter()
+  let stop = null
+
+  function onFix (raw) {
+    for (const fix of filter(raw, device.now())) dispatch(fixReceived(fix))
+    dispatch(tickIfDue())
+  }
+
+  function rewatch () {
+    stop?.()
+    stop = selectIsLocationNeeded(getState())
+      ? device.location.watch(onFix, ({ code }) => dispatch(locationFailed(code)))
+      : null
+  }
+
+  watch(selectIsLocationNeeded, isNeeded => {
+    dispatch(watchChanged(isNeeded ? device.now() : null))
+    rewatch()
+  })
+
+  // A watch that began without permission, or with location switched off, stays dead on Android.
+  watch(selectPermission, () => stop && rewatch())
+  const rewatchAfterSilence = atMostEvery(REWATCH_MS, device, rewatch)
+  listen(ticked, () => selectSilenceMs(getState()) >= REWATCH_MS && rewatchAfterSilence())
+
+  return () => stop?.()
+}

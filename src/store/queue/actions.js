@@ -1,0 +1,33 @@
+import { MAX_BATCH_POINTS } from '../../../lib/track/point.js'
+import { selectIsSignedIn } from '../session/selectors.js'
+import { selectIsDrained, selectIsLeading, selectIsReachable } from './selectors.js'
+import { leadWanted, retryRequested, tripFinished, uploadWanted } from './slice.js'
+
+/** In the portal, takes the queue from whichever tab holds it. */
+export const takeLead = () => async (dispatch, getState, { until }) => {
+  if (!selectIsLeading(getState())) dispatch(leadWanted())
+  await until(selectIsLeading)
+}
+
+/** Sends a trip's refused points again, or without a trip just tries now. */
+export const retryUpload = tripId => tripId ? retryRequested({ tripId }) : uploadWanted()
+
+/** Throws away what the device still holds of a closed trip. */
+export const discardLocalTrip = tripId => async (dispatch, getState, { pages, persistence }) => {
+  if (!getState().queue.trips[tripId]?.endAt) return
+  await pages.removeTrip(tripId)
+  dispatch(tripFinished(tripId))
+  await persistence.flush()
+}
+
+/** Resolves once the server has everything, cannot be reached, or the time is up. */
+export const drainQueue = ({ withinMs }) => (dispatch, getState, { until }) =>
+  until(state => selectIsDrained(state) || !selectIsReachable(state) || !selectIsSignedIn(state), withinMs)
+
+/** An async iterable of arrays: those points of a trip that the device still holds, oldest first. */
+export const readLocalPoints = tripId => (dispatch, getState, { pages }) => (async function * () {
+  const end = getState().queue.heads[tripId]?.stored ?? 0
+  for (let from = 0; from < end; from += MAX_BATCH_POINTS) {
+    yield await pages.readPoints(tripId, from, Math.min(end, from + MAX_BATCH_POINTS))
+  }
+})()

@@ -1,0 +1,25 @@
+import { legNm } from '../../../lib/track/distance.js'
+import { PAGE_POINTS } from './pageFormat.js'
+
+// A head is a trip's newest page: `{stored, totals, lead, points}`. `stored` is the number of the next point,
+// and `lead` holds the last points before the page.
+
+export const lastPointOf = head => head.points.at(-1) ?? head.lead.at(-1) ?? null
+
+/** Whether the next point begins a new page. */
+export const isFull = head => head.stored % PAGE_POINTS === 0
+
+export function withPoint (head, point) {
+  const { stored, totals, lead, points } = head
+  const last = lastPointOf(head)
+  return {
+    stored: stored + 1,
+    totals: {
+      pointCount: totals.pointCount + 1,
+      distanceNm: totals.distanceNm + (last ? legNm(last, point) : 0),
+      maxSogKn: point.sogKn === null ? totals.maxSogKn : Math.max(totals.maxSogKn ?? 0, point.sogKn)
+    },
+    lead: isFull(head) ? [...lead, ...points].slice(-2) : lead,
+    points: isFull(head) ? [point] : [...points, point]
+  }
+}

@@ -1,0 +1,102 @@
+import { toIso } from '../../../lib/time.js'
+import { toWire } from '../../../lib/track/point.js'
+import { selectBattery } from '../readiness/selectors.js'
+import { selectStationarySince } from '../recording/selectors.js'
+import { closedByServer } from '../recording/slice.js'
+import { isPassing, UNREACHABLE } from '../session/serverClient.js'
+import { PAGE_POINTS, pageKey, pageOf } from './pageFormat.js'
+import { batchAcknowledged, batchRefused, serverTold, tripFinished, tripRefused } from './slice.js'
+
+const READ_ATTEMPTS = 4
+const UNREADABLE = { code: 'unreadable', message: 'This device could not read these points from its storage.' }
+
+const isRefusal = error => !!error && !isPassing(error) && error.status !== 401
+
+/** The uploader's jobs, by the `kind` that nextJob.js gives. Each resolves to an error if it must be tried again. */
+export function createJobs ({ dispatch, getState, server, pages }) {
+  const retold = new Set()
+  let readFailures = 0
+
+  function news (trip) {
+    const since = trip.endAt === null && selectStationarySince(getState())
+    return { batteryPercent: selectBattery(getState())?.percent, stationarySince: since ? toIso(since) : undefined }
+  }
+
+  // The newest page stays, since recording goes on from it after a restart.
+  function removeSentPages (tripId, from, to) {
+    const { trips: { [tripId]: trip }, heads } = getState().queue
+    if (!trip) return
+    const keys = []
+    for (let number = Math.max(0, pageOf(from) - 1); number < Math.min(pageOf(heads[tripId].stored - 1), pageOf(to) + 1); number++) {
+      const end = (number + 1) * PAGE_POINTS
+      const isHeld = trip.setAside.some(range => range.from < end && range.to > end - PAGE_POINTS)
+      if (end >= from && end <= trip.sent && !isHeld) keys.push(pageKey(tripId, number))
+    }
+    pages.remove(keys)
+  }
+
+  async function tell ({ trip, told }) {
+    const { id: tripId, boatId, mode, deviceId, deviceName, takeOver, endReason } = trip
+    const end = told === 'closed' && { endAt: toIso(trip.endAt), endReason }
+    const body = { boatId, mode, startAt: toIso(trip.startAt), deviceId, deviceName, takeOver, ...end }
+    const { data, error } = await server.request({ method: 'PUT', path: `/trips/${tripId}`, body })
+    if (isRefusal(error)) dispatch(tripRefused({ tripId, ...error }))
+    else if (data?.id !== tripId) return error ?? UNREACHABLE
+    else dispatch(serverTold({ tripId, told }))
+    if (data?.state === 'closed') dispatch(closedByServer({ tripId, endReason: data.endReason }))
+  }
+
+  // A refusal is left for the batches to meet.
+  async function position ({ trip, position }) {
+    const body = { position: toWire(position), ...news(trip) }
+    const { error } = await server.request({ method: 'POST', path: `/trips/${trip.id}/position`, body })
+    return isRefusal(error) ? undefined : error
+  }
+
+  function refuse (range, error) {
+    const { tripId } = range
+    if (error.status === 410) return dispatch(tripRefused({ tripId, ...error }))
+    // A server that was restored from a backup may not know the trip. Telling it again costs one request.
+    if (error.status !== 404 || retold.has(tripId)) return dispatch(batchRefused({ ...range, ...error }))
+    retold.add(tripId)
+    dispatch(serverTold({ tripId, told: null }))
+  }
+
+  async function batch ({ trip, from, to }) {
+    const tripId = trip.id
+    // After a failed read, a page at a time, so that a damaged one holds back no other.
+    if (readFailures > 0) to = Math.min(to, (pageOf(from) + 1) * PAGE_POINTS)
+    const points = await pages.readPoints(tripId, from, to).catch(() => null)
+    readFailures = points ? 0 : (readFailures + 1) % READ_ATTEMPTS
+    if (!points) {
+      if (readFailures > 0) return UNREADABLE
+      dispatch(batchRefused({ tripId, from, to, ...UNREADABLE }))
+      return
+    }
+
+    const { data, error } = points.length === 0
+      ? { data: { acknowledged: 0 } }
+      : await server.request({ method: 'POST', path: `/trips/${tripId}/points`, body: { points: points.map(toWire), ...news(trip) } })
+    if (isRefusal(error)) {
+      refuse({ tripId, from, to }, error)
+      return
+    }
+    if (data?.acknowledged !== points.length) return error ?? UNREACHABLE
+
+    retold.delete(tripId)
+    dispatch(batchAcknowledged({ tripId, from, to }))
+    removeSentPages(tripId, from, to)
+    if (data.endReason) dispatch(closedByServer({ tripId, endReason: data.endReason }))
+  }
+
+  async function finish ({ trip }) {
+    try {
+      await pages.removeTrip(trip.id)
+      dispatch(tripFinished(trip.id))
+    } catch {
+      return UNREADABLE
+    }
+  }
+
+  return { tell, position, batch, finish }
+}

@@ -1,0 +1,30 @@
+import { planChanged } from '../recording/slice.js'
+import { loadQueue } from './load.js'
+import { leadWanted, queueHandedOver, queueLoaded } from './slice.js'
+
+/** Loads the queue once this is the one tab that may record and upload. On a phone that is at once. */
+export function startLeadership (context) {
+  const { device, dispatch, getState, listen, persistence, delayLaunch } = context
+  let term = 0
+
+  async function load () {
+    const thisTerm = ++term
+    await persistence.lead(() => term === thisTerm)
+    const { recording: { plan }, queue } = getState()
+    const loaded = await loadQueue(context, queue.trips, plan?.tripId)
+    if (term !== thisTerm) return
+    // A kill can fall between the saving of the plan and that of its trip.
+    if (plan?.tripId && loaded.trips[plan.tripId]?.endAt !== null) dispatch(planChanged(null))
+    dispatch(queueLoaded(loaded))
+  }
+
+  function resign () {
+    term++
+    persistence.resign()
+    dispatch(queueHandedOver())
+  }
+
+  const lock = device.tabs.lead({ onGained: () => delayLaunch(load()), onLost: resign })
+  listen(leadWanted, () => lock.takeOver())
+  return () => lock.release()
+}

@@ -1,0 +1,41 @@
+import { MAX_BATCH_POINTS } from '../../../lib/track/point.js'
+import { lastPointOf } from './head.js'
+import { selectLocalTrips, toTell } from './selectors.js'
+
+function nextBatch (trip, head) {
+  const { from, to } = trip.setAside.find(range => range.isRetrying) ?? { from: trip.sent, to: head.stored }
+  return { kind: 'batch', trip, from, to: Math.min(to, from + MAX_BATCH_POINTS) }
+}
+
+/**
+ * What the uploader should do next, or null. `ahead` is the last position sent ahead: `{t, isLastJob}`.
+ *
+ * 1. Tell the server of each trip, oldest first. The newest is called closed only after its last point.
+ * 2. Behind a backlog, send the newest position ahead, so that the crew sees the boat at once.
+ * 3. Send the oldest batch.
+ * 4. Clear away trips that the server has whole.
+ */
+export function nextJob (state, ahead) {
+  const all = selectLocalTrips(state)
+  const trips = all.filter(trip => !trip.refusal)
+  const newest = trips.at(-1)
+
+  for (const trip of trips) {
+    const told = trip === newest && trip.waiting > 0 && trip.told !== 'closed' ? trip.mode : toTell(trip)
+    if (trip.told !== told) return { kind: 'tell', trip, told }
+  }
+
+  const oldest = trips.find(trip => trip.waiting > 0)
+  if (oldest) {
+    const batch = nextBatch(oldest, state.queue.heads[oldest.id])
+    const head = state.queue.heads[newest.id]
+    const position = head.stored > newest.sent && lastPointOf(head)
+    const isBehind = oldest !== newest || batch.to < head.stored
+    // On a slow link there is always a newer position, so a batch must follow each.
+    const goesAhead = position && isBehind && position.t !== ahead?.t && !ahead?.isLastJob
+    return goesAhead ? { kind: 'position', trip: newest, position } : batch
+  }
+
+  const done = all.find(trip => trip.endAt !== null && trip.refused === 0 && (trip.told === 'closed' || trip.refusal))
+  return done ? { kind: 'finish', trip: done } : null
+}

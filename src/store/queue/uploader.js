@@ -1,0 +1,75 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+
+import { backoffMs } from '../../../lib/backoff.js'
+import { MINUTE_MS, SECOND_MS } from '../../../lib/time.js'
+import { isRetryHint, networkChanged } from '../launch/index.js'
+import { selectIsSignedIn } from '../session/selectors.js'
+import { sessionChanged } from '../session/slice.js'
+import { createJobs } from './jobs.js'
+import { nextJob } from './nextJob.js'
+import { selectIsLeading, selectIsReachable } from './selectors.js'
+import { modeChanged, pointStored, queueLoaded, reachChanged, retryRequested, tripClosed, tripOpened, uploadWanted } from './slice.js'
+
+const MAX_RETRY_AFTER_MS = 5 * MINUTE_MS
+
+/** Works through the queue one request at a time. What the network says of itself only hurries it. */
+export function startUploader (context) {
+  const { device, dispatch, getState, listen } = context
+  const jobs = createJobs(context)
+  let isRunning = false
+  let isStopped = false
+  let failures = 0
+  let pause = null
+  let ahead = null
+
+  function setReachable (isReachable) {
+    if (selectIsReachable(getState()) !== isReachable) dispatch(reachChanged(isReachable))
+  }
+
+  function takeJob () {
+    const state = getState()
+    return !isStopped && !pause && selectIsLeading(state) && selectIsSignedIn(state) && nextJob(state, ahead)
+  }
+
+  function waitAfter ({ status, retryAfterS = 0 }) {
+    const waitMs = Math.max(backoffMs(++failures), Math.min(retryAfterS * SECOND_MS, MAX_RETRY_AFTER_MS))
+    if (!isStopped) pause = { since: device.now(), waitMs, timer: setTimeout(resume, waitMs) }
+    if (status !== undefined) setReachable(false)
+  }
+
+  async function run () {
+    if (isRunning) return
+    isRunning = true
+    try {
+      for (let job = takeJob(); job; job = takeJob()) {
+        ahead = { t: job.position?.t ?? ahead?.t, isLastJob: job.kind === 'position' }
+        const error = await jobs[job.kind](job)
+        if (error) {
+          ahead = null
+          waitAfter(error)
+        } else if (job.kind !== 'finish') {
+          if (job.kind === 'batch') failures = 0
+          setReachable(true)
+        }
+      }
+    } finally {
+      isRunning = false
+    }
+  }
+
+  function resume () {
+    clearTimeout(pause?.timer)
+    pause = null
+    return run()
+  }
+
+  // A new point also ends a pause that is over, in case the timer is frozen.
+  listen(pointStored, () => pause && Math.abs(device.now() - pause.since) >= pause.waitMs ? resume() : run())
+  listen(isAnyOf(queueLoaded, tripOpened, modeChanged, tripClosed, retryRequested, uploadWanted, sessionChanged, isRetryHint), resume)
+  listen(networkChanged, ({ payload: isConnected }) => (!isConnected || !isRunning) && setReachable(isConnected))
+
+  return () => {
+    isStopped = true
+    clearTimeout(pause?.timer)
+  }
+}

@@ -1,0 +1,97 @@
+import { SECOND_MS } from '../../../lib/time.js'
+import { selectFix } from '../position/selectors.js'
+import { drainQueue, takeLead } from '../queue/actions.js'
+import { lastPointOf } from '../queue/head.js'
+import { modeChanged, tripClosed, tripOpened } from '../queue/slice.js'
+import { checkReadiness, requestReadiness } from '../readiness/actions.js'
+import { selectCanLocate, selectReadiness } from '../readiness/selectors.js'
+import { selectAccount } from '../session/selectors.js'
+import { deviceNamed, selectDeviceId } from '../settings/slice.js'
+import { selectLastEnd, selectPlan } from './selectors.js'
+import { endNoted, planChanged, windingUp } from './slice.js'
+
+const WIND_UP_MS = 60 * SECOND_MS
+
+const NO_LOCATION = { code: 'location_denied', message: 'Recording needs permission to use your location.' }
+
+// Trips go by the fixes' time, as their points do, even where the device's clock is wrong.
+function fixTimeNow (state, device) {
+  const fix = selectFix(state)
+  return Math.round(device.now() + (fix ? fix.point.t - fix.receivedAt : 0))
+}
+
+export const openTrip = (plan, { startAt, takeOver } = {}) => (dispatch, getState, { device, persistence }) => {
+  if (!selectDeviceId(getState())) dispatch(deviceNamed(device.newId()))
+  const { account, boatId, mode } = plan
+  const id = device.newId()
+  startAt ??= fixTimeNow(getState(), device)
+  dispatch(tripOpened({ id, account, boatId, mode, startAt, takeOver, deviceId: selectDeviceId(getState()), deviceName: device.name }))
+  dispatch(planChanged({ ...plan, tripId: id, restingAt: null }))
+  dispatch(endNoted(null))
+  return persistence.flush()
+}
+
+export const closeTrip = (tripId, endReason, endAt) => (dispatch, getState, { device }) => {
+  const { trips, heads } = getState().queue
+  endAt = Math.max(endAt ?? fixTimeNow(getState(), device), trips[tripId].startAt, lastPointOf(heads[tripId])?.t ?? 0)
+  dispatch(tripClosed({ tripId, endAt, endReason }))
+}
+
+/** Ends the plan. The phone stays awake until the last points are sent, or cannot be. */
+export const endRecording = (endReason, endAt) => async (dispatch, getState, { persistence, pages }) => {
+  const plan = selectPlan(getState())
+  if (!plan) return
+  dispatch(windingUp(true))
+  dispatch(planChanged(null))
+  if (plan.tripId) dispatch(closeTrip(plan.tripId, endReason, endAt))
+  await Promise.all([persistence.flush(), pages.flush()])
+  dispatch(drainQueue({ withinMs: WIND_UP_MS })).then(persistence.flush).then(() => dispatch(windingUp(false)))
+}
+
+export const stopRecording = () => dispatch => {
+  dispatch(endNoted(null))
+  return dispatch(endRecording('manual'))
+}
+
+/** Changes `mode` or `restartsWhenMoving` of the running recording. */
+export const changeRecording = changes => (dispatch, getState, { persistence }) => {
+  const plan = selectPlan(getState())
+  if (!plan) return
+  dispatch(planChanged({ ...plan, ...changes }))
+  if (plan.tripId && changes.mode) dispatch(modeChanged({ tripId: plan.tripId, mode: changes.mode }))
+  return persistence.flush()
+}
+
+/**
+ * Starts a trip, asking for permissions first if need be. `takeOver` ends another device's trip on the same boat.
+ * A trip of this boat that another tab is recording moves to this tab. Resolves to `{error}`, absent on success.
+ */
+export const startRecording = ({ boatId, mode, restartsWhenMoving = false, takeOver }) => async (dispatch, getState, { device }) => {
+  await dispatch(checkReadiness())
+  if (selectReadiness(getState()) && !selectCanLocate(getState())) {
+    await dispatch(requestReadiness('location'))
+    // A browser may grant it for one visit, and go on reporting that it has not been asked.
+    const mayYetAsk = device.platform === 'web' && selectReadiness(getState()).location === 'unasked'
+    if (!selectCanLocate(getState()) && !mayYetAsk) return { error: NO_LOCATION }
+  }
+
+  await dispatch(takeLead())
+  const running = selectPlan(getState())
+  if (running?.tripId && running.boatId === boatId) {
+    await dispatch(changeRecording({ mode, restartsWhenMoving }))
+    return {}
+  }
+  if (running?.tripId) dispatch(closeTrip(running.tripId, 'manual'))
+  await dispatch(openTrip({ account: selectAccount(getState()), boatId, mode, restartsWhenMoving }, { takeOver }))
+  return {}
+}
+
+/** After a trip ended by itself, starts another like it. */
+export const continueRecording = () => async (dispatch, getState) => {
+  const end = selectLastEnd(getState())
+  if (!end) return {}
+  const { boatId, mode, restartsWhenMoving } = end.plan
+  return dispatch(startRecording({ boatId, mode, restartsWhenMoving, takeOver: end.reason === 'takeover' || undefined }))
+}
+
+export const dismissLastEnd = () => endNoted(null)

@@ -1,0 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectIsLeading, selectLocalTrips } from '../queue/selectors.js'
+import { selectAccount } from '../session/selectors.js'
+
+/** `{boatId, mode, restartsWhenMoving, tripId}` while recording is on, else null. No `tripId`: waiting to move. */
+export const selectPlan = state => selectIsLeading(state) ? state.recording.plan : null
+
+/** The trip being recorded, as `selectLocalTrips` gives it, or null. */
+export const selectRecordingTrip = createSelector(
+  [selectPlan, selectLocalTrips],
+  (plan, trips) => trips.find(trip => trip.id === plan?.tripId) ?? null
+)
+
+/** Whether the app must keep running, and keep its location watch, with the screen off. */
+export const selectIsOnDuty = state => selectPlan(state) !== null || state.recording.isWindingUp
+
+export const selectStationarySince = state => state.recording.stationarySince
+
+/** `{reason, at, plan}` after a trip ended by itself, until the skipper has seen to it. */
+export function selectLastEnd (state) {
+  const { lastEnd } = state.recording
+  return selectIsLeading(state) && lastEnd?.plan.account === selectAccount(state) ? lastEnd : null
+}

@@ -1,0 +1,91 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { formatCount } from '../../../lib/format.js'
+import { selectIsStorageFull } from '../launch/index.js'
+import { selectIsLocationDenied, selectSilenceMs } from '../position/selectors.js'
+import { selectRefusedCount } from '../queue/selectors.js'
+import { selectBattery, selectReadiness, selectReadinessSteps } from '../readiness/selectors.js'
+import { selectIsSessionExpired } from '../session/selectors.js'
+import { selectLastEnd, selectPlan } from './selectors.js'
+import { NO_GPS_AFTER_MS } from './status.js'
+
+const LOW_BATTERY_PERCENTS = [5, 15]
+
+const STEP_WARNINGS = {
+  locationOn: ['Location is switched off', 'Nothing is recorded until you switch it on.'],
+  location: ['Location is not allowed', 'Nothing is recorded until you allow it.'],
+  precise: ['Location is only approximate', 'Allow precise location, or nothing is recorded.'],
+  always: ['Recording works only while the app is open', 'Allow location “always” to record with the screen off.'],
+  battery: ['The phone may stop the recording', 'Set battery use to unrestricted, or the track can get gaps.'],
+  powerSaver: ['Battery saver is on', 'It can switch GPS off with the screen.'],
+  notifications: ['Notifications are off', 'You will not hear it if recording stops.']
+}
+const STEPS_THAT_STOP_FIXES = ['locationOn', 'location', 'precise']
+
+function endWarning ({ reason, plan }) {
+  if (reason === 'takeover') return ['Another device took over', 'This one has stopped recording.']
+  if (reason !== 'stationary') return ['The trip was closed elsewhere', 'This device has stopped recording.']
+  const next = plan.restartsWhenMoving ? 'A new trip starts when the boat moves.' : 'Recording has stopped.'
+  return ['Trip ended after 30 minutes stationary', next]
+}
+
+const warning = (id, [title, message], rest) => ({ id, title, message, ...rest })
+
+function * underWay (steps, isBrowser, isDenied, isServiceRefused, isSilent, batteryPercent, isExpired) {
+  // A browser that was asked for one visit only keeps reporting the permission as not given.
+  const undone = steps.filter(({ step, isDone }) => step === 'location' && isBrowser ? isDenied : !isDone && STEP_WARNINGS[step])
+  const cause = undone.find(({ step }) => STEPS_THAT_STOP_FIXES.includes(step))
+  if (cause) {
+    yield warning(cause.step, STEP_WARNINGS[cause.step], { remedy: 'guide', isAudible: true })
+  } else if (isSilent) {
+    yield warning('noGps', ['No GPS', 'Nothing is being recorded. Give the device a view of the sky.'], { isAudible: true })
+  }
+  if (batteryPercent) {
+    yield warning(`battery${batteryPercent}`, [`Battery at ${batteryPercent} % or less`, 'Charge it, or recording will stop.'], { isAudible: true })
+  }
+  if (isExpired) {
+    yield warning('signedOut', ['Sign in again', 'Recording goes on, but the crew cannot see the boat.'], { isAudible: true })
+  }
+  if (isBrowser) {
+    yield warning('always', ['Recording works only while this page is open', 'Keep it in front, with the screen on.'])
+    return
+  }
+  if (isServiceRefused && !cause) {
+    yield warning('service', ['Recording cannot run in the background', 'Open the app to start it again.'], { remedy: 'guide', isAudible: true })
+  }
+  for (const { step } of undone) {
+    if (!STEPS_THAT_STOP_FIXES.includes(step)) yield warning(step, STEP_WARNINGS[step], { remedy: 'guide' })
+  }
+}
+
+function selectLowBatteryStep (state) {
+  const battery = selectBattery(state)
+  return battery && !battery.isCharging && LOW_BATTERY_PERCENTS.find(percent => battery.percent <= percent)
+}
+
+const selectWarningsUnderWay = createSelector(
+  [
+    selectReadinessSteps,
+    state => selectReadiness(state)?.canRunInBackground === false,
+    selectIsLocationDenied,
+    state => state.recording.isServiceRefused,
+    state => selectSilenceMs(state) >= 2 * NO_GPS_AFTER_MS,
+    selectLowBatteryStep,
+    selectIsSessionExpired
+  ],
+  (...inputs) => [...underWay(...inputs)]
+)
+
+/**
+ * All that threatens the log, gravest first: `[{id, title, message, remedy?, isAudible?}]`.
+ * `remedy` is 'guide', 'uploads' or 'continue'. Audible ones are also notifications.
+ */
+export const selectWarnings = createSelector(
+  [state => selectPlan(state) && selectWarningsUnderWay(state), selectLastEnd, selectIsStorageFull, selectRefusedCount],
+  (warningsUnderWay, lastEnd, isStorageFull, refused) => [
+    lastEnd && warning('ended', endWarning(lastEnd), { remedy: 'continue', isAudible: true }),
+    isStorageFull && warning('storage', ['Storage is full', 'Free some space. Points not yet uploaded are lost if the app closes.'], { isAudible: true }),
+    refused > 0 && warning('refused', [`${formatCount(refused, 'point')} not uploaded`, 'They are kept on this device.'], { remedy: 'uploads', isAudible: !!warningsUnderWay }),
+    ...warningsUnderWay ?? []
+  ].filter(Boolean)
+)

@@ -1,0 +1,29 @@
+import { combineReducers } from '@reduxjs/toolkit'
+
+import { serverApi } from './apis/serverApi.js'
+import { launchSlice } from './launch/index.js'
+import { liveSlice } from './live/slice.js'
+import { positionSlice } from './position/slice.js'
+import { queueSlice } from './queue/slice.js'
+import { readinessSlice } from './readiness/slice.js'
+import { recordingSlice } from './recording/slice.js'
+import { sessionSlice } from './session/slice.js'
+import { settingsSlice } from './settings/slice.js'
+import { timeSlice } from './time/index.js'
+
+export function createReducer ({ persist }) {
+  return combineReducers({
+    launch: launchSlice.reducer,
+    time: timeSlice.reducer,
+    readiness: readinessSlice.reducer,
+    session: persist('session', sessionSlice.reducer, { fields: ['serverUrl', 'user', 'tokens', 'revision'] }),
+    settings: persist('settings', settingsSlice.reducer, {
+      fields: ['preferences', 'isUnsent', 'activeBoatId', 'deviceId']
+    }),
+    position: persist('position', positionSlice.reducer, { fields: ['lastKnown'] }),
+    recording: persist('recording', recordingSlice.reducer, { fields: ['plan', 'lastEnd'], belongsToLeader: true }),
+    queue: persist('queue', queueSlice.reducer, { fields: ['trips'], belongsToLeader: true }),
+    live: persist('live', liveSlice.reducer, { fields: ['account', 'offsetMs', 'hasAlerts', 'savedStatuses'] }),
+    [serverApi.reducerPath]: serverApi.reducer
+  })
+}

@@ -1,0 +1,40 @@
+import { startAlerts } from './alerts/index.js'
+import { startBoatList } from './apis/boatList.js'
+import { startCacheUpkeep } from './apis/cacheUpkeep.js'
+import { startHints } from './launch/hints.js'
+import { startAccountFeed } from './live/accountFeed.js'
+import { startLinkFeed } from './live/linkFeed.js'
+import { startLocationWatch } from './position/locationWatch.js'
+import { startLeadership } from './queue/leadership.js'
+import { startUploader } from './queue/uploader.js'
+import { startReadinessChecks } from './readiness/checks.js'
+import { startBackgroundService } from './recording/backgroundService.js'
+import { startNotices } from './recording/notices.js'
+import { startOwnLine } from './recording/ownLine.js'
+import { startRecorder } from './recording/recorder.js'
+import { startPreferenceSync } from './settings/preferenceSync.js'
+import { startClock } from './time/index.js'
+
+/** What recording needs. `btr track` runs only these. */
+export const RECORDER_SERVICES = [
+  startHints,
+  startClock,
+  startReadinessChecks,
+  startRecorder,
+  startUploader,
+  startNotices,
+  startBackgroundService,
+  startLocationWatch,
+  startLeadership
+]
+
+export const APP_SERVICES = [
+  ...RECORDER_SERVICES,
+  startCacheUpkeep,
+  startBoatList,
+  startPreferenceSync,
+  startAlerts,
+  startAccountFeed,
+  startLinkFeed,
+  startOwnLine
+]

@@ -1,0 +1,2 @@
+export { signIn, signOut, signUp } from './actions.js'
+export * from './selectors.js'

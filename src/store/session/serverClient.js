@@ -1,0 +1,90 @@
+import { SECOND_MS } from '../../../lib/time.js'
+import { selectAccessToken, selectAccount, selectServerUrl } from './selectors.js'
+import { sessionChanged, sessionGranted } from './slice.js'
+
+const TIMEOUT_MS = 15 * SECOND_MS
+
+export const UNREACHABLE = { status: 0, code: 'unreachable', message: 'The server cannot be reached.' }
+const SIGNED_OUT = { status: 401, code: 'signed_out', message: 'Sign in again to go on.' }
+
+/** Whether the same request may well succeed later. */
+export const isPassing = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500
+
+// A marina's log-in page answers in the server's place with any status, so only our own JSON counts as an answer.
+function interpret ({ status, text, retryAfterS }) {
+  if (status === 204) return { data: null }
+  const body = JSON.parse(text)
+  if (status >= 200 && status < 300) return { data: body }
+  return { error: body.code && body.message ? { ...body, status, retryAfterS } : UNREACHABLE }
+}
+
+function toUrl (serverUrl, path, params = {}) {
+  const query = Object.entries(params)
+    .filter(([, value]) => value != null)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+  return serverUrl + path + (query.length > 0 ? `?${query.join('&')}` : '')
+}
+
+/** The app's one way to the server. Calls resolve to `{data}` or `{error: {status, code, message}}`. */
+export function createServerClient ({ device, dispatch, getState, persistence }) {
+  let refreshing = null
+
+  async function send ({ serverUrl = selectServerUrl(getState()), path, params, method = 'GET', body, file, timeoutMs }, token) {
+    const payload = file ?? (body && JSON.stringify(body))
+    const headers = {}
+    if (payload) headers['Content-Type'] = file ? 'application/octet-stream' : 'application/json'
+    if (token) headers.Authorization = `Bearer ${token}`
+    try {
+      return interpret(await device.http({
+        method,
+        url: toUrl(serverUrl, path, params),
+        headers,
+        body: payload,
+        // A millisecond a byte lets a full batch through a link of 1 kB/s.
+        timeoutMs: (timeoutMs ?? TIMEOUT_MS) + (payload?.length ?? 0)
+      }))
+    } catch {
+      return { error: UNREACHABLE }
+    }
+  }
+
+  async function renew () {
+    const { serverUrl, user, tokens, revision } = await persistence.read('session') ?? {}
+    if (revision > getState().session.revision) {
+      dispatch(sessionChanged({ serverUrl, user, tokens, revision }))
+      return {}
+    }
+    const { session } = getState()
+    if (!session.tokens) return { error: SIGNED_OUT }
+    const { data, error } = await send({ method: 'POST', path: '/auth/refresh', body: { refreshToken: session.tokens.refreshToken } })
+    if (getState().session.revision !== session.revision) return {}
+    if (error && error.status !== 401) return { error: isPassing(error) ? error : UNREACHABLE }
+    if (data && !data.accessToken) return { error: UNREACHABLE }
+    dispatch(error ? sessionChanged({ tokens: null }) : sessionGranted(session.serverUrl, data))
+    await persistence.flush()
+    return error ? { error: SIGNED_OUT } : {}
+  }
+
+  /** Replaces `staleToken`. Callers share one refresh, and only a refusal ends the sign-in. */
+  async function refresh (staleToken) {
+    if (selectAccessToken(getState()) !== staleToken) return {}
+    refreshing ??= device.tabs.exclusive('refresh', renew).finally(() => { refreshing = null })
+    return refreshing
+  }
+
+  /** `call` is `{path, method?, params?, body? or file?, timeoutMs?}`; with `isPublic` it may name a `serverUrl`. */
+  async function request (call) {
+    if (call.isPublic) return send(call)
+    const account = selectAccount(getState())
+    const token = selectAccessToken(getState())
+    if (!token) return { error: SIGNED_OUT }
+    const reply = await send(call, token)
+    if (reply.error?.status !== 401) return reply
+    const { error } = await refresh(token)
+    if (error) return { error }
+    const newToken = selectAccount(getState()) === account && selectAccessToken(getState())
+    return newToken ? send(call, newToken) : { error: SIGNED_OUT }
+  }
+
+  return { request, refresh }
+}

@@ -1,0 +1,1 @@
+export { selectDeviceId, selectTheme, selectUnits, setActiveBoat, setPreferences } from './slice.js'
