@@ -2,12 +2,14 @@ import react from '@vitejs/plugin-react'
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vite'
 
+import { slimFonts } from './web/slimFonts.js'
+
 const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url))
 
 export default defineConfig(({ mode }) => ({
   root: pathTo('web'),
   base: '/app/',
-  plugins: [react()],
+  plugins: [react(), slimFonts(pathTo('src'))],
   resolve: {
     extensions: ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'],
     alias: [

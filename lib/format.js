@@ -56,7 +56,8 @@ export function formatElapsed (ms) {
   return `${Math.floor(seconds / 3600)}:${pad(Math.floor(seconds / 60) % 60, 2)}:${pad(seconds % 60, 2)}`
 }
 
+/** 13,292 */
+export const formatNumber = count => String(count).replace(/\B(?=(\d{3})+$)/g, ',')
+
 /** 1 point, 13,292 points */
-export function formatCount (count, noun) {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`
-}
+export const formatCount = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`

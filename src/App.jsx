@@ -7,7 +7,7 @@ import { useScheme } from './hooks/useScheme.js'
 import { CrashNotice } from './navigation/CrashNotice.jsx'
 import { Navigator } from './navigation/Navigator.jsx'
 import { Splash } from './navigation/Splash.jsx'
-import { selectIsReady } from './store/index.js'
+import { selectIsReady } from './store/launch/index.js'
 import { ThemeProvider } from './styles/index.js'
 import { NoticeProvider } from './ui/index.js'
 

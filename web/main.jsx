@@ -3,6 +3,9 @@ import { createRoot } from 'react-dom/client'
 import App from '../src/App.jsx'
 import { device } from '../src/device/index.js'
 import { createAppStore } from '../src/store/index.js'
+import { addFonts } from './fonts.js'
+
+addFonts()
 
 const { store } = createAppStore(device)
 

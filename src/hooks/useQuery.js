@@ -1,10 +1,24 @@
 import { skipToken } from '@reduxjs/toolkit/query'
-import { useCallback, useEffect, useMemo } from 'react'
+import { useCallback, useEffect, useMemo, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
+
+import { backoffMs } from '../../lib/backoff.js'
+import { isPassing } from '../store/session/serverClient.js'
+
+function useRetries ({ status, error }, refetch) {
+  const failures = useRef(0)
+
+  useEffect(() => {
+    if (status === 'fulfilled') failures.current = 0
+    if (status !== 'rejected' || !isPassing(error)) return
+    const timer = setTimeout(refetch, backoffMs(++failures.current + 1))
+    return () => clearTimeout(timer)
+  }, [status, error, refetch])
+}
 
 /**
  * Subscribes to a query endpoint. Cached data shows at once and is refreshed on mount. When that fails,
- * `data` stays beside `error`.
+ * `data` stays beside `error`, and a failure that may pass is retried for as long as the component is mounted.
  */
 export function useQuery (endpoint, arg, { skip = false } = {}) {
   const dispatch = useDispatch()
@@ -12,17 +26,19 @@ export function useQuery (endpoint, arg, { skip = false } = {}) {
   const argKey = JSON.stringify([arg])
   const stableArg = useMemo(() => JSON.parse(argKey)[0] ?? undefined, [argKey])
   const select = useMemo(() => endpoint.select(skip ? skipToken : stableArg), [endpoint, stableArg, skip])
-  const { data, error, status, fulfilledTimeStamp } = useSelector(select)
+  const result = useSelector(select)
 
   useEffect(() => {
-    if (!skip) return dispatch(endpoint.initiate(stableArg, { forceRefetch: true })).unsubscribe
+    if (!skip) return dispatch(endpoint.initiate(stableArg)).unsubscribe
   }, [dispatch, endpoint, stableArg, skip])
 
   const refetch = useCallback(
     () => dispatch(endpoint.initiate(stableArg, { subscribe: false, forceRefetch: true })),
     [dispatch, endpoint, stableArg]
   )
+  useRetries(result, refetch)
 
+  const { data, error, status, fulfilledTimeStamp } = result
   return {
     data,
     error,

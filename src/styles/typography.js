@@ -4,7 +4,7 @@ export const FACES = {
   medium: 'Roboto-Medium',
   title: 'RobotoSlab-Medium',
   figure: 'RobotoCondensed-Bold',
-  caption: 'RobotoCondensed-Medium',
+  caption: 'RobotoCondensed-Regular',
   mono: 'RobotoMono-Regular'
 }
 

@@ -6,12 +6,12 @@ import { Icon } from './Icon.jsx'
 import { toneOf } from './tones.js'
 
 /** A word or two of state, such as "Recording". */
-export function Tag ({ label, icon, tone = 'neutral' }) {
+export function Tag ({ label, icon, tone = 'neutral', style }) {
   const { ground, ink } = toneOf(useTheme(), tone)
   const styles = useStyles(stylesFor)
 
   return (
-    <View style={[styles.tag, { backgroundColor: ground }]}>
+    <View style={[styles.tag, { backgroundColor: ground }, style]}>
       {!!icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant='labelMedium' style={[styles.label, { color: ink }]}>{label}</Text>
     </View>

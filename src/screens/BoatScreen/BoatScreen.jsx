@@ -1,0 +1,34 @@
+import { useQuery } from '../../hooks/index.js'
+import { useGoBack } from '../../navigation/useGoBack.js'
+import { listBoats } from '../../store/apis/boats.js'
+import { EmptyState, QueryState, Screen } from '../../ui/index.js'
+import { BoatDetails } from './components/BoatDetails.jsx'
+import { DeleteBoat } from './components/DeleteBoat.jsx'
+
+export default function BoatScreen ({ route }) {
+  const goBack = useGoBack()
+  const query = useQuery(listBoats)
+  const boat = query.data?.find(({ id }) => id === route.params.boatId)
+
+  return (
+    <Screen title={boat?.name ?? 'Boat'}>
+      <QueryState query={query}>
+        {() => boat
+          ? (
+            <>
+              <BoatDetails boat={boat} />
+              {boat.role === 'owner' && <DeleteBoat boat={boat} onDeleted={goBack} />}
+            </>
+            )
+          : (
+            <EmptyState
+              icon='sail-boat'
+              title='Boat not found'
+              message='It was deleted, or it is not shared with you.'
+              action={{ label: 'Show my boats', onPress: goBack }}
+            />
+            )}
+      </QueryState>
+    </Screen>
+  )
+}

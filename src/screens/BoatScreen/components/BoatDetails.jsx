@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useDispatch } from 'react-redux'
+
+import { UNKNOWN } from '../../../../lib/format.js'
+import { setActiveBoat } from '../../../store/settings/index.js'
+import { Banner, Divider, Figure, Row, Stack } from '../../../ui/index.js'
+import { BoatDialog } from '../../BoatsScreen/components/BoatDialog.jsx'
+
+export function BoatDetails ({ boat }) {
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const [isEditing, setIsEditing] = useState(false)
+  const isOwner = boat.role === 'owner'
+
+  function showOnMap () {
+    dispatch(setActiveBoat(boat.id))
+    navigation.popTo('Map')
+  }
+
+  function showTrips () {
+    dispatch(setActiveBoat(boat.id))
+    navigation.navigate('Trips')
+  }
+
+  return (
+    <>
+      {!isOwner && (
+        <Banner
+          icon='eye-outline'
+          title={`Shared with you by ${boat.ownerName}`}
+          message='You can watch this boat and see its trips. Only its owner records, edits and shares.'
+        />
+      )}
+      <Stack isRow isPadded gap={5}>
+        <Figure label='Length' value={String(boat.lengthM ?? UNKNOWN)} unit={boat.lengthM && 'm'} />
+        <Figure label='MMSI' value={boat.mmsi ?? UNKNOWN} />
+      </Stack>
+      <Divider />
+      <Row icon='map-outline' title='Show on the map' isLink onPress={showOnMap} />
+      <Row icon='notebook-outline' title='Trips' isLink onPress={showTrips} />
+      {isOwner && <Row icon='pencil-outline' title='Edit boat' detail='Name, length and MMSI' onPress={() => setIsEditing(true)} />}
+      {isEditing && <BoatDialog boat={boat} onDismiss={() => setIsEditing(false)} />}
+    </>
+  )
+}

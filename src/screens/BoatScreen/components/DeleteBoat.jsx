@@ -1,0 +1,34 @@
+import { useState } from 'react'
+
+import { useMutation } from '../../../hooks/index.js'
+import { deleteBoat } from '../../../store/apis/boats.js'
+import { ConfirmDialog, Row, Section, useNotice } from '../../../ui/index.js'
+
+export function DeleteBoat ({ boat, onDeleted }) {
+  const notify = useNotice()
+  const [remove] = useMutation(deleteBoat)
+  const [isAsking, setIsAsking] = useState(false)
+
+  async function confirm () {
+    const { error } = await remove(boat.id)
+    if (error) return { error }
+    notify(`${boat.name} was deleted`)
+    onDeleted()
+  }
+
+  return (
+    <Section title='Remove'>
+      <Row icon='delete-outline' title='Delete boat' isDanger onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <ConfirmDialog
+          title={`Delete ${boat.name}?`}
+          message='Its trips and routes are deleted for good, its crew lose access, and its links stop working.'
+          confirmLabel='Delete'
+          isDanger
+          onConfirm={confirm}
+          onDismiss={() => setIsAsking(false)}
+        />
+      )}
+    </Section>
+  )
+}

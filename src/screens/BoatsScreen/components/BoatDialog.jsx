@@ -1,0 +1,37 @@
+import { RULES } from '../../../../lib/rules.js'
+import { useMutation } from '../../../hooks/index.js'
+import { createBoat, updateBoat } from '../../../store/apis/boats.js'
+import { toNumber } from '../../../tools/checkRule.js'
+import { Field, FormDialog } from '../../../ui/index.js'
+
+/** Edits `boat`, or without one creates a boat, which becomes the active one. */
+export function BoatDialog ({ boat, onDismiss }) {
+  const [save] = useMutation(boat ? updateBoat : createBoat)
+
+  return (
+    <FormDialog
+      title={boat ? 'Edit boat' : 'New boat'}
+      submitLabel={boat ? 'Save' : 'Create'}
+      defaultValues={{ name: boat?.name ?? '', length: String(boat?.lengthM ?? ''), mmsi: boat?.mmsi ?? '' }}
+      onSubmit={({ name, length, mmsi }) => save({ id: boat?.id, name: name.trim(), lengthM: toNumber(length), mmsi: mmsi || null })}
+      onDismiss={onDismiss}
+    >
+      {({ control, submit }) => (
+        <>
+          <Field control={control} name='name' label='Name' kind='name' rule={RULES.boatName} autoFocus={!boat} onSubmitEditing={submit} />
+          <Field control={control} name='length' label='Length in metres' kind='decimal' rule={RULES.lengthM} onSubmitEditing={submit} />
+          <Field
+            control={control}
+            name='mmsi'
+            label='MMSI'
+            kind='digits'
+            isOptional
+            hint='The 9-digit number of the boat’s radio or AIS.'
+            rule={RULES.mmsi}
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+    </FormDialog>
+  )
+}

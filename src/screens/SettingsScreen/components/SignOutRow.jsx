@@ -1,0 +1,45 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { formatCount } from '../../../../lib/format.js'
+import { selectRefusedCount, selectWaitingCount } from '../../../store/queue/index.js'
+import { selectPlan } from '../../../store/recording/index.js'
+import { signOut } from '../../../store/session/index.js'
+import { Banner, ConfirmDialog, Row } from '../../../ui/index.js'
+
+function SignOutDialog ({ onDismiss }) {
+  const dispatch = useDispatch()
+  const isRecording = useSelector(selectPlan) !== null
+  const unsent = useSelector(selectWaitingCount) + useSelector(selectRefusedCount)
+
+  return (
+    <ConfirmDialog
+      title='Sign out?'
+      message='Signing in again needs your password and a connection.'
+      confirmLabel={isRecording ? 'Stop and sign out' : 'Sign out'}
+      onConfirm={() => dispatch(signOut())}
+      onDismiss={onDismiss}
+    >
+      {isRecording && <Banner tone='caution' icon='record-circle-outline' title='Recording is on' message='Signing out ends the trip.' />}
+      {unsent > 0 && (
+        <Banner
+          tone='caution'
+          icon='cloud-upload-outline'
+          title={`${formatCount(unsent, 'point')} not uploaded yet`}
+          message='They stay on this device, and nobody sees them until you sign in here again.'
+        />
+      )}
+    </ConfirmDialog>
+  )
+}
+
+export function SignOutRow () {
+  const [isAsking, setIsAsking] = useState(false)
+
+  return (
+    <>
+      <Row icon='logout' title='Sign out' onPress={() => setIsAsking(true)} />
+      {isAsking && <SignOutDialog onDismiss={() => setIsAsking(false)} />}
+    </>
+  )
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react'
+
+import { useMutation } from '../../../hooks/index.js'
+import { deleteTrip } from '../../../store/apis/trips.js'
+import { formatTripDate } from '../../../tools/tripFacts.js'
+import { ConfirmDialog, IconButton, useNotice } from '../../../ui/index.js'
+
+export function DeleteTripButton ({ trip, onDeleted }) {
+  const notify = useNotice()
+  const [remove] = useMutation(deleteTrip)
+  const [isAsking, setIsAsking] = useState(false)
+
+  async function confirm () {
+    const { error } = await remove(trip.id)
+    if (error) return { error }
+    notify('The trip was deleted')
+    onDeleted?.()
+  }
+
+  return (
+    <>
+      <IconButton icon='delete-outline' label='Delete trip' onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <ConfirmDialog
+          title='Delete this trip?'
+          message={`The track of ${formatTripDate(trip)} is deleted for good, and links to it stop working.`}
+          confirmLabel='Delete'
+          isDanger
+          onConfirm={confirm}
+          onDismiss={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,56 @@
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { formatCount } from '../../../../lib/format.js'
+import { TripChart } from '../../../chart/index.js'
+import { useStyles, useTheme } from '../../../styles/index.js'
+import { formatTripDate, formatTripTimes } from '../../../tools/tripFacts.js'
+import { Stack, Text } from '../../../ui/index.js'
+import { useLiveTrip } from '../useLiveTrip.js'
+import { DeleteTripButton } from './DeleteTripButton.jsx'
+import { ExportButton } from './ExportButton.jsx'
+import { TripFigures } from './TripFigures.jsx'
+import { TripTags } from './TripTags.jsx'
+
+const END_REASONS = { stationary: 'Ended after 30 min at rest', takeover: 'Ended when another device took over' }
+
+export function TripDetail ({ trip: listed, boat, onDeleted }) {
+  const { isWide } = useTheme()
+  const styles = useStyles(stylesFor)
+  const { bottom } = useSafeAreaInsets()
+  const trip = useLiveTrip(listed)
+  const facts = [formatTripTimes(trip), formatCount(trip.pointCount, 'point'), END_REASONS[trip.endReason]]
+
+  return (
+    <View style={styles.detail}>
+      <TripChart trip={listed} />
+      <ScrollView style={styles.log} contentContainerStyle={{ paddingBottom: bottom }}>
+        <Stack isPadded gap={1.5}>
+          <Stack isRow gap={1}>
+            {isWide && <Text role='heading' aria-level={2} variant='titleLarge' style={styles.date}>{formatTripDate(trip)}</Text>}
+            <Text variant='bodyMedium' style={styles.quiet}>{facts.filter(Boolean).join(' · ')}</Text>
+            <TripTags trip={trip} />
+          </Stack>
+          <TripFigures trip={trip} />
+          {!!trip.note && <Text variant='bodyLarge'>“{trip.note}”</Text>}
+          <Stack isRow gap={1}>
+            <ExportButton trip={trip} style={styles.button} />
+            {/* Points that are still on this device are discarded from Uploads, which says what would be lost. */}
+            {boat?.role === 'owner' && !trip.isOnDevice && <DeleteTripButton trip={trip} onDeleted={onDeleted} />}
+          </Stack>
+          {boat?.role === 'viewer' && (
+            <Text variant='bodySmall' style={styles.quiet}>Only {boat.ownerName}, the owner, can share or delete this trip.</Text>
+          )}
+        </Stack>
+      </ScrollView>
+    </View>
+  )
+}
+
+const stylesFor = ({ colors, isWide, space }) => ({
+  detail: { flex: 1 },
+  log: { flexGrow: 0, maxHeight: '60%', borderTopWidth: 1, borderColor: colors.outlineVariant },
+  date: { marginRight: space(1) },
+  quiet: { color: colors.onSurfaceVariant },
+  button: { flexGrow: isWide ? 0 : 1 }
+})

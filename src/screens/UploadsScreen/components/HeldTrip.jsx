@@ -1,0 +1,53 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { formatCount, formatDistance, formatNumber } from '../../../../lib/format.js'
+import { selectBoats } from '../../../store/apis/boats.js'
+import { discardLocalTrip, retryUpload } from '../../../store/queue/index.js'
+import { selectUnits } from '../../../store/settings/index.js'
+import { formatTripDate, formatTripTimes } from '../../../tools/tripFacts.js'
+import { Banner, Button, ConfirmDialog, Divider, Figure, Stack, Text } from '../../../ui/index.js'
+import { ExportButton } from '../../TripScreen/components/ExportButton.jsx'
+
+/** A trip that the server does not have in full: how much of it is held, why, and what can be done. */
+export function HeldTrip ({ trip }) {
+  const dispatch = useDispatch()
+  const units = useSelector(selectUnits)
+  const boat = useSelector(selectBoats)?.find(({ id }) => id === trip.boatId)
+  const [isDiscarding, setIsDiscarding] = useState(false)
+  const { id, pointCount, waiting, refused, refusalMessage } = trip
+  const facts = [boat?.name, formatTripTimes(trip), formatDistance(trip.distanceNm, units), !trip.endAt && 'still recording']
+
+  return (
+    <>
+      <Stack isPadded gap={1.5}>
+        <Stack gap={0}>
+          <Text role='heading' aria-level={2} variant='titleLarge'>{formatTripDate(trip)}</Text>
+          <Text variant='bodyMedium'>{facts.filter(Boolean).join(' · ')}</Text>
+        </Stack>
+        <Stack isRow gap={4}>
+          <Figure label='Points waiting' value={formatNumber(waiting)} />
+          {refused > 0 && <Figure label='Refused' value={formatNumber(refused)} />}
+          <Figure label='Uploaded' value={formatNumber(Math.max(0, pointCount - waiting - refused))} />
+        </Stack>
+        {!!refusalMessage && <Banner tone='caution' title='Refused, and kept on this device' message={refusalMessage} />}
+        <Stack isRow gap={1}>
+          {!!refusalMessage && <Button icon='refresh' label='Retry' onPress={() => dispatch(retryUpload(id))} />}
+          <ExportButton trip={trip} />
+          {!!trip.endAt && <Button kind='text' isDanger label='Discard' onPress={() => setIsDiscarding(true)} />}
+        </Stack>
+      </Stack>
+      <Divider />
+      {isDiscarding && (
+        <ConfirmDialog
+          title={`Discard ${formatCount(waiting + refused, 'point')}?`}
+          message='They exist only on this device, and will be lost for good. To keep a copy, export the trip first.'
+          confirmLabel='Discard'
+          isDanger
+          onConfirm={() => dispatch(discardLocalTrip(id)).catch(error => ({ error }))}
+          onDismiss={() => setIsDiscarding(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native'
+import { Text } from 'react-native-paper'
+
+import { presenceOf } from '../../lib/presence.js'
+import { useStyles, useTheme } from '../styles/index.js'
+import { BatteryLevel } from './BatteryLevel.jsx'
+import { Icon } from './Icon.jsx'
+import { PRESENCE_LOOKS } from './presenceLooks.js'
+import { toneOf } from './tones.js'
+
+/** Whether a boat's position is current, with its tracker's battery and the skipper's note. `nowMs` is the server's clock. */
+export function PresenceCard ({ status, nowMs, style }) {
+  const theme = useTheme()
+  const styles = useStyles(stylesFor)
+  const { state, label, detail } = presenceOf(status, nowMs)
+  const { tone, icon } = PRESENCE_LOOKS[state]
+  const { ground, ink } = toneOf(theme, tone)
+  const note = status?.trip?.note
+
+  return (
+    <View style={style}>
+      <View style={[styles.row, { backgroundColor: ground }]}>
+        <Icon name={icon} color={ink} />
+        <View style={styles.texts}>
+          <Text role='status' aria-live='polite' variant='titleMedium' style={{ color: ink }}>{label}</Text>
+          <Text variant='bodySmall' style={{ color: ink }}>{detail}</Text>
+        </View>
+        {status?.trip?.state === 'recording' && <BatteryLevel percent={status.batteryPercent} color={ink} />}
+      </View>
+      {!!note && (
+        <View style={styles.row}>
+          <Icon name='message-text-outline' />
+          <View style={styles.texts}>
+            <Text variant='labelSmall' style={styles.caption}>Skipper’s note</Text>
+            <Text variant='bodyMedium'>{note}</Text>
+          </View>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors, space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space(2), paddingHorizontal: space(2), paddingVertical: space(1) },
+  texts: { flex: 1 },
+  caption: { color: colors.onSurfaceVariant }
+})

@@ -1,0 +1,47 @@
+// A Vite plugin. The icon font and its name table hold 7,000 icons in 1.5 MB, which a link opened on a
+// weak signal can't afford. This keeps those whose names appear as strings, and packs every font as WOFF2.
+import { readdirSync, readFileSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { basename, dirname, join } from 'node:path'
+import subsetFont from 'subset-font'
+
+const { resolve } = createRequire(import.meta.url)
+
+const GLYPH_MAP = resolve('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json')
+const PAPER_SOURCE = join(dirname(resolve('react-native-paper/package.json')), 'lib/module/components')
+
+// Latin, Greek and Cyrillic, then punctuation and signs. The system's fonts supply other scripts.
+const TEXT_RANGES = [[0x20, 0x52f], [0x1e00, 0x1eff], [0x2000, 0x22ff]]
+const TEXT_CODE_POINTS = TEXT_RANGES.flatMap(([from, to]) => Array.from({ length: to - from + 1 }, (_, i) => from + i))
+
+function stringsIn (folder) {
+  return readdirSync(folder, { recursive: true })
+    .filter(file => /\.jsx?$/.test(file))
+    .flatMap(file => readFileSync(join(folder, file), 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? [])
+}
+
+export function slimFonts (sourceFolder) {
+  let glyphs
+
+  return {
+    name: 'slim-fonts',
+    apply: 'build',
+    enforce: 'pre',
+
+    buildStart () {
+      const strings = new Set([sourceFolder, PAPER_SOURCE].flatMap(stringsIn))
+      glyphs = Object.entries(JSON.parse(readFileSync(GLYPH_MAP, 'utf8'))).filter(([name]) => strings.has(name))
+    },
+
+    async load (id) {
+      if (id.endsWith('/glyphmaps/MaterialDesignIcons.json')) return JSON.stringify(Object.fromEntries(glyphs))
+      if (!id.endsWith('.ttf')) return null
+
+      const name = basename(id, '.ttf')
+      const codePoints = name === 'MaterialDesignIcons' ? glyphs.map(([, codePoint]) => codePoint) : TEXT_CODE_POINTS
+      const source = await subsetFont(readFileSync(id), String.fromCodePoint(...codePoints), { targetFormat: 'woff2' })
+      const reference = this.emitFile({ type: 'asset', name: `${name}.woff2`, source })
+      return { code: `export default import.meta.ROLLUP_FILE_URL_${reference}`, moduleType: 'js' }
+    }
+  }
+}
