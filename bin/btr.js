@@ -3,11 +3,19 @@ import { readFileSync } from 'node:fs'
 
 import { program } from 'commander'
 
+import { backup } from './commands/backup.js'
+import { moveToPostgres } from './commands/moveToPostgres.js'
+import { restore } from './commands/restore.js'
 import { serve } from './commands/serve.js'
+import { track } from './commands/track.js'
 
 // Each adds its command to the program, and imports what is slow to load only when it runs.
 const COMMANDS = [
-  serve
+  serve,
+  track,
+  backup,
+  restore,
+  moveToPostgres
 ]
 
 const { description, version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'))

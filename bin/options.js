@@ -2,6 +2,9 @@ import { InvalidArgumentError, Option } from 'commander'
 
 export const dataOption = () => new Option('--data <dir>', 'the server\'s data folder').default('./data').env('BTR_DATA')
 
+/** The server's config for a command's options. */
+export const serverConfig = async options => (await import('../server/config.js')).makeConfig(options)
+
 export function parsePort (text) {
   if (!/^\d+$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('Use a port from 0 to 65535.')
   return Number(text)

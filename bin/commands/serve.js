@@ -1,6 +1,6 @@
 import { Option } from 'commander'
 
-import { dataOption, parsePort, parseTime } from '../options.js'
+import { dataOption, parsePort, parseTime, serverConfig } from '../options.js'
 
 const GRACE_MS = 10_000
 
@@ -20,8 +20,8 @@ function stopOnSignal (app) {
 }
 
 async function run (options) {
-  const [{ buildApp }, { makeConfig }] = await Promise.all([import('../../server/app.js'), import('../../server/config.js')])
-  const config = makeConfig(options)
+  const config = await serverConfig(options)
+  const { buildApp } = await import('../../server/app.js')
   const app = await buildApp(config)
   try {
     await app.listen({ host: config.host, port: config.port, backlog: 4096 })
