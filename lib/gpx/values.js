@@ -1,0 +1,33 @@
+import { KN_PER_MPS } from '../geo.js'
+import { MINUTE_MS } from '../time.js'
+import { READINGS } from '../track/point.js'
+
+const DECIMAL = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?\s*$/i
+const TIME = /^(\d{4}-\d\d-(\d\d))[T ](\d\d:\d\d)(:\d\d)?([.,]\d+)? ?(?:Z|UTC|([+-])(\d\d)(?::?(\d\d))?)?$/i
+
+const reading = (name, factor) => ({ ...READINGS.find(known => known.name === name), factor })
+
+/** The elements inside a track point that hold a reading, by lower-case name without prefix. */
+export const READING_ELEMENTS = new Map([
+  ...READINGS.map(({ name }) => [name.toLowerCase(), reading(name, 1)]),
+  ['speed', reading('sogKn', KN_PER_MPS)],
+  ['navionics_speed', reading('sogKn', KN_PER_MPS)],
+  ['course', reading('cogDeg', 1)],
+  ['bearing', reading('cogDeg', 1)],
+  ['depth', reading('depthM', 1)]
+])
+
+/** NaN unless the text is a decimal number. */
+export const parseDecimal = text => DECIMAL.test(text) ? Number(text) : NaN
+
+/** ISO 8601 to ms, or NaN. GPX times are UTC, so one without a zone is not read as local time. */
+export function parseTime (text) {
+  const match = TIME.exec(text)
+  if (!match) return NaN
+  const [, date, day, hoursAndMinutes, seconds = ':00', fraction = '.0', sign, zoneHours, zoneMinutes = 0] = match
+  const ms = Date.parse(`${date}T${hoursAndMinutes}${seconds}Z`)
+  // Date.parse takes 30 February for a day in March.
+  if (day > 28 && hoursAndMinutes !== '24:00' && new Date(ms).getUTCDate() !== Number(day)) return NaN
+  const zoneMs = sign ? (sign === '-' ? -1 : 1) * (zoneHours * 60 + Number(zoneMinutes)) * MINUTE_MS : 0
+  return ms + Math.round(Number(`.${fraction.slice(1)}`) * 1000) - zoneMs
+}
