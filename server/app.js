@@ -1,10 +1,13 @@
 import { accounts } from './accounts/index.js'
 import { boats } from './boats/index.js'
+import { chart } from './chart/index.js'
 import { createClock } from './clock.js'
 import { database } from './db/index.js'
 import { createEvents } from './events.js'
 import { createHttpServer, http } from './http/index.js'
+import { mail } from './mail/index.js'
 import { points } from './points/index.js'
+import { tracks } from './tracks/index.js'
 import { trips } from './trips/index.js'
 import { workers } from './workers/index.js'
 
@@ -13,10 +16,13 @@ const DOMAINS = [
   database,
   workers,
   http,
+  chart,
   accounts,
   boats,
   trips,
-  points
+  points,
+  tracks,
+  mail
 ]
 
 /** The whole server for a config from `makeConfig`, migrated and ready to listen. */
