@@ -10,6 +10,7 @@ import { recordingSlice } from './recording/slice.js'
 import { sessionSlice } from './session/slice.js'
 import { settingsSlice } from './settings/slice.js'
 import { timeSlice } from './time/index.js'
+import { tracksSlice } from './tracks/slice.js'
 
 export function createReducer ({ persist }) {
   return combineReducers({
@@ -24,6 +25,7 @@ export function createReducer ({ persist }) {
     recording: persist('recording', recordingSlice.reducer, { fields: ['plan', 'lastEnd'], belongsToLeader: true }),
     queue: persist('queue', queueSlice.reducer, { fields: ['trips'], belongsToLeader: true }),
     live: persist('live', liveSlice.reducer, { fields: ['account', 'offsetMs', 'hasAlerts', 'savedStatuses'] }),
+    tracks: tracksSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer
   })
 }

@@ -14,6 +14,7 @@ import { startOwnLine } from './recording/ownLine.js'
 import { startRecorder } from './recording/recorder.js'
 import { startPreferenceSync } from './settings/preferenceSync.js'
 import { startClock } from './time/index.js'
+import { startTrackLoader } from './tracks/loader.js'
 
 /** What recording needs. `btr track` runs only these. */
 export const RECORDER_SERVICES = [
@@ -36,5 +37,6 @@ export const APP_SERVICES = [
   startAlerts,
   startAccountFeed,
   startLinkFeed,
+  startTrackLoader,
   startOwnLine
 ]

@@ -1,0 +1,72 @@
+// What the Map shows of each boat, out of this device's own fixes and the live feed.
+import { createSelector } from '@reduxjs/toolkit'
+
+import { presenceOf } from '../../../lib/presence.js'
+import { MODES } from '../../../lib/track/point.js'
+import { selectActiveBoat, selectBoats } from '../apis/boats.js'
+import { selectBoatStatus, selectBoatStatuses, selectServerOffsetMs } from '../live/index.js'
+import { selectFix, selectLastKnownPosition } from '../position/index.js'
+import { selectIsLeading, selectLocalTrips } from '../queue/index.js'
+import { selectReadiness } from '../readiness/index.js'
+import { selectPlan } from '../recording/index.js'
+import { selectDeviceId } from '../settings/index.js'
+import { selectNow } from '../time/index.js'
+
+export const selectServerNow = state => selectNow(state) + selectServerOffsetMs(state)
+
+/** The boat's open trip if another device, or another tab of this browser, is recording it. */
+export function selectTripElsewhere (state, boatId) {
+  const trip = selectBoatStatus(state, boatId)?.trip
+  if (trip?.state !== 'recording') return null
+  return trip.deviceId && trip.deviceId === selectDeviceId(state) && selectIsLeading(state) ? null : trip
+}
+
+/**
+ * The boat that this device is taken to be aboard, or null: the one it records, or else a phone's active boat while
+ * nothing records that. A browser may well be at home, so its location is never the boat's unless it records.
+ */
+export function selectBoatIdAboard (state) {
+  const plan = selectPlan(state)
+  if (plan) return plan.boatId
+  const boat = selectActiveBoat(state)
+  const isPhone = !!selectReadiness(state)?.canRunInBackground
+  return isPhone && boat?.role === 'owner' && !selectTripElsewhere(state, boat.id) ? boat.id : null
+}
+
+const selectOwnPosition = createSelector(
+  [selectFix, selectLastKnownPosition],
+  (fix, lastKnown) => fix ? { ...fix.point, accuracyM: fix.accuracyM } : lastKnown
+)
+
+// A position from before a restart is never current, however young.
+function selectOwnStaleMs (state) {
+  const fix = selectFix(state)
+  const ageMs = Math.max(0, selectNow(state) - (fix?.receivedAt ?? selectLastKnownPosition(state)?.t ?? 0))
+  return fix && ageMs <= MODES[selectPlan(state)?.mode ?? 'normal'].staleMs ? null : ageMs
+}
+
+function latestTrip (heard, local) {
+  const isLocalNewer = local && (!heard || heard.id === local.id || local.endAt === null || local.startAt > Date.parse(heard.startAt))
+  return isLocalNewer ? { ...local, state: local.endAt === null ? 'recording' : 'closed' } : heard ?? null
+}
+
+/**
+ * Every boat of the account as `{boat, status, trip, position, staleMs, isActive}`. `trip` is the open or the latest
+ * one, `position` may be null, and `staleMs` is its age if it can no longer be taken for where the boat is.
+ */
+export const selectFleet = createSelector(
+  [selectBoats, selectActiveBoat, selectBoatStatuses, selectLocalTrips, selectBoatIdAboard, selectOwnPosition, selectOwnStaleMs, selectServerNow],
+  (boats = [], active, statuses, localTrips, boatIdAboard, ownPosition, ownStaleMs, nowMs) => boats.map(boat => {
+    const status = statuses.find(({ boatId }) => boatId === boat.id) ?? null
+    const trip = latestTrip(status?.trip, localTrips.findLast(({ boatId }) => boatId === boat.id))
+    const shown = { boat, status, trip, isActive: boat.id === active.id }
+
+    const { isCurrent, fixAgeMs } = presenceOf(status, nowMs)
+    const isOwnNewest = ownStaleMs === null || ownStaleMs <= (fixAgeMs ?? Infinity) || ownPosition?.t >= status.position.t
+    if (boat.id === boatIdAboard && ownPosition && isOwnNewest) return { ...shown, position: ownPosition, staleMs: ownStaleMs }
+    return { ...shown, position: status?.position ?? null, staleMs: isCurrent ? null : fixAgeMs }
+  })
+)
+
+/** The active boat's entry in `selectFleet`, or undefined. */
+export const selectActiveEntry = state => selectFleet(state).find(({ isActive }) => isActive)

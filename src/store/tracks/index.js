@@ -1,0 +1,2 @@
+export { viewTrack } from './actions.js'
+export { selectTrack, trackClosed, trackOpened } from './slice.js'

@@ -1,0 +1,85 @@
+import { backoffMs } from '../../../lib/backoff.js'
+import { SECOND_MS } from '../../../lib/time.js'
+import { unpackVertex } from '../../../lib/track/line.js'
+import { boatLost } from '../apis/boats.js'
+import { selectLink, statusesReceived, trackChanged } from '../live/index.js'
+import { selectLocalTrips } from '../queue/selectors.js'
+import { tripFinished } from '../queue/slice.js'
+import { readLocalLine } from '../recording/index.js'
+import { isPassing } from '../session/serverClient.js'
+import { FETCHED_VERTICES, keyOf, trackClosed, trackFailed, trackFocused, trackLoaded, trackOpened } from './slice.js'
+
+// A backlog announces itself with every batch, and a drag with every frame. One request a pause serves them all.
+const PAUSE_MS = SECOND_MS
+const MAX_RETRY_MS = 60 * SECOND_MS
+
+const UNREADABLE = { status: 500, code: 'unreadable', message: 'This device’s storage could not be read.' }
+
+function callFor ({ tripId, shareToken, focus }, link) {
+  const params = { maxVertices: FETCHED_VERTICES, bbox: focus?.map(deg => deg.toFixed(6)).join() }
+  return shareToken
+    ? { isPublic: true, serverUrl: link?.serverUrl, path: `/shares/${shareToken}/track`, params: { ...params, tripId } }
+    : { path: `/trips/${tripId}/track`, params }
+}
+
+/** Fetches the open lines, and again whenever they may have missed something. */
+export function startTrackLoader ({ dispatch, getState, listen, server }) {
+  const jobs = new Map()
+  const tracks = () => Object.values(getState().tracks)
+
+  function forget (key) {
+    clearTimeout(jobs.get(key)?.timer)
+    jobs.delete(key)
+  }
+
+  // The server has only part of a trip that is still on this device, or none of it.
+  async function read (track) {
+    if (!track.shareToken && selectLocalTrips(getState()).some(({ id }) => id === track.tripId)) {
+      return dispatch(readLocalLine(track.tripId)).then(line => ({ line }), () => ({ error: UNREADABLE }))
+    }
+    const { data, error } = await server.request(callFor(track, selectLink(getState())))
+    return { line: data?.vertices.map(unpackVertex), error }
+  }
+
+  async function load (key, failures = 0) {
+    forget(key)
+    const job = { isWantedAgain: false, isRetry: false }
+    jobs.set(key, job)
+    const track = getState().tracks[key]
+    const { line, error } = await read(track)
+    if (jobs.get(key) !== job) return
+
+    job.isRetry = !!error && isPassing(error)
+    job.timer = job.isRetry
+      ? setTimeout(() => load(key, failures + 1), backoffMs(failures + 1, MAX_RETRY_MS))
+      : setTimeout(() => job.isWantedAgain ? load(key) : forget(key), PAUSE_MS)
+    dispatch(error ? trackFailed({ key, error, isRefused: !job.isRetry }) : trackLoaded({ key, line, focus: track.focus }))
+  }
+
+  function want (key) {
+    const job = jobs.get(key)
+    if (job && !job.isRetry) job.isWantedAgain = true
+    else if (getState().tracks[key]) load(key)
+  }
+
+  listen(trackOpened, ({ payload }) => getState().tracks[keyOf(payload)].isLoaded || want(keyOf(payload)))
+  listen(trackClosed, ({ payload }) => getState().tracks[keyOf(payload)] || forget(keyOf(payload)))
+  listen(trackFocused, ({ payload }) => want(payload.key))
+  listen(trackChanged, ({ payload }) => want(keyOf(payload)))
+  listen(tripFinished, ({ payload: tripId }) => want(keyOf({ tripId })))
+
+  listen(statusesReceived, ({ payload: { shareToken, boats, isComplete } }) => {
+    for (const track of tracks().filter(track => track.shareToken === (shareToken ?? null))) {
+      // A link that hides the end of a trip can show another part of it once the trip has closed.
+      const hasClosed = boats.some(({ trip }) => trip?.id === track.tripId && trip.state === 'closed')
+      if (isComplete || hasClosed) want(keyOf(track))
+    }
+  })
+
+  // A reply that is on its way must not bring back what was just dropped.
+  listen(boatLost, ({ payload: boatId }) => {
+    for (const track of tracks()) if (track.boatId === boatId) forget(keyOf(track))
+  })
+
+  return () => [...jobs.keys()].forEach(forget)
+}
