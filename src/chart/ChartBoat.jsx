@@ -1,0 +1,84 @@
+import { useMemo } from 'react'
+import { View } from 'react-native'
+
+import { boatShape, courseOf } from '../../lib/chart/boatShape.js'
+import { LEVELS } from '../../lib/chart/style.js'
+import { formatDuration, formatPosition } from '../../lib/format.js'
+import { useStyles } from '../styles/index.js'
+import { Text } from '../ui/index.js'
+import { FollowCamera } from './ChartCamera.jsx'
+import { useChart, useChartColors } from './chartContext.js'
+import { Hull, HULL_SIZE } from './Hull.jsx'
+import { boatLayers } from './layers.js'
+import { ChartMarker } from './surface/ChartMarker'
+import { ChartSource } from './surface/ChartSource'
+import { useGlide } from './useGlide.js'
+
+// A marker is centred on its position and clipped on Android, so it holds room for the label on every side.
+const MARKER = { width: 200, height: HULL_SIZE + 2 * 28 }
+
+/**
+ * A boat at `position` (`{ lat, lon, sogKn, cogDeg, accuracyM }`), with its course line and accuracy circle.
+ * With `staleMs` it is grey and says that it is so old. `isMain` puts it above the others.
+ */
+export function ChartBoat ({ id, name, position, staleMs = null, isMain, isNamed, isFollowed }) {
+  const { view } = useChart()
+  const colors = useChartColors()
+  const styles = useStyles(stylesFor)
+  const shown = useGlide(position, view?.zoom)
+
+  const isStale = staleMs !== null
+  const color = isStale ? colors.stale : colors[isMain ? 'ownBoat' : 'otherBoat']
+  const layers = useMemo(() => boatLayers(color, colors), [color, colors])
+  const shape = useMemo(() => boatShape(shown, !isStale), [shown, isStale])
+  const courseDeg = courseOf(shown)
+  const age = isStale && `${formatDuration(staleMs)} ago`
+  // The label goes astern, where it hides neither the course line nor the water ahead.
+  const isHeadingSouth = courseDeg > 90 && courseDeg < 270
+
+  return (
+    <>
+      {isFollowed && <FollowCamera position={shown} />}
+      <ChartSource id={`boat-${id}`} data={shape} layers={layers} level={LEVELS.boats} />
+      <ChartMarker position={shown} isOnTop={isMain}>
+        <View style={styles.marker}>
+          <View accessible role='img' aria-label={[`${name} at ${formatPosition(position)}`, age].filter(Boolean).join(', ')}>
+            <Hull courseDeg={courseDeg === null ? null : courseDeg - (view?.bearing ?? 0)} color={color} rimColor={colors.paper} />
+          </View>
+          {(isNamed || isStale) && <BoatLabel name={isNamed && name} age={age} color={color} isAbove={isHeadingSouth} />}
+        </View>
+      </ChartMarker>
+    </>
+  )
+}
+
+function BoatLabel ({ name, age, color, isAbove }) {
+  const { paper, ink } = useChartColors()
+  const styles = useStyles(stylesFor)
+  const text = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
+
+  return (
+    <View aria-hidden style={[styles.label, isAbove ? styles.above : styles.below, { backgroundColor: paper, borderColor: color }]}>
+      {!!name && <Text {...text} variant='labelMedium' style={[styles.name, { color: ink }]}>{name}</Text>}
+      {!!age && <Text {...text} variant='bodySmall' style={[styles.age, { color: ink }]}>{age}</Text>}
+    </View>
+  )
+}
+
+const stylesFor = () => ({
+  marker: { ...MARKER, alignItems: 'center', justifyContent: 'center' },
+  label: {
+    position: 'absolute',
+    flexDirection: 'row',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderRadius: 3
+  },
+  above: { top: 4 },
+  below: { bottom: 4 },
+  name: { flexShrink: 1 },
+  age: { flexShrink: 0 }
+})

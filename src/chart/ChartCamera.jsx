@@ -1,0 +1,57 @@
+import { useEffectEvent, useLayoutEffect, useRef } from 'react'
+
+import { fitBounds } from '../../lib/chart/view.js'
+import { useChart } from './chartContext.js'
+
+const ARRIVAL_MS = 500
+/** Shows a few miles around a boat. */
+const BOAT_ZOOM = 11
+/** Further out than this, going to a boat also zooms in. */
+const FAR_ZOOM = 7
+const MAX_FIT_ZOOM = 15
+// Leaves room for a hull and its label at the edge of the bounds.
+const FIT_MARGIN_PX = 44
+
+// The first move of a camera is animated, unless it would be a dive from far out. The later ones follow at once.
+function useMove () {
+  const { view, moveTo } = useChart()
+  const hasMoved = useRef(false)
+
+  return stop => {
+    const isFirst = !hasMoved.current
+    hasMoved.current = true
+    moveTo({ ...stop(isFirst), durationMs: isFirst && view?.zoom >= FAR_ZOOM ? ARRIVAL_MS : 0 })
+  }
+}
+
+/** While rendered, keeps `position` in the middle of the chart, at whatever zoom the user picks. */
+export function FollowCamera ({ position: { lat, lon }, pitch = 0, bearing = 0 }) {
+  const { view, room } = useChart()
+  const move = useMove()
+
+  const follow = useEffectEvent(() => move(isFirst => ({
+    center: { lat, lon },
+    pitch,
+    bearing,
+    ...(isFirst && (view?.zoom ?? 0) < FAR_ZOOM && { zoom: BOAT_ZOOM })
+  })))
+  // Zooming about a finger or the pointer shifts the middle, so a new zoom calls for a move too.
+  useLayoutEffect(() => { follow() }, [lat, lon, pitch, bearing, room, view?.zoom])
+
+  return null
+}
+
+/** While rendered, keeps all of `bounds` ([w, s, e, n]) in view. */
+export function FitCamera ({ bounds, maxZoom = MAX_FIT_ZOOM }) {
+  const { room } = useChart()
+  const move = useMove()
+
+  const fit = useEffectEvent(() => {
+    const area = { width: room.width - 2 * FIT_MARGIN_PX, height: room.height - 2 * FIT_MARGIN_PX }
+    move(() => ({ ...fitBounds(bounds, area, maxZoom), pitch: 0, bearing: 0 }))
+  })
+  const area = bounds.join()
+  useLayoutEffect(() => { fit() }, [area, room])
+
+  return null
+}

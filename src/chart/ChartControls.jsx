@@ -1,0 +1,51 @@
+import { View } from 'react-native'
+
+import { CHART_CREDITS, CHART_NOTICE } from '../../lib/chart/style.js'
+import { useStyles, useTheme } from '../styles/index.js'
+import { Text } from '../ui/index.js'
+import { ChartButton } from './ChartButton.jsx'
+import { useChart, useChartColors } from './chartContext.js'
+import { ScaleBar } from './ScaleBar.jsx'
+
+/** What lies over every chart: buttons down the right edge, and scale, legends and credits along the bottom. */
+export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFooterHeight }) {
+  const { view } = useChart()
+  const { ink, paper } = useChartColors()
+  const { sizeClass } = useTheme()
+  const styles = useStyles(stylesFor)
+  const credit = { maxFontSizeMultiplier: 1, style: [styles.credit, { color: ink }] }
+
+  return (
+    <View style={styles.controls}>
+      <View style={[styles.buttons, { marginRight: margins.right }]}>
+        {buttons}
+        {!!view && sizeClass !== 'compact' && (
+          <>
+            <ChartButton icon='plus' label='Zoom in' onPress={() => onZoom(1)} />
+            <ChartButton icon='minus' label='Zoom out' onPress={() => onZoom(-1)} />
+          </>
+        )}
+      </View>
+      <View style={styles.bottom} onLayout={({ nativeEvent }) => onFooterHeight(Math.round(nativeEvent.layout.height))}>
+        <View style={[styles.row, { marginLeft: margins.left, marginRight: margins.right }]}>
+          {!!view && <View style={styles.keys}>{legends}<ScaleBar view={view} /></View>}
+          {footer}
+        </View>
+        <View style={[styles.credits, { paddingBottom: margins.bottom }, !!view && { backgroundColor: `${paper}B3` }]}>
+          {!!view && <Text {...credit}>{CHART_NOTICE} · {CHART_CREDITS}</Text>}
+        </View>
+      </View>
+    </View>
+  )
+}
+
+const stylesFor = ({ faces, space }) => ({
+  controls: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  // On a low screen the column wraps towards the middle, rather than run under the footer.
+  buttons: { flex: 1, alignSelf: 'flex-end', flexWrap: 'wrap-reverse', gap: space(1), padding: space(1), pointerEvents: 'box-none' },
+  bottom: { pointerEvents: 'box-none' },
+  row: { gap: space(1), paddingHorizontal: space(1), paddingBottom: space(0.75), pointerEvents: 'box-none' },
+  keys: { flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space(1), pointerEvents: 'none' },
+  credits: { paddingHorizontal: space(1), pointerEvents: 'none' },
+  credit: { fontFamily: faces.caption, fontSize: 11, lineHeight: 16, textAlign: 'center' }
+})

@@ -1,0 +1,39 @@
+import { useEffect, useMemo } from 'react'
+
+import { LEVELS } from '../../lib/chart/style.js'
+import { trackShape } from '../../lib/chart/trackShape.js'
+import { toLine } from '../../lib/track/line.js'
+import { useChart, useChartColors } from './chartContext.js'
+import { trackLayers } from './layers.js'
+import { scaleTopKn } from './speedScale.js'
+import { ChartSource } from './surface/ChartSource'
+
+function tailOf (settled, tail, head) {
+  const known = [...settled.slice(-1), ...tail]
+  const isAhead = !!head && known.length > 0 && head.t > known.at(-1).t
+  return isAhead ? [...known, ...toLine([head], known.slice(-2))] : known
+}
+
+/**
+ * A `line` (`{ settled, tail }`, both of vertices), coloured by speed unless `isPlain`. Only the short tail is redrawn
+ * for a fix. It runs on to `head`, the boat's position, where that is newer. `onView` gets the bounds that are in view.
+ */
+export function ChartTrack ({ id, line, head, isPlain, onView }) {
+  const { view } = useChart()
+  const colors = useChartColors()
+  const { settled, tail } = line
+  const topKn = scaleTopKn(line)
+  const layers = useMemo(() => trackLayers(colors, isPlain), [colors, isPlain])
+  const settledShape = useMemo(() => trackShape(settled, topKn), [settled, topKn])
+  const tailShape = useMemo(() => trackShape(tailOf(settled, tail, head), topKn), [settled, tail, head, topKn])
+
+  useEffect(() => { if (view) onView?.(view.bounds) }, [view, onView])
+
+  const level = isPlain ? LEVELS.areas : LEVELS.lines
+  return (
+    <>
+      <ChartSource id={`track-${id}`} data={settledShape} layers={layers} level={level} />
+      <ChartSource id={`tail-${id}`} data={tailShape} layers={layers} level={level} />
+    </>
+  )
+}

@@ -1,0 +1,86 @@
+import { useEffect, useMemo, useRef, useState } from 'react'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { chartStyle } from '../../lib/chart/style.js'
+import { selectServerUrl } from '../store/session/index.js'
+import { useStyles, useTheme } from '../styles/index.js'
+import { createCameraGate } from './cameraGate.js'
+import { ChartContext, useChartColors } from './chartContext.js'
+import { ChartControls } from './ChartControls.jsx'
+import { ZOOM_RANGE } from './surface/limits.js'
+import { MapSurface } from './surface/MapSurface'
+import { useView } from './useView.js'
+
+const NO_MARGINS = { right: 0, bottom: 0, left: 0 }
+const ZOOM_STEP_MS = 200
+
+/**
+ * The chart. Its children are overlays: ChartSource, ChartMarker, the cameras, and what is made of them.
+ *
+ * - `buttons` go down the right edge, `legends` beside the scale, and `footer` at the bottom; the camera centres on
+ *   what they leave free. `margins` are the safe areas that the chart reaches into.
+ * - `onPress` and `onLongPress` get `{ lat, lon }`, and `onGesture` gets 'pan' or 'zoom' when the user moves the chart.
+ * - `serverUrl` is where the tiles come from, if not from the account's server.
+ */
+export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_MARGINS, style, onGesture, children, ...presses }) {
+  const { scheme } = useTheme()
+  const colors = useChartColors()
+  const styles = useStyles(stylesFor)
+  const tileServerUrl = useSelector(state => serverUrl ?? selectServerUrl(state))
+  const mapStyle = useMemo(() => chartStyle(tileServerUrl, scheme), [tileServerUrl, scheme])
+  const surface = useRef(null)
+  const [gate] = useState(() => createCameraGate(stop => surface.current?.moveTo(stop)))
+  const [size, setSize] = useState(null)
+  const [footerHeight, setFooterHeight] = useState(0)
+  const [view, reportView] = useView()
+
+  useEffect(() => gate.dispose, [gate])
+
+  const inset = useMemo(
+    () => ({ top: 0, right: margins.right, bottom: footerHeight, left: margins.left }),
+    [margins.right, margins.left, footerHeight]
+  )
+  const room = useMemo(
+    () => size && { width: size.width - inset.left - inset.right, height: size.height - inset.bottom },
+    [size, inset]
+  )
+  const chart = useMemo(() => ({ view, room, moveTo: stop => gate.moveTo({ ...stop, inset }) }), [view, room, gate, inset])
+
+  function handleGesture (kind) {
+    gate.gesture()
+    onGesture?.(kind)
+  }
+
+  function zoomBy (steps) {
+    handleGesture('zoom')
+    gate.moveTo({ zoom: Math.min(ZOOM_RANGE.max, Math.max(ZOOM_RANGE.min, view.zoom + steps)), durationMs: ZOOM_STEP_MS })
+  }
+
+  // In a browser, a screen that another one covers is measured as empty.
+  const measure = ({ nativeEvent: { layout: { width, height } } }) => width > 0 && setSize({ width, height })
+
+  return (
+    <ChartContext value={chart}>
+      <View testID='chart' style={[styles.chart, { backgroundColor: colors.missing }, style]} onLayout={measure}>
+        <MapSurface
+          key={tileServerUrl}
+          ref={surface}
+          mapStyle={mapStyle}
+          inset={inset}
+          onCamera={reportView}
+          onGesture={handleGesture}
+          onTouch={gate.touch}
+          {...presses}
+        >
+          {size && children}
+        </MapSurface>
+        <ChartControls {...{ buttons, legends, footer, margins }} onZoom={zoomBy} onFooterHeight={setFooterHeight} />
+      </View>
+    </ChartContext>
+  )
+}
+
+const stylesFor = () => ({
+  chart: { flex: 1, overflow: 'hidden' }
+})

@@ -1,0 +1,52 @@
+import { presenceOf } from '../../lib/presence.js'
+import { ChartBoat } from './ChartBoat.jsx'
+import { ChartButton } from './ChartButton.jsx'
+import { FitCamera } from './ChartCamera.jsx'
+import { ChartTrack } from './ChartTrack.jsx'
+import { ChartView } from './ChartView.jsx'
+import { SpeedLegend } from './SpeedLegend.jsx'
+import { TrackEnds } from './TrackEnds.jsx'
+import { TrackNotice } from './TrackNotice.jsx'
+import { useCameraMode } from './useCameraMode.js'
+import { useLineBounds } from './useLineBounds.js'
+import { useTrack } from './useTrack.js'
+
+// A trip that has only just begun would otherwise fill the screen with a harbour that the chart does not have.
+const OPEN_TRIP_ZOOM = 12
+
+/**
+ * One boat and its track so far, from a BoatStatus as the store keeps it. `nowMs` is the server's clock.
+ * It opens on the whole trip, which tells a visitor most. The other props go to ChartView.
+ */
+export function LiveChart ({ status, nowMs, shareToken, ...chart }) {
+  const { trip, position, boatName } = status
+  const track = useTrack(trip, shareToken)
+  const bounds = useLineBounds(track.line, position)
+  const { mode, setMode, onGesture } = useCameraMode('all')
+  const { isCurrent, fixAgeMs } = presenceOf(status, nowMs)
+  const isOpen = trip?.state === 'recording'
+
+  const buttons = (
+    <>
+      {position && <ChartButton icon='compass-outline' label='Centre on the boat' isOn={mode === 'boat'} onPress={() => setMode('boat')} />}
+      {bounds && <ChartButton icon='fit-to-screen-outline' label='Show the whole trip' isOn={mode === 'all'} onPress={() => setMode('all')} />}
+    </>
+  )
+
+  return (
+    <ChartView
+      buttons={buttons}
+      legends={<SpeedLegend line={track.line} />}
+      footer={trip && <TrackNotice track={track} />}
+      onGesture={onGesture}
+      {...chart}
+    >
+      {bounds && mode === 'all' && <FitCamera bounds={bounds} maxZoom={isOpen ? OPEN_TRIP_ZOOM : undefined} />}
+      <ChartTrack id='live' line={track.line} head={isOpen ? position : null} onView={track.onView} />
+      <TrackEnds id='live' line={track.line} hasEnd={!position} />
+      {position && (
+        <ChartBoat id='live' name={boatName} position={position} staleMs={isCurrent ? null : fixAgeMs} isMain isFollowed={mode === 'boat'} />
+      )}
+    </ChartView>
+  )
+}

@@ -1,0 +1,16 @@
+import { useStyles } from '../styles/index.js'
+import { describeError } from '../tools/describeError.js'
+import { Banner } from '../ui/index.js'
+
+/** Says why a chart has no line: it is loading, failed or empty. `track` is what `useTrack` gives. */
+export function TrackNotice ({ track: { line, isLoaded, error }, emptyMessage }) {
+  const styles = useStyles(stylesFor)
+  if (line.settled.length + line.tail.length > 0) return null
+  if (error) return <Banner tone='caution' title='The track can’t be shown' message={describeError(error)} style={styles.notice} />
+  const message = isLoaded ? emptyMessage : 'Loading the track…'
+  return message ? <Banner tone='neutral' icon='map-marker-path' message={message} style={styles.notice} /> : null
+}
+
+const stylesFor = ({ radius }) => ({
+  notice: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: radius }
+})

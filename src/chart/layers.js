@@ -1,0 +1,59 @@
+// Style-spec layers of the overlays, drawn alike by both maps. They use no sprite and no font, which would
+// have to come from the server.
+
+const isKind = kind => ['==', ['get', 'kind'], kind]
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' }
+const trackWidth = extraPx => ['interpolate', ['linear'], ['zoom'], 4, 2.5 + extraPx, 12, 4 + extraPx, 17, 5.5 + extraPx]
+
+/** For lib/chart/trackShape.js. A plain track is a thin line of one colour, for boats in the background. */
+export function trackLayers (colors, isPlain) {
+  const ramp = colors.speeds.flatMap((color, i) => [i / (colors.speeds.length - 1), color])
+  const bySpeed = ['case', isKind('speed'), ['interpolate', ['linear'], ['get', 'pace'], ...ramp], ['to-color', colors.gap]]
+  const sailed = (id, layout, paint) => ({ id, type: 'line', filter: ['!', isKind('gap')], layout, paint })
+  const gap = {
+    id: 'gap',
+    type: 'line',
+    filter: isKind('gap'),
+    paint: { 'line-color': colors.gap, 'line-width': isPlain ? 1.2 : 2, 'line-dasharray': [2.5, 2] }
+  }
+
+  if (isPlain) return [gap, sailed('sailed', ROUND, { 'line-color': colors.otherBoat, 'line-width': 2 })]
+  return [
+    gap,
+    sailed('casing', { 'line-join': 'round' }, { 'line-color': colors.trackCasing, 'line-width': trackWidth(2.5) }),
+    sailed('sailed', ROUND, { 'line-color': bySpeed, 'line-width': trackWidth(0) })
+  ]
+}
+
+/** For lib/chart/boatShape.js. */
+export function boatLayers (color, colors) {
+  return [
+    { id: 'accuracy', type: 'fill', filter: isKind('accuracy'), paint: { 'fill-color': color, 'fill-opacity': 0.12 } },
+    { id: 'accuracy-rim', type: 'line', filter: isKind('accuracy'), paint: { 'line-color': color, 'line-opacity': 0.4 } },
+    { id: 'course', type: 'line', filter: isKind('course'), paint: { 'line-color': color, 'line-width': 1.5 } },
+    {
+      id: 'ahead',
+      type: 'circle',
+      filter: isKind('ahead'),
+      paint: { 'circle-radius': 2.5, 'circle-color': colors.paper, 'circle-stroke-color': color, 'circle-stroke-width': 1.5 }
+    }
+  ]
+}
+
+/** The two ends of a finished trip: a ring where it began and a disc where it ended. */
+export function endLayers (colors) {
+  return [
+    {
+      id: 'start',
+      type: 'circle',
+      filter: isKind('start'),
+      paint: { 'circle-radius': 4, 'circle-color': colors.paper, 'circle-stroke-color': colors.ink, 'circle-stroke-width': 2.5 }
+    },
+    {
+      id: 'end',
+      type: 'circle',
+      filter: isKind('end'),
+      paint: { 'circle-radius': 6, 'circle-color': colors.ink, 'circle-stroke-color': colors.paper, 'circle-stroke-width': 2 }
+    }
+  ]
+}

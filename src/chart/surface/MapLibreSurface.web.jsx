@@ -1,0 +1,69 @@
+import { Map as MapLibre, Marker, setWorkerUrl } from 'maplibre-gl'
+import 'maplibre-gl/dist/maplibre-gl.css'
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url'
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
+
+import { WORLD_VIEW, ZOOM_RANGE } from './limits.js'
+import { MapContext } from './mapContext.web.js'
+import { retryFailedTiles, watchMap } from './mapEvents.web.js'
+
+setWorkerUrl(workerUrl)
+
+function createMap (container, style) {
+  const map = new MapLibre({
+    container,
+    style,
+    ...WORLD_VIEW,
+    minZoom: ZOOM_RANGE.min,
+    maxZoom: ZOOM_RANGE.max,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    locale: { 'Map.Title': 'Chart' }
+  })
+  map.touchZoomRotate.disableRotation()
+  map.keyboard.disableRotation()
+  return map
+}
+
+function move (map, { center, inset, durationMs, ...rest }) {
+  const camera = { ...rest, ...(center && { center }), ...(inset && { padding: inset }) }
+  if (durationMs) map.easeTo({ ...camera, duration: durationMs })
+  else map.jumpTo(camera)
+}
+
+export default function MapLibreSurface ({ ref, mapStyle, children, ...handlers }) {
+  const container = useRef(null)
+  const mapRef = useRef(null)
+  const [loaded, setLoaded] = useState(null)
+  const [firstStyle] = useState(mapStyle)
+  const emit = useEffectEvent((name, value) => handlers[name]?.(value))
+
+  useEffect(() => {
+    const map = createMap(container.current, firstStyle)
+    mapRef.current = map
+    map.once('style.load', () => setLoaded({ map, Marker }))
+    const stops = [watchMap(map, (name, value) => emit(name, value)), retryFailedTiles(map)]
+    return () => {
+      stops.forEach(stop => stop())
+      // React cleans up a parent before its children, and they still have to take their layers off.
+      queueMicrotask(() => map.remove())
+    }
+  }, [firstStyle])
+
+  // Setting a whole new style would drop the overlays.
+  useEffect(() => {
+    for (const { id, paint = {} } of loaded ? mapStyle.layers : []) {
+      for (const [name, value] of Object.entries(paint)) loaded.map.setPaintProperty(id, name, value)
+    }
+  }, [loaded, mapStyle])
+
+  useImperativeHandle(ref, () => ({ moveTo: stop => move(mapRef.current, stop) }), [])
+
+  return (
+    <>
+      <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
+      {loaded && <MapContext value={loaded}>{children}</MapContext>}
+    </>
+  )
+}

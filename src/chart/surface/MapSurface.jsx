@@ -1,0 +1,80 @@
+import { Camera, MapView } from '@rnmapbox/maps'
+import { useImperativeHandle, useMemo, useRef, useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { normalBounds } from '../../../lib/chart/view.js'
+import { wrapLon } from '../../../lib/geo.js'
+import { WORLD_VIEW, ZOOM_RANGE } from './limits.js'
+import { NoChart } from './NoChart.jsx'
+import { useMapbox } from './useMapbox.js'
+
+const REASONS = {
+  noToken: 'This build of the app has no Mapbox token, which its map needs.',
+  failed: 'The map could not be started.'
+}
+const OPENING = { centerCoordinate: WORLD_VIEW.center, zoomLevel: WORLD_VIEW.zoom }
+const LOGO_WIDTH = 92
+
+const toPosition = ([lon, lat]) => ({ lat, lon: wrapLon(lon) })
+
+function toView ({ center, zoom, heading, bounds: { sw: [west, south], ne: [east, north] } }) {
+  const bounds = normalBounds([west, south, east < west ? east + 360 : east, north])
+  return { center: toPosition(center), zoom, bearing: heading, bounds }
+}
+
+function toCameraStop ({ center, zoom, pitch, bearing, inset, durationMs }) {
+  return {
+    centerCoordinate: center && [center.lon, center.lat],
+    zoomLevel: zoom,
+    pitch,
+    heading: bearing,
+    padding: inset && { paddingTop: inset.top, paddingRight: inset.right, paddingBottom: inset.bottom, paddingLeft: inset.left },
+    animationMode: durationMs ? 'easeTo' : 'none',
+    animationDuration: durationMs
+  }
+}
+
+/** The phone's map. MapSurface.web.jsx has the same props. */
+export function MapSurface ({ ref, mapStyle, inset, onCamera, onGesture, onPress, onLongPress, children }) {
+  const mapbox = useMapbox()
+  const camera = useRef(null)
+  const lastZoom = useRef(null)
+  const [isLoaded, setIsLoaded] = useState(false)
+  const styleJSON = useMemo(() => JSON.stringify(mapStyle), [mapStyle])
+
+  useImperativeHandle(ref, () => ({ moveTo: stop => camera.current?.setCamera(toCameraStop(stop)) }), [])
+
+  function handleCamera ({ properties, gestures }) {
+    // Mapbox does not say which gesture moves the camera. Only a drag leaves the zoom exactly as it was.
+    if (gestures.isGestureActive) onGesture(properties.zoom === lastZoom.current ? 'pan' : 'zoom')
+    lastZoom.current = properties.zoom
+    onCamera(toView(properties))
+  }
+
+  if (mapbox === 'starting') return null
+  if (mapbox !== 'ready') return <NoChart reason={REASONS[mapbox]} inset={inset} />
+
+  // Mapbox's terms ask for its logo and its attribution button.
+  const corner = { top: inset.top + 8, left: inset.left + 8 }
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleJSON={styleJSON}
+      projection='mercator'
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      gestureSettings={{ pinchPanEnabled: false }}
+      logoPosition={corner}
+      attributionPosition={{ ...corner, left: corner.left + LOGO_WIDTH }}
+      onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onCameraChanged={handleCamera}
+      onPress={({ geometry }) => onPress?.(toPosition(geometry.coordinates))}
+      onLongPress={({ geometry }) => onLongPress?.(toPosition(geometry.coordinates))}
+    >
+      <Camera ref={camera} defaultSettings={OPENING} minZoomLevel={ZOOM_RANGE.min} maxZoomLevel={ZOOM_RANGE.max} />
+      {isLoaded && children}
+    </MapView>
+  )
+}

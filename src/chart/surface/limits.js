@@ -1,0 +1,4 @@
+export const ZOOM_RANGE = { min: 0.5, max: 18 }
+
+/** Where a chart opens until something says where to look. */
+export const WORLD_VIEW = { center: [0, 35], zoom: 1 }

@@ -1,0 +1,79 @@
+import { CHART_SOURCE } from '../../../lib/chart/style.js'
+import { normalBounds } from '../../../lib/chart/view.js'
+import { wrapLon } from '../../../lib/geo.js'
+
+const LONG_PRESS_MS = 550
+const TILE_RETRY_MS = 5000
+
+const toPosition = ({ lat, lng }) => ({ lat, lon: wrapLon(lng) })
+
+const viewOf = map => ({
+  center: toPosition(map.getCenter()),
+  zoom: map.getZoom(),
+  bearing: map.getBearing(),
+  bounds: normalBounds(map.getBounds().toArray().flat())
+})
+
+/** Turns MapLibre's events into calls of `emit(handlerName, value)`. Returns a function that stops it. */
+export function watchMap (map, emit) {
+  let pressTimer = null
+  let wasLongPress = false
+  const cancelPress = () => clearTimeout(pressTimer)
+
+  map.on('move', ({ originalEvent }) => {
+    // A pinch also drags a little, and is still a zoom.
+    const isZoom = map.isZooming() || originalEvent?.touches?.length > 1
+    if (originalEvent) emit('onGesture', isZoom ? 'zoom' : 'pan')
+    emit('onCamera', viewOf(map))
+  })
+  map.once('style.load', () => emit('onCamera', viewOf(map)))
+
+  // Safari sends no context menu event for a long touch, so the press is timed here.
+  function startPress ({ lngLat, originalEvent }) {
+    emit('onTouch', true)
+    cancelPress()
+    wasLongPress = false
+    if (originalEvent.touches?.length > 1) return
+    pressTimer = setTimeout(() => {
+      wasLongPress = true
+      emit('onLongPress', toPosition(lngLat))
+    }, LONG_PRESS_MS)
+  }
+
+  function endPress () {
+    cancelPress()
+    emit('onTouch', false)
+  }
+
+  map.on('mousedown', startPress)
+  map.on('touchstart', startPress)
+  map.on('movestart', cancelPress)
+  map.on('click', ({ lngLat }) => wasLongPress || emit('onPress', toPosition(lngLat)))
+
+  // On the window, because a drag can end outside the map.
+  const listening = new AbortController()
+  for (const type of ['mouseup', 'touchend', 'touchcancel', 'contextmenu', 'blur']) {
+    window.addEventListener(type, endPress, { signal: listening.signal })
+  }
+
+  return () => {
+    cancelPress()
+    listening.abort()
+  }
+}
+
+/** MapLibre leaves a tile that failed grey for good. This asks again until the server is back. */
+export function retryFailedTiles (map) {
+  let failed = []
+  const timer = setInterval(() => {
+    if (failed.length > 0) map.refreshTiles(CHART_SOURCE, failed)
+    failed = []
+  }, TILE_RETRY_MS)
+
+  map.on('error', ({ tile, sourceId, error }) => {
+    if (sourceId === CHART_SOURCE && tile) failed.push(tile.tileID.canonical)
+    else reportError(error)
+  })
+
+  return () => clearInterval(timer)
+}

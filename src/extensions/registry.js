@@ -1,0 +1,20 @@
+import { boats } from './boats.jsx'
+import { overview } from './overview.jsx'
+import { tracks } from './tracks.jsx'
+
+/**
+ * The Map's overlays. The screen knows none of them by name. Each is `{ key }` with any of these components:
+ *
+ * - `Layers`, a child of ChartView;
+ * - `Buttons`, down the chart's right edge, in the order of this list;
+ * - `Legend`, beside the scale.
+ *
+ * Each gets `camera`, as useCameraMode gives it, and selects its own data.
+ */
+const EXTENSIONS = [
+  boats,
+  overview,
+  tracks
+]
+
+export const extensionsWith = part => EXTENSIONS.filter(extension => extension[part])

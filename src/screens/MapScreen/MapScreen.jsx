@@ -1,0 +1,78 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useEffect, useState } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { ChartButton, ChartView, useCameraMode } from '../../chart/index.js'
+import { extensionsWith } from '../../extensions/registry.js'
+import { selectActiveBoat } from '../../store/apis/boats.js'
+import { selectBoatIdAboard, selectFleet } from '../../store/fleet/index.js'
+import { wantLocation } from '../../store/position/index.js'
+import { selectCanLocate } from '../../store/readiness/index.js'
+import { setActiveBoat } from '../../store/settings/index.js'
+import { useStyles } from '../../styles/index.js'
+import { Footer } from './components/Footer.jsx'
+import { FullScreen } from './components/FullScreen'
+import { StatusLine } from './components/StatusLine.jsx'
+import { TopBar } from './components/TopBar.jsx'
+import { Warnings } from './components/Warnings.jsx'
+
+// Someone who only watches, and watches several boats, wants to see them all first.
+const selectUsualCamera = state =>
+  selectActiveBoat(state)?.role === 'viewer' && selectFleet(state).some(({ isActive, position }) => position && !isActive) ? 'all' : 'boat'
+
+// Location is never asked for here: only used, once it has been allowed.
+function useOwnPosition () {
+  const dispatch = useDispatch()
+  const isWanted = useSelector(state => selectBoatIdAboard(state) !== null && selectCanLocate(state))
+
+  useEffect(() => {
+    dispatch(wantLocation(isWanted))
+    return () => { dispatch(wantLocation(false)) }
+  }, [dispatch, isWanted])
+}
+
+export default function MapScreen () {
+  const dispatch = useDispatch()
+  const styles = useStyles(stylesFor)
+  const insets = useSafeAreaInsets()
+  const camera = useCameraMode(useSelector(selectUsualCamera))
+  const [isFull, setIsFull] = useState(false)
+  const leaveFullScreen = useCallback(() => setIsFull(false), [])
+
+  useOwnPosition()
+  useFocusEffect(useCallback(() => leaveFullScreen, [leaveFullScreen]))
+
+  function showBoat (boatId) {
+    dispatch(setActiveBoat(boatId))
+    camera.setMode('boat')
+  }
+
+  const overlays = part => extensionsWith(part).map(({ key, [part]: Part }) => <Part key={key} camera={camera} />)
+  const fullScreenButton = isFull
+    ? <ChartButton icon='fullscreen-exit' label='Leave full screen' onPress={leaveFullScreen} />
+    : <ChartButton icon='fullscreen' label='Full screen' onPress={() => setIsFull(true)} />
+
+  return (
+    <View style={styles.screen}>
+      {isFull && <FullScreen onLeave={leaveFullScreen} />}
+      <TopBar isFull={isFull} onChooseBoat={showBoat} />
+      <StatusLine />
+      <Warnings isUrgentOnly={isFull} />
+      <ChartView
+        buttons={<>{overlays('Buttons')}{fullScreenButton}</>}
+        legends={overlays('Legend')}
+        footer={!isFull && <Footer onChooseBoat={showBoat} onRecord={() => camera.setMode('boat')} />}
+        margins={insets}
+        onGesture={camera.onGesture}
+      >
+        {overlays('Layers')}
+      </ChartView>
+    </View>
+  )
+}
+
+const stylesFor = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background }
+})

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+
+import { formatPosition } from '../../../../lib/format.js'
+import { selectActiveEntry, selectFleet } from '../../../store/fleet/index.js'
+import { useStyles, useTheme } from '../../../styles/index.js'
+import { Divider, Icon, Row, Sheet, Text } from '../../../ui/index.js'
+import { BoatRow } from './BoatRow.jsx'
+
+/** The active boat's name and position. A press lists the others. */
+export function BoatSwitcher ({ onChoose }) {
+  const { colors } = useTheme()
+  const styles = useStyles(stylesFor)
+  const [isOpen, setIsOpen] = useState(false)
+  const { boat, position } = useSelector(selectActiveEntry) ?? {}
+
+  if (!boat) return <View style={styles.switcher}><Text role='heading' variant='titleLarge' style={styles.name}>Boat Tracker</Text></View>
+
+  return (
+    <>
+      <TouchableRipple role='button' aria-label={`${boat.name}: switch boat`} rippleColor={`${colors.onBezel}20`} style={styles.switcher} onPress={() => setIsOpen(true)}>
+        <View>
+          <View style={styles.title}>
+            <Text variant='titleLarge' numberOfLines={1} style={styles.name}>{boat.name}</Text>
+            <Icon name='menu-down' color={colors.onBezelVariant} />
+          </View>
+          {!!position && <Text numberOfLines={1} adjustsFontSizeToFit style={styles.position}>{formatPosition(position)}</Text>}
+        </View>
+      </TouchableRipple>
+      {isOpen && <BoatSheet onChoose={onChoose} onDismiss={() => setIsOpen(false)} />}
+    </>
+  )
+}
+
+function BoatSheet ({ onChoose, onDismiss }) {
+  const navigation = useNavigation()
+  const fleet = useSelector(selectFleet)
+  const closeAnd = action => () => {
+    onDismiss()
+    action()
+  }
+
+  return (
+    <Sheet title='Show a boat' onDismiss={onDismiss}>
+      {fleet.map(entry => <BoatRow key={entry.boat.id} entry={entry} onPress={closeAnd(() => onChoose(entry.boat.id))} />)}
+      <Divider />
+      <Row icon='account-group-outline' title='Add, edit or share a boat' isLink onPress={closeAnd(() => navigation.navigate('Boats'))} />
+    </Sheet>
+  )
+}
+
+const stylesFor = ({ colors, faces, radius, space }) => ({
+  switcher: { justifyContent: 'center', maxWidth: '100%', minHeight: 56, paddingHorizontal: space(1.5), borderRadius: radius },
+  title: { flexDirection: 'row', alignItems: 'center' },
+  name: { flexShrink: 1, color: colors.onBezel },
+  position: { fontFamily: faces.caption, fontSize: 14, lineHeight: 18, fontVariant: ['tabular-nums'], color: colors.onBezelVariant }
+})

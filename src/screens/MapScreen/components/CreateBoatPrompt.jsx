@@ -1,0 +1,39 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { listBoats } from '../../../store/apis/boats.js'
+import { describeError } from '../../../tools/describeError.js'
+import { Banner, Button, Skeleton, Stack, Text } from '../../../ui/index.js'
+import { BoatDialog } from '../../BoatsScreen/components/BoatDialog.jsx'
+import { Plate } from './Plate.jsx'
+
+const selectBoatsQuery = listBoats.select()
+
+/** For an account without a boat. It waits for the list of boats, so that nobody is asked to create one twice. */
+export function CreateBoatPrompt ({ areBoatsKnown }) {
+  const dispatch = useDispatch()
+  const [isOpen, setIsOpen] = useState(false)
+  const { error } = useSelector(selectBoatsQuery)
+
+  if (!areBoatsKnown) {
+    const retry = { label: 'Retry', onPress: () => dispatch(listBoats.initiate(undefined, { subscribe: false, forceRefetch: true })) }
+    return (
+      <Plate>
+        {error ? <Banner tone='caution' title='Your boats could not be loaded' message={describeError(error)} action={retry} /> : <Skeleton rows={1} />}
+      </Plate>
+    )
+  }
+
+  return (
+    <Plate>
+      <Stack isPadded gap={1.5}>
+        <Text role='heading' aria-level={2} variant='headlineSmall'>Welcome aboard</Text>
+        <Text variant='bodyMedium'>
+          Add your boat to record its trips and show it live to crew and family. To follow someone else’s, open their invite.
+        </Text>
+        <Button kind='main' icon='sail-boat' label='Create a boat' onPress={() => setIsOpen(true)} />
+      </Stack>
+      {isOpen && <BoatDialog onDismiss={() => setIsOpen(false)} />}
+    </Plate>
+  )
+}

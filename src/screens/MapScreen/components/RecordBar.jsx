@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+
+import { formatElapsed } from '../../../../lib/format.js'
+import { MODES } from '../../../../lib/track/point.js'
+import { selectBoats } from '../../../store/apis/boats.js'
+import { selectTripElsewhere } from '../../../store/fleet/index.js'
+import { selectFix } from '../../../store/position/index.js'
+import { selectPlan, selectRecordingTrip } from '../../../store/recording/index.js'
+import { selectNow } from '../../../store/time/index.js'
+import { useStyles, useTheme } from '../../../styles/index.js'
+import { Icon, Text } from '../../../ui/index.js'
+import { RecordingSheet } from './RecordingSheet.jsx'
+import { StartSheet } from './StartSheet.jsx'
+
+// A trip's times are those of its fixes, which the device's clock need not agree with.
+function selectElapsedMs (state) {
+  const trip = selectRecordingTrip(state)
+  const fix = selectFix(state)
+  return trip && selectNow(state) + (fix ? fix.point.t - fix.receivedAt : 0) - trip.startAt
+}
+
+/** The record button and its sheets. `boat` is the one shown, which need not be the one being recorded. */
+export function RecordBar ({ boat, onRecord }) {
+  const styles = useStyles(stylesFor)
+  const [sheet, setSheet] = useState(null)
+  const plan = useSelector(selectPlan)
+  const tripElsewhere = useSelector(state => selectTripElsewhere(state, boat?.id))
+  const close = () => setSheet(null)
+
+  return (
+    <View style={styles.bar}>
+      {plan
+        ? <RunningButton plan={plan} isOtherBoat={plan.boatId !== boat?.id} onPress={() => setSheet('running')} />
+        : <RecordButton icon='record-circle-outline' title={tripElsewhere ? 'Record here instead' : 'Record'} isQuiet={!!tripElsewhere} onPress={() => setSheet('start')} />}
+      {sheet === 'start' && boat && <StartSheet boat={boat} tripElsewhere={tripElsewhere} onStarted={onRecord} onDismiss={close} />}
+      {sheet === 'running' && plan && <RecordingSheet plan={plan} onDismiss={close} />}
+    </View>
+  )
+}
+
+function RunningButton ({ plan, isOtherBoat, onPress }) {
+  const elapsedMs = useSelector(selectElapsedMs)
+  const boatName = useSelector(selectBoats)?.find(({ id }) => id === plan.boatId)?.name
+  const title = [isOtherBoat && boatName, MODES[plan.mode].label].filter(Boolean).join(' · ')
+
+  return (
+    <RecordButton
+      icon='stop-circle-outline'
+      label={`Recording: ${title}`}
+      title={title}
+      figure={elapsedMs === null ? 'Standing by' : formatElapsed(elapsedMs)}
+      onPress={onPress}
+    />
+  )
+}
+
+function RecordButton ({ icon, title, label = title, figure, isQuiet, onPress }) {
+  const { colors } = useTheme()
+  const styles = useStyles(stylesFor)
+  const color = isQuiet ? colors.primary : colors.onAction
+
+  return (
+    <TouchableRipple borderless role='button' aria-label={label} rippleColor={`${color}30`} style={[styles.button, isQuiet && styles.quiet]} onPress={onPress}>
+      <View style={styles.content}>
+        <Icon name={icon} size={28} color={color} />
+        <Text variant='titleMedium' numberOfLines={1} style={[styles.title, { color }]}>{title}</Text>
+        {!!figure && <Text variant='displaySmall' style={{ color }}>{figure}</Text>}
+      </View>
+    </TouchableRipple>
+  )
+}
+
+const stylesFor = ({ colors, radius, space }) => ({
+  bar: { flexDirection: 'row', gap: space(1), width: '100%', maxWidth: 420 },
+  button: { flex: 1, borderRadius: radius, backgroundColor: colors.action },
+  quiet: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.raised },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space(1.25), minHeight: 56, paddingHorizontal: space(2) },
+  title: { flexShrink: 1 }
+})

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { checkReadiness, selectReadiness, selectReadinessSteps } from '../../../store/readiness/index.js'
+import { startRecording } from '../../../store/recording/index.js'
+import { selectDeviceId } from '../../../store/settings/index.js'
+import { Banner, Button, Sheet } from '../../../ui/index.js'
+import { useAttempt } from '../../../ui/useAttempt.js'
+import { RecordChoices } from './RecordChoices.jsx'
+
+const selectIsPhoneUnready = state => !!selectReadiness(state)?.canRunInBackground && selectReadinessSteps(state).some(({ isDone }) => !isDone)
+
+function describeTakeOver (trip, isOtherTab) {
+  return isOtherTab
+    ? { title: 'Another tab is recording', message: 'Taking over moves the trip to this tab.' }
+    : { title: `${trip.deviceName ?? 'Another device'} is recording`, message: 'Taking over ends its trip, and starts a new one on this device.' }
+}
+
+/** Starts a trip. `tripElsewhere` is the boat's trip that something else is recording, if any. */
+export function StartSheet ({ boat, tripElsewhere, onStarted, onDismiss }) {
+  const navigation = useNavigation()
+  const dispatch = useDispatch()
+  const isPhoneUnready = useSelector(selectIsPhoneUnready)
+  const deviceId = useSelector(selectDeviceId)
+  const mode = tripElsewhere?.mode ?? 'normal'
+  const [choices, setChoices] = useState({ mode, restartsWhenMoving: mode === 'race' })
+
+  useEffect(() => { dispatch(checkReadiness()) }, [dispatch])
+
+  const { attempt, isBusy, failure } = useAttempt(
+    () => dispatch(startRecording({ boatId: boat.id, ...choices, takeOver: tripElsewhere ? true : undefined })),
+    () => {
+      onStarted()
+      onDismiss()
+    }
+  )
+
+  const openGuide = {
+    label: 'Open the guide',
+    onPress () {
+      onDismiss()
+      navigation.navigate('Guide')
+    }
+  }
+
+  return (
+    <Sheet
+      title={`Record ${boat.name}`}
+      footer={<Button kind='main' label={tripElsewhere ? 'Take over' : 'Start recording'} isBusy={isBusy} onPress={() => attempt()} />}
+      onDismiss={onDismiss}
+    >
+      {!!failure && <Banner tone='danger' message={failure} action={openGuide} />}
+      {!!tripElsewhere && <Banner tone='caution' icon='cellphone-link' {...describeTakeOver(tripElsewhere, !!deviceId && tripElsewhere.deviceId === deviceId)} />}
+      <RecordChoices value={choices} onChange={changes => setChoices({ ...choices, ...changes })} />
+      {isPhoneUnready && !failure && (
+        <Banner tone='info' message='This phone is not yet set up to record with the screen off.' action={openGuide} />
+      )}
+    </Sheet>
+  )
+}

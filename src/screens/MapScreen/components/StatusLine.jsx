@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native'
+import { View } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { shallowEqual, useSelector } from 'react-redux'
+
+import { presenceOf } from '../../../../lib/presence.js'
+import { selectActiveEntry, selectServerNow, selectTripElsewhere } from '../../../store/fleet/index.js'
+import { selectLiveConnection } from '../../../store/live/index.js'
+import { selectRecordingStatus } from '../../../store/recording/index.js'
+import { useStyles, useTheme } from '../../../styles/index.js'
+import { BatteryLevel, Icon, PRESENCE_LOOKS, Text } from '../../../ui/index.js'
+import { toneOf } from '../../../ui/tones.js'
+
+const RECORDING_LOOKS = {
+  idle: { tone: 'neutral', icon: 'pause-circle-outline' },
+  searching: { tone: 'info', icon: 'crosshairs-question' },
+  live: { tone: 'ok', icon: 'access-point' },
+  resting: { tone: 'info', icon: 'anchor' },
+  uploading: { tone: 'info', icon: 'cloud-upload-outline', opensUploads: true },
+  offline: { tone: 'caution', icon: 'cloud-off-outline', opensUploads: true },
+  noGps: { tone: 'danger', icon: 'crosshairs-off' },
+  refused: { tone: 'danger', icon: 'cloud-alert-outline', opensUploads: true }
+}
+
+// This device's own recording comes first. A viewer is told of the boat by its card.
+function selectLine (state) {
+  const { kind, text } = selectRecordingStatus(state)
+  const own = { text, ...RECORDING_LOOKS[kind] }
+  const entry = selectActiveEntry(state)
+  if (kind !== 'idle') return own
+  if (!entry) return null
+
+  const isViewer = entry.boat.role === 'viewer'
+  const trip = selectTripElsewhere(state, entry.boat.id)
+  if (selectLiveConnection(state) === 'unreachable') {
+    return { text: isViewer || trip ? 'You are offline: this is the last that was heard' : `${text}, offline`, tone: 'caution', icon: 'cloud-off-outline' }
+  }
+  if (isViewer) return null
+  if (!trip) return own
+  const { state: presence, label } = presenceOf(entry.status, selectServerNow(state))
+  return { text: `${label} · ${trip.deviceName ?? 'another device'}`, batteryPercent: entry.status.batteryPercent, ...PRESENCE_LOOKS[presence] }
+}
+
+/** The one line that answers "is it recording, and does the crew see me?". */
+export function StatusLine () {
+  const navigation = useNavigation()
+  const theme = useTheme()
+  const styles = useStyles(stylesFor)
+  const { left, right } = useSafeAreaInsets()
+  const line = useSelector(selectLine, shallowEqual)
+  if (!line) return null
+
+  const { text, tone, icon, batteryPercent, opensUploads } = line
+  const { ground, ink } = toneOf(theme, tone)
+  const content = (
+    <View style={[styles.line, opensUploads && styles.target]}>
+      <Icon name={icon} size={20} color={ink} />
+      <Text testID='status-line' role='status' variant='titleSmall' style={[styles.text, { color: ink }]}>{text}</Text>
+      <BatteryLevel percent={batteryPercent} color={ink} />
+      {opensUploads && <Icon name='chevron-right' size={20} color={ink} />}
+    </View>
+  )
+
+  return (
+    <View style={[styles.band, { paddingLeft: left, paddingRight: right, backgroundColor: ground }]}>
+      {opensUploads
+        ? <TouchableRipple role='button' aria-label={`${text}: show uploads`} onPress={() => navigation.navigate('Uploads')}>{content}</TouchableRipple>
+        : content}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors, space }) => ({
+  band: { borderBottomWidth: 1, borderColor: colors.outlineVariant },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space(1), paddingHorizontal: space(2), paddingVertical: space(0.75) },
+  target: { minHeight: 44 },
+  text: { flex: 1 }
+})

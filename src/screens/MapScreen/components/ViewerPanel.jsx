@@ -1,0 +1,39 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectActiveEntry, selectFleet, selectServerNow } from '../../../store/fleet/index.js'
+import { useStyles } from '../../../styles/index.js'
+import { Divider, PresenceCard, Text } from '../../../ui/index.js'
+import { BoatRow } from './BoatRow.jsx'
+import { Plate } from './Plate.jsx'
+
+const MAX_SCREEN_SHARE = 0.32
+
+/** In place of the record button on a shared boat: how it is doing, why there is no button, and the other boats. */
+export function ViewerPanel ({ onChooseBoat }) {
+  const styles = useStyles(stylesFor)
+  const { height } = useWindowDimensions()
+  const nowMs = useSelector(selectServerNow)
+  const { boat, status } = useSelector(selectActiveEntry) ?? {}
+  const others = useSelector(selectFleet).filter(entry => !entry.isActive && (entry.boat.role === 'viewer' || entry.position))
+  if (!boat) return null
+
+  return (
+    <Plate>
+      <ScrollView key={boat.id} style={{ maxHeight: height * MAX_SCREEN_SHARE }}>
+        <PresenceCard status={status} nowMs={nowMs} />
+        <Text variant='bodySmall' style={styles.reason}>Shared by {boat.ownerName}. Only the owner can record.</Text>
+        {others.map(entry => (
+          <View key={entry.boat.id}>
+            <Divider />
+            <BoatRow entry={entry} onPress={() => onChooseBoat(entry.boat.id)} />
+          </View>
+        ))}
+      </ScrollView>
+    </Plate>
+  )
+}
+
+const stylesFor = ({ colors, space }) => ({
+  reason: { paddingHorizontal: space(2), paddingVertical: space(0.75), color: colors.onSurfaceVariant }
+})
