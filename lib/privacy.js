@@ -6,8 +6,8 @@ import { MINUTE_MS } from './time.js'
 // offset could be read off a moving boat. A cell tells no more however often it is seen.
 
 /** A trip's start and its end each last this long and this many points, so that one bad fix cannot move a circle. */
-export const END_MS = 2 * MINUTE_MS
-export const END_POINTS = 3
+const END_MS = 2 * MINUTE_MS
+const END_POINTS = 3
 
 // Cells are powers of two degrees, so that the cells of a wide radius are made of whole cells of a narrow one.
 const WIDEST_CELL_DEG = 8
@@ -27,12 +27,14 @@ export function hiddenCircle (place, { radiusM, shift }) {
   return { lat, lon, radiusM: radiusM + Math.max(toCornerM(1), toCornerM(-1)) }
 }
 
-/** The circles of a trip, given its first points and its last ones, each oldest first. */
-export function hiddenCircles (first, last, hiding) {
-  const places = [
-    ...first.filter(({ t }, i) => i < END_POINTS || t - first[0].t <= END_MS),
-    ...last.filter(({ t }, i) => i >= last.length - END_POINTS || last.at(-1).t - t <= END_MS)
-  ]
+/** Of a trip's first points, oldest first, those that count as its start. */
+export const startOf = points => points.filter(({ t }, i) => i < END_POINTS || t - points[0].t <= END_MS)
+
+/** Of a trip's last points, oldest first, those that count as its end. */
+export const endOf = points => points.filter(({ t }, i) => i >= points.length - END_POINTS || points.at(-1).t - t <= END_MS)
+
+/** The circles that hide these places, each once. */
+export function hiddenCircles (places, hiding) {
   const circles = places.map(place => hiddenCircle(place, hiding))
   return [...new Map(circles.map(circle => [`${circle.lat} ${circle.lon}`, circle])).values()]
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { destination, distanceM } from './geo.js'
-import { hiddenCircle, hiddenCircles, isHidden } from './privacy.js'
+import { endOf, hiddenCircle, hiddenCircles, isHidden, startOf } from './privacy.js'
 
 const between = (min, max) => fc.integer({ min: 0, max: 1e9 }).map(step => min + (max - min) * step / 1e9)
 const places = fc.record({ lat: between(-90, 90), lon: between(-180, 180) })
@@ -59,6 +59,6 @@ test.each([1000, 60_000, 600_000])('a bad first or last fix does not uncover the
   const ashore = destination(BERTH, 270, 5000)
   const atBerth = Array.from({ length: 5 }, () => BERTH)
   const timed = list => list.map((place, i) => ({ ...place, t: i * stepMs }))
-  expect(isHidden(BERTH, hiddenCircles(timed([ashore, ashore, ...atBerth]), [], HIDING))).toBe(true)
-  expect(isHidden(BERTH, hiddenCircles([], timed([...atBerth, ashore, ashore]), HIDING))).toBe(true)
+  expect(isHidden(BERTH, hiddenCircles(startOf(timed([ashore, ashore, ...atBerth])), HIDING))).toBe(true)
+  expect(isHidden(BERTH, hiddenCircles(endOf(timed([...atBerth, ashore, ashore])), HIDING))).toBe(true)
 })

@@ -1,0 +1,17 @@
+import fastifyPlugin from 'fastify-plugin'
+
+import { TRACK, TRACK_QUERY, sendTrack } from './http.js'
+import { createShownTracks } from './shownTracks.js'
+
+export const tracks = fastifyPlugin(async app => {
+  app.decorate('openTrack', createShownTracks(app.workers))
+
+  app.get('/trips/:id/track', {
+    config: { access: 'tripMember' },
+    schema: {
+      summary: 'A trip\'s line, simplified, with the detail spent inside bbox if there is one',
+      querystring: TRACK_QUERY,
+      response: { 200: TRACK }
+    }
+  }, async (request, reply) => sendTrack(request, reply, await app.openTrack(request.trip)))
+})

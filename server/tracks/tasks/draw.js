@@ -1,0 +1,31 @@
+import { gzipSync } from 'node:zlib'
+
+import { boundsOf } from '../../../lib/chart/view.js'
+import { packVertex } from '../../../lib/track/line.js'
+import { simplifyLine } from '../../../lib/track/simplify.js'
+import { gapDeg, sizeDeg } from '../bounds.js'
+import { unflatten } from '../flatLine.js'
+
+// Outside the view, an error counts for less the farther away it is: half at 1/50 of the view's size.
+const FALL_OFF = 50
+// Even so the whole line keeps its shape, for the moment when the reader zooms out.
+const OVERVIEW_SHARE = 0.25
+
+function emphasise (line, bbox, bounds) {
+  const viewDeg = Math.max(sizeDeg(bbox), Number.EPSILON)
+  const least = Math.min(1, OVERVIEW_SHARE * viewDeg / sizeDeg(bounds))
+  return Float64Array.from(line, (_, i) => {
+    // With its neighbours, since a leg can cross the view while both of its ends are far away.
+    const awayDeg = gapDeg(boundsOf(line.slice(Math.max(0, i - 1), i + 2)), bbox)
+    return Math.max(least, viewDeg / (viewDeg + FALL_OFF * awayDeg))
+  })
+}
+
+/** The reply to a track request, ready to send: `{ json, gzipped }`. */
+export default function draw ({ flats, bounds, bbox, maxVertices }) {
+  const line = unflatten(flats)
+  const fits = line.length <= maxVertices
+  const drawn = fits ? line : simplifyLine(line, { maxVertices, emphasis: bbox && emphasise(line, bbox, bounds) })
+  const json = Buffer.from(JSON.stringify({ vertices: drawn.map(packVertex), bounds }))
+  return { json, gzipped: gzipSync(json) }
+}

@@ -1,0 +1,19 @@
+import { isHidden } from '../../../lib/privacy.js'
+import { toWire } from '../../../lib/track/point.js'
+import { readPoints } from '../../points/read.js'
+
+async function * shownPoints (db, tripId, spans, circles) {
+  for (const span of spans) {
+    for await (const page of readPoints(db, tripId, span)) yield page.filter(point => !isHidden(point, circles))
+  }
+}
+
+/** The first `limit` points of these spans that lie outside `circles`, as JSON. */
+export default async function listShown ({ tripId, spans, circles, limit }, { db }) {
+  let points = []
+  for await (const page of shownPoints(db, tripId, spans, circles)) {
+    points = points.concat(page)
+    if (points.length >= limit) break
+  }
+  return JSON.stringify(points.slice(0, limit).map(toWire))
+}
