@@ -1,1 +1,26 @@
-module.exports = { displayName: 'screens', rootDir: '../..', testMatch: ['<rootDir>/test/screens/**/*.spec.js'] }
+const preset = require('@react-native/jest-preset')
+
+const platform = 'android'
+
+// React Native's preset draws the views, and the fake phone of test/phone supplies the native modules.
+module.exports = {
+  displayName: 'screens',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/screens', '<rootDir>/src'],
+  testMatch: ['<rootDir>/test/screens/**/*.spec.{js,jsx}', '<rootDir>/src/**/*.spec.{js,jsx}'],
+  testPathIgnorePatterns: ['<rootDir>/src/store/'],
+  globals: { PHONE_PLATFORM: platform },
+  haste: { ...preset.haste, defaultPlatform: platform },
+  resolver: preset.resolver,
+  testEnvironment: preset.testEnvironment,
+  setupFiles: [...preset.setupFiles, '@rnmapbox/maps/setup-jest', '<rootDir>/test/screens/support/views.js'],
+  transform: {
+    '\\.(js|jsx|ts|tsx)$': ['babel-jest', {
+      caller: { name: 'metro', bundler: 'metro', platform },
+      // Screens are loaded by import(), which Jest's CommonJS runtime lacks.
+      plugins: ['@babel/plugin-transform-dynamic-import']
+    }],
+    '\\.(png|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
+  },
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@rnmapbox|@shopify|@notifee|expo|immer|react-redux|react-error-boundary|@reduxjs))']
+}

@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+function findChromium () {
+  const candidates = NAMES.flatMap(name => process.env.PATH.split(delimiter).map(folder => join(folder, name)))
+  const path = process.env.CHROMIUM_PATH || candidates.find(existsSync)
+  if (!path) throw new Error('Chromium was not found. Install it, or name its program in CHROMIUM_PATH.')
+  return path
+}
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--use-angle=swiftshader',
+    '--enable-unsafe-swiftshader',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--no-first-run'
+  ]
+}

@@ -1,0 +1,76 @@
+// The phone comes first: the app's libraries look for their native modules as they are imported.
+import { phone } from './litPhone.js'
+
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native'
+import { format } from 'node:util'
+import { Dimensions, Linking } from 'react-native'
+
+import App from '../../../src/App.jsx'
+import { device } from '../../../src/device/index.js'
+import { registerBackgroundWork } from '../../../src/device/notifications'
+import { createAppStore } from '../../../src/store/index.js'
+import { stopRecording } from '../../../src/store/recording/index.js'
+import { signIn } from '../../../src/store/session/index.js'
+import { startServerProcess } from '../../support/serverProcess.js'
+
+export { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+export { logTrip } from '../../support/logTrip.js'
+export { PASSWORD, sail } from '../../support/serverClient.js'
+export { phone }
+
+/** A real `btr serve --memory` for this spec file, with the helpers of serverClient.js. */
+export const server = {}
+
+let app = null
+let errors
+
+configure({ asyncUtilTimeout: 20_000 })
+Dimensions.set({ window: { width: 390, height: 760, scale: 2, fontScale: 1 } })
+registerBackgroundWork()
+
+/** Ends the app, and leaves the phone's disk as it is. */
+export async function closeApp () {
+  cleanup()
+  await app?.dispose()
+  app = null
+}
+
+/**
+ * Renders the real App on the real store, and resolves to that store. `as` is an account to sign in first, and
+ * `url` the link that opens the app, such as btr://app/trips.
+ */
+export async function openApp ({ as, url = null } = {}) {
+  app = createAppStore(device)
+  await app.ready
+  if (as) expect(await app.store.dispatch(signIn({ serverUrl: server.url, email: as.email, password: as.password }))).toEqual({})
+  Linking.getInitialURL.mockResolvedValue(url)
+  render(<App store={app.store} />)
+  return app.store
+}
+
+/** Waits for the control with this accessible name, in `scope` if given, and presses it. */
+export const press = async (name, { role = 'button', scope = screen } = {}) =>
+  fireEvent.press(await scope.findByRole(role, { name, disabled: false }))
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+
+export const see = text => screen.findByText(text)
+
+beforeAll(async () => Object.assign(server, await startServerProcess()))
+afterAll(() => server.stop())
+
+beforeEach(() => {
+  // The store changes whenever the phone or the server says so, not inside act().
+  global.IS_REACT_ACT_ENVIRONMENT = false
+  errors = jest.spyOn(console, 'error').mockImplementation(() => {})
+  phone.switchOn()
+})
+
+afterEach(async () => {
+  await app?.store.dispatch(stopRecording())
+  await closeApp()
+  await phone.switchOff()
+  const logged = errors.mock.calls.map(parts => format(...parts))
+  errors.mockRestore()
+  expect(logged).toEqual([])
+})
