@@ -10,6 +10,7 @@ export function createPersistence (context) {
   const unwritten = new Map()
   let persistor
   let isLeading = false
+  let isFailing = false
 
   // redux-persist takes a failed read for an empty store and then overwrites it, so reads never fail.
   async function readSurely (read) {
@@ -25,18 +26,21 @@ export function createPersistence (context) {
     }
   }
 
+  function setFailing (value) {
+    if (value !== isFailing) context.dispatch(storageWriteChanged({ state: isFailing = value }))
+  }
+
   // A write that fails goes again with the next one.
   async function write (changes) {
     for (const [key, value] of changes) unwritten.set(key, value)
     const entries = [...unwritten]
     if (entries.length === 0) return
-    const wasFailing = context.getState().launch.unwritable.state
     try {
       await storage.setMany(Object.fromEntries(entries))
       for (const [key, value] of entries) if (unwritten.get(key) === value) unwritten.delete(key)
-      if (wasFailing) context.dispatch(storageWriteChanged({ state: false }))
+      setFailing(false)
     } catch {
-      if (!wasFailing) context.dispatch(storageWriteChanged({ state: true }))
+      setFailing(true)
     }
   }
 
