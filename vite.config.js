@@ -4,6 +4,9 @@ import { defineConfig } from 'vite'
 
 import { slimFonts } from './web/slimFonts.js'
 
+// react-native-qrcode-svg ships JSX in .js files.
+const rolldownOptions = { moduleTypes: { '.js': 'jsx' } }
+
 const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url))
 
 export default defineConfig(({ mode }) => ({
@@ -19,5 +22,6 @@ export default defineConfig(({ mode }) => ({
   },
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   worker: { format: 'es' },
-  build: { outDir: pathTo('dist/portal'), emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1200 }
+  optimizeDeps: { rolldownOptions },
+  build: { rolldownOptions, outDir: pathTo('dist/portal'), emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1200 }
 }))

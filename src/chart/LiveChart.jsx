@@ -4,6 +4,7 @@ import { ChartButton } from './ChartButton.jsx'
 import { FitCamera } from './ChartCamera.jsx'
 import { ChartTrack } from './ChartTrack.jsx'
 import { ChartView } from './ChartView.jsx'
+import { EarlierTrack, useWholeLine } from './EarlierTrack.jsx'
 import { SpeedLegend } from './SpeedLegend.jsx'
 import { TrackEnds } from './TrackEnds.jsx'
 import { TrackNotice } from './TrackNotice.jsx'
@@ -16,12 +17,13 @@ const OPEN_TRIP_ZOOM = 12
 
 /**
  * One boat and its track so far, from a BoatStatus as the store keeps it. `nowMs` is the server's clock.
- * It opens on the whole trip, which tells a visitor most. The other props go to ChartView.
+ * It opens on the whole track, a link's earlier `trips` included, which tells a visitor most. The other props go to ChartView.
  */
 export function LiveChart ({ status, nowMs, shareToken, ...chart }) {
-  const { trip, position, boatName } = status
+  const { trip, trips = [], position, boatName } = status
+  const earlier = trips.filter(({ id }) => id !== trip?.id)
   const track = useTrack(trip, shareToken)
-  const bounds = useLineBounds(track.line, position)
+  const bounds = useLineBounds(useWholeLine(track.line, earlier, shareToken), position)
   const { mode, setMode, onGesture } = useCameraMode('all')
   const { isCurrent, fixAgeMs } = presenceOf(status, nowMs)
   const isOpen = trip?.state === 'recording'
@@ -42,6 +44,7 @@ export function LiveChart ({ status, nowMs, shareToken, ...chart }) {
       {...chart}
     >
       {bounds && mode === 'all' && <FitCamera bounds={bounds} maxZoom={isOpen ? OPEN_TRIP_ZOOM : undefined} />}
+      {earlier.map(each => <EarlierTrack key={each.id} trip={each} shareToken={shareToken} />)}
       <ChartTrack id='live' line={track.line} head={isOpen ? position : null} onView={track.onView} />
       <TrackEnds id='live' line={track.line} hasEnd={!position} />
       {position && (

@@ -13,7 +13,10 @@ export const SCREENS = [
   { name: 'Uploads', path: 'app/uploads', title: 'Uploads', load: () => import('../screens/UploadsScreen/UploadsScreen.jsx') },
   { name: 'Guide', path: 'app/guide', title: 'Recording guide', load: () => import('../screens/GuideScreen/GuideScreen.jsx') },
   { name: 'Settings', path: 'app/settings', title: 'Settings', load: () => import('../screens/SettingsScreen/SettingsScreen.jsx') },
-  { name: 'About', path: 'app/about', title: 'About', parent: 'Settings', load: () => import('../screens/AboutScreen/AboutScreen.jsx') }
+  { name: 'About', path: 'app/about', title: 'About', parent: 'Settings', load: () => import('../screens/AboutScreen/AboutScreen.jsx') },
+  { name: 'Link', path: 's/:token', title: 'Shared trip', access: 'anyone', load: () => import('../screens/LinkScreen/LinkScreen.jsx') },
+  { name: 'Invite', path: 'i/:token', title: 'Invitation', access: 'anyone', load: () => import('../screens/InviteScreen/InviteScreen.jsx') },
+  { name: 'Reset', path: 'r/:token', title: 'New password', access: 'anyone', load: () => import('../screens/ResetScreen/ResetScreen.jsx') }
 ].map(screen => ({ access: 'account', component: lazy(screen.load), ...screen }))
 
 export const screensFor = isSignedIn => SCREENS.filter(({ access }) => access !== (isSignedIn ? 'guest' : 'account'))

@@ -1,5 +1,8 @@
 const READ_ONLY = 'This boat is read-only for you. Only its owner can change it.'
 
+/** Whether the server says that what was asked for does not exist, or no longer. */
+export const isGone = error => [404, 410].includes(error?.status)
+
 /** What to tell the user about a failed call, `{ status, code, message }`. */
 export function describeError ({ status, code, message }) {
   if (status === 0) return 'The server can’t be reached. Check your connection and try again.'

@@ -2,8 +2,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { UNITS } from '../../../../lib/format.js'
 import { selectTheme, selectUnits, setPreferences } from '../../../store/settings/index.js'
-import { Section } from '../../../ui/index.js'
-import { ChoiceRow } from './ChoiceRow.jsx'
+import { ChoiceRow, Section } from '../../../ui/index.js'
 
 const THEME_OPTIONS = [
   { value: 'auto', label: 'Automatic day and night', detail: 'By the sun at the boat. Without a position, as this device is set.' },

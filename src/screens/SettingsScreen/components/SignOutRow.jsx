@@ -33,12 +33,12 @@ function SignOutDialog ({ onDismiss }) {
   )
 }
 
-export function SignOutRow () {
+export function SignOutRow ({ title = 'Sign out' }) {
   const [isAsking, setIsAsking] = useState(false)
 
   return (
     <>
-      <Row icon='logout' title='Sign out' onPress={() => setIsAsking(true)} />
+      <Row icon='logout' title={title} onPress={() => setIsAsking(true)} />
       {isAsking && <SignOutDialog onDismiss={() => setIsAsking(false)} />}
     </>
   )

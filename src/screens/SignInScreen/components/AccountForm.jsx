@@ -5,6 +5,7 @@ import { useQuery } from '../../../hooks/index.js'
 import { getServerInfo } from '../../../store/apis/serverInfo.js'
 import { toServerUrl } from '../../../tools/serverAddress.js'
 import { Banner, Button, Field, Stack, Text } from '../../../ui/index.js'
+import { ForgotPassword } from './ForgotPassword.jsx'
 import { PlainHttpBanner } from './PlainHttpBanner.jsx'
 import { useEntry } from './useEntry.js'
 
@@ -65,6 +66,7 @@ export function AccountForm ({ server, inviteToken }) {
       {!!entry.failure && <Banner tone='caution' message={entry.failure} />}
       <Stack gap={1}>
         <Button kind='main' label={isNew ? 'Create account' : 'Sign in'} isBusy={entry.isBusy} onPress={submit} />
+        {!isNew && <ForgotPassword control={control} serverUrl={serverUrl} />}
         {canSignUp
           ? <Button kind='text' label={isNew ? 'I already have an account' : 'Create an account'} onPress={switchForm} />
           : <Banner tone='neutral' message='New here? On this server you need an invitation from a skipper.' />}

@@ -9,6 +9,7 @@ import { Stack, Text } from '../../../ui/index.js'
 import { useLiveTrip } from '../useLiveTrip.js'
 import { DeleteTripButton } from './DeleteTripButton.jsx'
 import { ExportButton } from './ExportButton.jsx'
+import { ShareButton } from './ShareButton.jsx'
 import { TripFigures } from './TripFigures.jsx'
 import { TripTags } from './TripTags.jsx'
 
@@ -34,6 +35,7 @@ export function TripDetail ({ trip: listed, boat, onDeleted }) {
           <TripFigures trip={trip} />
           {!!trip.note && <Text variant='bodyLarge'>“{trip.note}”</Text>}
           <Stack isRow gap={1}>
+            {boat?.role === 'owner' && <ShareButton boat={boat} trip={listed} style={styles.button} />}
             <ExportButton trip={trip} style={styles.button} />
             {/* Points that are still on this device are discarded from Uploads, which says what would be lost. */}
             {boat?.role === 'owner' && !trip.isOnDevice && <DeleteTripButton trip={trip} onDeleted={onDeleted} />}

@@ -1,0 +1,20 @@
+import { useQuery } from '../../../hooks/index.js'
+import { listMembers } from '../../../store/apis/crew.js'
+import { Section } from '../../../ui/index.js'
+import { Invites } from './Invites.jsx'
+import { MemberRow } from './MemberRow.jsx'
+import { SectionState } from './SectionState.jsx'
+
+export function CrewSection ({ boat }) {
+  const query = useQuery(listMembers, boat.id)
+  const isOwner = boat.role === 'owner'
+
+  return (
+    <Section title='Crew' note={isOwner && 'Crew see this boat live, and all its trips with nothing hidden. They can’t change anything.'}>
+      <SectionState query={query}>
+        {members => members.map(member => <MemberRow key={member.userId} boat={boat} member={member} />)}
+      </SectionState>
+      {isOwner && <Invites boat={boat} />}
+    </Section>
+  )
+}

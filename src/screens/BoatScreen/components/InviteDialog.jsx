@@ -1,0 +1,41 @@
+import { RULES } from '../../../../lib/rules.js'
+import { useMutation } from '../../../hooks/index.js'
+import { createInvite } from '../../../store/apis/crew.js'
+import { Field, FormDialog } from '../../../ui/index.js'
+import { useHasMail } from './useHasMail.js'
+
+export function InviteDialog ({ boat, onInvited, onDismiss }) {
+  const [create] = useMutation(createInvite)
+  const hasMail = useHasMail()
+
+  async function invite (values) {
+    const email = values.email.trim()
+    const { data, error } = await create({ boatId: boat.id, email })
+    if (data) onInvited({ email, ...data })
+    return { error }
+  }
+
+  return (
+    <FormDialog
+      title='Invite crew'
+      message={`${hasMail ? 'They get a link by e-mail.' : 'You get a link to pass on.'} They need no account yet.`}
+      submitLabel='Invite'
+      defaultValues={{ email: '' }}
+      onSubmit={invite}
+      onDismiss={onDismiss}
+    >
+      {({ control, submit }) => (
+        <Field
+          control={control}
+          name='email'
+          label='Their e-mail'
+          kind='email'
+          autoComplete='off'
+          rule={RULES.email}
+          autoFocus
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormDialog>
+  )
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react'
+
+import { MINUTE_MS } from '../../../../lib/time.js'
+import { useNow, useQuery } from '../../../hooks/index.js'
+import { formatExpiry } from '../../../sharing/index.js'
+import { listInvites } from '../../../store/apis/crew.js'
+import { Button, Row, Stack } from '../../../ui/index.js'
+import { InviteDialog } from './InviteDialog.jsx'
+import { InviteSheet } from './InviteSheet.jsx'
+
+/** The invitations that nobody has accepted yet, and the way to make one. */
+export function Invites ({ boat }) {
+  const { data: invites = [] } = useQuery(listInvites, boat.id)
+  const nowMs = useNow(MINUTE_MS)
+  const [isInviting, setIsInviting] = useState(false)
+  const [openInvite, setOpenInvite] = useState(null)
+  const isExpired = ({ expiresAt }) => Date.parse(expiresAt) <= nowMs
+
+  return (
+    <>
+      {invites.map(invite => (
+        <Row
+          key={invite.id}
+          icon='account-clock-outline'
+          title={invite.email}
+          detail={isExpired(invite) ? 'Invitation expired' : `Invited, can join until ${formatExpiry(invite.expiresAt)}`}
+          isLink
+          onPress={() => setOpenInvite(invite)}
+        />
+      ))}
+      <Stack isPadded><Button icon='account-plus-outline' label='Invite crew' onPress={() => setIsInviting(true)} /></Stack>
+      {isInviting && <InviteDialog boat={boat} onInvited={setOpenInvite} onDismiss={() => setIsInviting(false)} />}
+      {openInvite && (
+        <InviteSheet
+          boat={boat}
+          invite={openInvite}
+          isExpired={isExpired(openInvite)}
+          onRenewed={renewed => setOpenInvite(open => open && { ...open, ...renewed })}
+          onDismiss={() => setOpenInvite(null)}
+        />
+      )}
+    </>
+  )
+}

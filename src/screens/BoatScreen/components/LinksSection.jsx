@@ -1,0 +1,40 @@
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { useQuery } from '../../../hooks/index.js'
+import { LinkList, ShareSheet } from '../../../sharing/index.js'
+import { listLinks } from '../../../store/apis/links.js'
+import { selectBoatTrips } from '../../../store/apis/trips.js'
+import { selectBoatStatus } from '../../../store/live/index.js'
+import { Button, Section, Stack } from '../../../ui/index.js'
+import { SectionState } from './SectionState.jsx'
+
+// This device knows of its own trip before the server does, and the live feed knows of another device's.
+function selectOpenTrip (state, boatId) {
+  const trips = selectBoatTrips(state, boatId)
+  const reported = selectBoatStatus(state, boatId)?.trip
+  const own = trips.filter(trip => trip.isOnDevice)
+  const isReportedOpen = reported?.state === 'recording' && !own.some(({ id }) => id === reported.id)
+  return own.find(trip => !trip.endAt) ?? (isReportedOpen ? reported : null)
+}
+
+export function LinksSection ({ boat }) {
+  const query = useQuery(listLinks, boat.id)
+  const openTrip = useSelector(state => selectOpenTrip(state, boat.id))
+  // The sheet keeps the trip that it was opened for, so that a link never shows something else than was promised.
+  const [sharing, setSharing] = useState(null)
+
+  return (
+    <Section title='Trip links' note='For family ashore: a link opens in any browser, without an account.'>
+      <SectionState query={query}>{links => <LinkList boat={boat} links={links} />}</SectionState>
+      <Stack isPadded>
+        <Button
+          icon='share-variant-outline'
+          label={openTrip ? 'Share the current trip' : 'Share the next trips'}
+          onPress={() => setSharing({ trip: openTrip })}
+        />
+      </Stack>
+      {sharing && <ShareSheet boat={boat} trip={sharing.trip} onDismiss={() => setSharing(null)} />}
+    </Section>
+  )
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { distanceFigure, formatCourse, formatDuration, formatPosition, speedFigure, UNITS } from '../../../../lib/format.js'
+import { presenceOf } from '../../../../lib/presence.js'
+import { selectUnits } from '../../../store/settings/index.js'
+import { useStyles } from '../../../styles/index.js'
+import { tripDurationMs } from '../../../tools/tripFacts.js'
+import { Figure, Stack } from '../../../ui/index.js'
+
+/** The last readings as they came. Those that are not current are named "last", and none is carried forward. */
+export function LinkFigures ({ status, nowMs }) {
+  const styles = useStyles(stylesFor)
+  const units = useSelector(selectUnits)
+  const { trip, trips, position } = status
+  const { isCurrent, fixAgeMs } = presenceOf(status, nowMs)
+  const speed = kn => ({ value: speedFigure(kn, units), unit: kn != null && UNITS[units].speed })
+  // Live positions keep `trip` current, and not its twin in the list.
+  const earlier = trips.filter(({ id }) => id !== trip.id)
+  const distanceNm = earlier.reduce((sum, each) => sum + each.distanceNm, trip.distanceNm)
+  const underWayMs = [...earlier, trip].reduce((sum, each) => sum + (tripDurationMs(each) ?? 0), 0)
+
+  return (
+    <Stack gap={1} style={styles.figures}>
+      <View style={styles.row}>
+        {trip.state === 'closed'
+          ? <Figure label='Time under way' value={formatDuration(underWayMs)} />
+          : (
+            <>
+              <Figure label={isCurrent ? 'Speed' : 'Last speed'} {...speed(position?.sogKn)} />
+              <Figure label={isCurrent ? 'Course' : 'Last course'} value={formatCourse(position?.cogDeg)} />
+            </>
+            )}
+        <Figure
+          label={earlier.length > 0 ? `Distance, ${earlier.length + 1} trips` : 'Distance'}
+          value={distanceFigure(distanceNm, units)}
+          unit={UNITS[units].distance}
+        />
+      </View>
+      <Figure
+        size='small'
+        label={isCurrent || fixAgeMs === null ? 'Position' : `Last position, ${formatDuration(fixAgeMs)} ago`}
+        value={formatPosition(position)}
+      />
+    </Stack>
+  )
+}
+
+const stylesFor = ({ space }) => ({
+  figures: { paddingHorizontal: space(2), paddingTop: space(1.5) },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space(2), rowGap: space(1), maxWidth: 440 }
+})

@@ -1,0 +1,56 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { LiveChart } from '../../../chart/index.js'
+import { useStyles } from '../../../styles/index.js'
+import { EmptyState } from '../../../ui/index.js'
+import { LinkFacts } from './LinkFacts.jsx'
+import { LinkFigures } from './LinkFigures.jsx'
+import { LinkPresence } from './LinkPresence.jsx'
+
+const NOT_STARTED = { icon: 'sail-boat', title: 'Not under way yet', message: 'Keep this link. The chart appears here by itself.' }
+const ALL_HIDDEN = { icon: 'eye-off-outline', title: 'No position to show', message: 'The skipper hides the track near its start and end.' }
+
+function emptyChartFor ({ trip, position, isHiding, trips }) {
+  if (!trip) return NOT_STARTED
+  return isHiding && !position && trips.every(({ pointCount }) => pointCount === 0) ? ALL_HIDDEN : null
+}
+
+/** Whether it is current comes first, then where, then the rest. Held sideways, the words go beside the chart. */
+export function LinkView ({ token, serverUrl, connection, status, nowMs }) {
+  const styles = useStyles(stylesFor)
+  const { bottom } = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const empty = emptyChartFor(status)
+
+  const presence = <LinkPresence status={status} connection={connection} nowMs={nowMs} />
+  const chart = empty ? <EmptyState {...empty} /> : <LiveChart status={status} nowMs={nowMs} shareToken={token} serverUrl={serverUrl} />
+  const details = (
+    <View style={{ paddingBottom: bottom }}>
+      {!empty && <LinkFigures status={status} nowMs={nowMs} />}
+      <LinkFacts status={status} />
+    </View>
+  )
+
+  return width > height
+    ? (
+      <View style={styles.panes}>
+        <ScrollView style={styles.side}>{presence}{details}</ScrollView>
+        {chart}
+      </View>
+      )
+    : (
+      <ScrollView contentContainerStyle={styles.column}>
+        {presence}
+        <View style={styles.chart}>{chart}</View>
+        {details}
+      </ScrollView>
+      )
+}
+
+const stylesFor = ({ colors, isWide }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  side: { flexGrow: 0, width: isWide ? 380 : 320, borderRightWidth: 1, borderColor: colors.outlineVariant },
+  column: { flexGrow: 1 },
+  chart: { flex: 1, minHeight: 260, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.outlineVariant }
+})

@@ -1,0 +1,59 @@
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useSelector } from 'react-redux'
+
+import { RULES } from '../../../lib/rules.js'
+import { useMutation } from '../../hooks/index.js'
+import { useGoHome } from '../../navigation/useGoBack.js'
+import { hostOf, useLinkServer } from '../../sharing/index.js'
+import { resetPassword } from '../../store/apis/account.js'
+import { selectIsSignedIn } from '../../store/session/index.js'
+import { describeError, isGone } from '../../tools/describeError.js'
+import { Banner, Button, EmptyState, Field, Screen, Stack, Text } from '../../ui/index.js'
+
+const DONE = {
+  icon: 'lock-check-outline',
+  title: 'Your password is changed',
+  message: 'Every device was signed out. Use the new password to sign in again.'
+}
+
+const DEAD = {
+  icon: 'link-variant-off',
+  title: 'This link no longer works',
+  message: 'It works only once, and not for long. “Forgot your password?” on the sign-in page gets you a new one.'
+}
+
+export default function ResetScreen ({ route: { params: { token, server } } }) {
+  const goHome = useGoHome()
+  const serverUrl = useLinkServer(server)
+  const isSignedIn = useSelector(selectIsSignedIn)
+  const { control, handleSubmit } = useForm({ defaultValues: { password: '' } })
+  const [reset, { isLoading, error }] = useMutation(resetPassword)
+  const [isDone, setIsDone] = useState(false)
+  const submit = () => isLoading || handleSubmit(async ({ password }) => setIsDone(!(await reset({ serverUrl, token, password })).error))()
+  const outcome = isDone ? DONE : (!serverUrl || isGone(error)) && DEAD
+
+  return (
+    <Screen title='New password' subtitle={serverUrl && hostOf(serverUrl)} hasBack={false}>
+      {outcome
+        ? <EmptyState {...outcome} action={{ label: isSignedIn ? 'Open Boat Tracker' : 'Sign in', onPress: goHome }} />
+        : (
+          <Stack isPadded>
+            <Text variant='bodyLarge'>Choose a new password. All your devices are then signed out.</Text>
+            <Field
+              control={control}
+              name='password'
+              label='New password'
+              kind='newPassword'
+              rule={RULES.password}
+              hint={RULES.password.description}
+              autoFocus
+              onSubmitEditing={submit}
+            />
+            {!!error && <Banner tone='caution' message={describeError(error)} />}
+            <Button kind='main' label='Set password' isBusy={isLoading} onPress={submit} />
+          </Stack>
+          )}
+    </Screen>
+  )
+}

@@ -1,0 +1,49 @@
+import { RULES } from '../../../../lib/rules.js'
+import { useMutation } from '../../../hooks/index.js'
+import { changePassword } from '../../../store/apis/account.js'
+import { Field, FormDialog, useNotice } from '../../../ui/index.js'
+
+export function PasswordDialog ({ onDismiss }) {
+  const notify = useNotice()
+  const [change] = useMutation(changePassword)
+
+  async function save (passwords) {
+    const { error } = await change(passwords)
+    if (!error) notify('Your password was changed')
+    return { error }
+  }
+
+  return (
+    <FormDialog
+      title='Change password'
+      message='Your other devices are signed out.'
+      defaultValues={{ currentPassword: '', newPassword: '' }}
+      onSubmit={save}
+      onDismiss={onDismiss}
+    >
+      {({ control, submit, form }) => (
+        <>
+          <Field
+            control={control}
+            name='currentPassword'
+            label='Current password'
+            kind='password'
+            autoFocus
+            enterKeyHint='next'
+            submitBehavior='submit'
+            onSubmitEditing={() => form.setFocus('newPassword')}
+          />
+          <Field
+            control={control}
+            name='newPassword'
+            label='New password'
+            kind='newPassword'
+            rule={RULES.password}
+            hint={RULES.password.description}
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+    </FormDialog>
+  )
+}

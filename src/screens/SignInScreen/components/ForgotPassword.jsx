@@ -1,0 +1,71 @@
+import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
+
+import { RULES } from '../../../../lib/rules.js'
+import { useMutation, useQuery } from '../../../hooks/index.js'
+import { requestReset } from '../../../store/apis/account.js'
+import { getServerInfo } from '../../../store/apis/serverInfo.js'
+import { describeError } from '../../../tools/describeError.js'
+import { Button, Dialog, Field, FormDialog, Skeleton } from '../../../ui/index.js'
+
+const TITLE = 'Reset your password'
+
+function Explanation ({ title = TITLE, message, onDismiss }) {
+  return (
+    <Dialog title={title} message={message} actions={[{ label: 'Close', onPress: onDismiss }]} onDismiss={onDismiss}>
+      {!message && <Skeleton rows={1} />}
+    </Dialog>
+  )
+}
+
+function ResetDialog ({ serverUrl, email, onSent, onDismiss }) {
+  const { data: info, error } = useQuery(getServerInfo, serverUrl, { skip: !serverUrl })
+  const [request] = useMutation(requestReset)
+
+  async function send (values) {
+    const email = values.email.trim()
+    const { error } = await request({ serverUrl, email })
+    if (!error) onSent(email)
+    return { error }
+  }
+
+  if (!serverUrl) return <Explanation message='Enter your server’s address first.' onDismiss={onDismiss} />
+  if (!info) return <Explanation message={error && describeError(error)} onDismiss={onDismiss} />
+  if (!info.hasMail) {
+    return <Explanation message='This server sends no mail. Ask its operator to reset your password.' onDismiss={onDismiss} />
+  }
+
+  return (
+    <FormDialog
+      title={TITLE}
+      message='You get a link by e-mail, with which you choose a new one.'
+      submitLabel='Send link'
+      defaultValues={{ email }}
+      onSubmit={send}
+      onDismiss={onDismiss}
+    >
+      {({ control, submit }) => <Field control={control} name='email' label='E-mail' kind='email' rule={RULES.email} onSubmitEditing={submit} />}
+    </FormDialog>
+  )
+}
+
+/** `control` is the sign-in form's, whose e-mail address is carried over. */
+export function ForgotPassword ({ control, serverUrl }) {
+  const email = useWatch({ control, name: 'email' })
+  const [isOpen, setIsOpen] = useState(false)
+  const [sentTo, setSentTo] = useState(null)
+
+  return (
+    <>
+      <Button kind='text' label='Forgot your password?' onPress={() => setIsOpen(true)} />
+      {isOpen && <ResetDialog serverUrl={serverUrl} email={email} onSent={setSentTo} onDismiss={() => setIsOpen(false)} />}
+      {!!sentTo && (
+        <Explanation
+          title='Check your mail'
+          message={`If ${sentTo} has an account here, a link is on its way. It may land among your spam.`}
+          onDismiss={() => setSentTo(null)}
+        />
+      )}
+    </>
+  )
+}

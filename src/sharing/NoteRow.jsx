@@ -1,0 +1,50 @@
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { RULES } from '../../lib/rules.js'
+import { useMutation, useQuery } from '../hooks/index.js'
+import { selectIsTripUnsent } from '../store/apis/links.js'
+import { getTrip, setTripNote } from '../store/apis/trips.js'
+import { Field, FormDialog, Row } from '../ui/index.js'
+
+/** The skipper's note on a trip. It is kept by the server, so there is none until that knows the trip. */
+export function NoteRow ({ tripId }) {
+  const isUnsent = useSelector(state => selectIsTripUnsent(state, tripId))
+  const { data: trip } = useQuery(getTrip, tripId, { skip: isUnsent })
+  const [save] = useMutation(setTripNote)
+  const [isEditing, setIsEditing] = useState(false)
+  if (isUnsent) return null
+
+  return (
+    <>
+      <Row
+        icon='message-text-outline'
+        title={trip?.note ? 'Skipper’s note' : 'Add a note'}
+        detail={trip?.note || 'Your crew and this trip’s links see it.'}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <FormDialog
+          title='Skipper’s note'
+          message='Your crew and everyone with a link to this trip see it at once.'
+          defaultValues={{ note: trip?.note ?? '' }}
+          onSubmit={({ note }) => save({ id: tripId, note: note.trim() })}
+          onDismiss={() => setIsEditing(false)}
+        >
+          {({ control }) => (
+            <Field
+              control={control}
+              name='note'
+              label='Note'
+              placeholder='All well. No coverage until Friday.'
+              rule={RULES.note}
+              isOptional
+              multiline
+              autoFocus
+            />
+          )}
+        </FormDialog>
+      )}
+    </>
+  )
+}
