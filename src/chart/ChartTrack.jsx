@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react'
 
+import { trackLayers } from '../../lib/chart/layers.js'
 import { LEVELS } from '../../lib/chart/style.js'
 import { trackShape } from '../../lib/chart/trackShape.js'
 import { toLine } from '../../lib/track/line.js'
 import { useChart, useChartColors } from './chartContext.js'
-import { trackLayers } from './layers.js'
 import { scaleTopKn } from './speedScale.js'
 import { ChartSource } from './surface/ChartSource'
 

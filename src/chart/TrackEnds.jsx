@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
 
+import { endLayers } from '../../lib/chart/layers.js'
 import { LEVELS } from '../../lib/chart/style.js'
 import { useChartColors } from './chartContext.js'
-import { endLayers } from './layers.js'
 import { ChartSource } from './surface/ChartSource'
 
 const mark = (kind, { lat, lon }) => ({ type: 'Feature', properties: { kind }, geometry: { type: 'Point', coordinates: [lon, lat] } })

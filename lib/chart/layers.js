@@ -5,7 +5,7 @@ const isKind = kind => ['==', ['get', 'kind'], kind]
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' }
 const trackWidth = extraPx => ['interpolate', ['linear'], ['zoom'], 4, 2.5 + extraPx, 12, 4 + extraPx, 17, 5.5 + extraPx]
 
-/** For lib/chart/trackShape.js. A plain track is a thin line of one colour, for boats in the background. */
+/** For trackShape.js. A plain track is a thin line of one colour, for boats in the background. */
 export function trackLayers (colors, isPlain) {
   const ramp = colors.speeds.flatMap((color, i) => [i / (colors.speeds.length - 1), color])
   const bySpeed = ['case', isKind('speed'), ['interpolate', ['linear'], ['get', 'pace'], ...ramp], ['to-color', colors.gap]]
@@ -25,7 +25,7 @@ export function trackLayers (colors, isPlain) {
   ]
 }
 
-/** For lib/chart/boatShape.js. */
+/** For boatShape.js. */
 export function boatLayers (color, colors) {
   return [
     { id: 'accuracy', type: 'fill', filter: isKind('accuracy'), paint: { 'fill-color': color, 'fill-opacity': 0.12 } },

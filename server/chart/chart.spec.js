@@ -1,0 +1,110 @@
+import vectorTile from '@mapbox/vector-tile'
+import Pbf from 'pbf'
+
+import { latToY, lonToX } from '../../lib/chart/view.js'
+import { sail, startServer } from '../../test/support/server.js'
+
+let server
+
+beforeAll(async () => { server = await startServer({ publicUrl: 'https://boats.example.org' }) })
+afterAll(() => server.close())
+
+async function readTile (path) {
+  const reply = await fetch(`${server.url}/chart/tiles/${path}.pbf`)
+  return new vectorTile.VectorTile(new Pbf(await reply.arrayBuffer())).layers
+}
+
+const featuresOf = layer => Array.from({ length: layer?.length ?? 0 }, (_, i) => layer.feature(i))
+
+function isInside (rings, x, y) {
+  const crossings = rings.flatMap(ring => ring.slice(1).filter((b, i) => {
+    const a = ring[i]
+    return (a.y > y) !== (b.y > y) && x < a.x + (b.x - a.x) * (y - a.y) / (b.y - a.y)
+  }))
+  return crossings.length % 2 === 1
+}
+
+async function tileAt (lat, lon, z) {
+  const [x, y] = [lonToX(lon) * 2 ** z, latToY(lat) * 2 ** z]
+  const layers = await readTile(`${z}/${Math.floor(x)}/${Math.floor(y)}`)
+  const covers = name => featuresOf(layers[name]).some(shape => isInside(shape.loadGeometry(), x % 1 * 4096, y % 1 * 4096))
+  return { layers, surface: ['lake', 'land', 'water'].find(covers) }
+}
+
+test('points are taken while the first tile is still being made', async () => {
+  const skipper = await server.signUp()
+  const trip = await server.startTrip(skipper, await server.addBoat(skipper))
+  const finished = []
+
+  const tile = readTile('0/0/0').then(() => finished.push('tile'))
+  for (const point of sail(3)) await server.upload(skipper, trip, [point])
+  finished.push('points')
+  await tile
+
+  expect(finished).toEqual(['points', 'tile'])
+})
+
+test.each([
+  ['Møn', 54.98, 12.4, 'land'],
+  ['the Baltic off Møn', 54.9, 12.7, 'water'],
+  ['the Solent', 50.775, -1.3, 'water'],
+  ['the Isle of Wight', 50.68, -1.3, 'land'],
+  ['the middle of Asia', 47, 100, 'land'],
+  ['Chukotka, east of 180°', 67, -177, 'land'],
+  ['Antarctica', -80, 30, 'land'],
+  ['the open Pacific', -20, -120, 'water'],
+  ['the IJsselmeer', 52.85, 5.35, 'lake'],
+  ['Lake Michigan', 43.5, -87, 'lake'],
+  ['the Caspian Sea', 42, 50.5, 'lake']
+])('%s is drawn as what it is', async (_, lat, lon, surface) => {
+  for (const z of [7, 10]) expect((await tileAt(lat, lon, z)).surface).toBe(surface)
+})
+
+test('an archipelago is many lands, and no polygon has more rings than the maps draw', async () => {
+  const { layers } = await tileAt(60.2, 21.8, 6)
+  expect(layers.land.length).toBeGreaterThan(1000)
+  const ringCounts = [...featuresOf(layers.land), ...featuresOf(layers.lake)].map(shape => shape.loadGeometry().length)
+  expect(Math.max(...ringCounts)).toBeLessThan(500)
+})
+
+test('cities are named from afar, and harbour towns close in', async () => {
+  const namesAt = async (...place) => featuresOf((await tileAt(...place)).layers.place).map(({ properties }) => properties.name)
+  expect(await namesAt(50.76, -1.3, 10)).toContain('Cowes')
+  const fromAfar = await namesAt(50.76, -1.3, 4)
+  expect(fromAfar).toContain('London')
+  expect(fromAfar).not.toContain('Cowes')
+})
+
+test('a tile may be cached, and comes unpacked to a client that cannot unpack it', async () => {
+  const get = headers => server.request('GET', '/chart/tiles/3/4/2.pbf', { headers })
+  const [packed, plain] = [await get({ 'accept-encoding': 'gzip' }), await get({})]
+  expect(packed.headers).toMatchObject({ 'content-encoding': 'gzip', 'cache-control': expect.stringContaining('public') })
+  expect(plain.headers['content-encoding']).toBeUndefined()
+  expect(plain.text).toContain('London')
+})
+
+test('the style points at the public address, credits its sources and says what it is not for', async () => {
+  const { body: style } = await server.request('GET', '/chart/style.json?theme=dark', { headers: { host: 'other.example' } })
+  expect(style.name).toContain('dark')
+  expect(style.sources.chart).toMatchObject({
+    tiles: ['https://boats.example.org/chart/tiles/{z}/{x}/{y}.pbf'],
+    attribution: expect.stringMatching(/not for navigation.*OpenStreetMap.*GeoNames/)
+  })
+})
+
+test.each(['0-255', '1024-1279', '65280-65535'])('glyphs %s are served', async range => {
+  const { status, text } = await server.request('GET', `/chart/glyphs/Noto%20Sans%20Regular/${range}.pbf`)
+  expect([status, text]).toEqual([200, expect.stringContaining(range)])
+})
+
+test.each([
+  ['/chart/tiles/11/0/0.pbf', 400, /zoom 0 to 10/],
+  ['/chart/tiles/3/-1/0.pbf', 400, /^x /],
+  ['/chart/tiles/3/8/0.pbf', 404, /no such tile/],
+  ['/chart/style.json?theme=sepia', 400, /light, dark/],
+  ['/chart/glyphs/Arial/0-255.pbf', 400, /Noto Sans Regular/],
+  ['/chart/glyphs/Noto%20Sans%20Regular/..%2F0-255.pbf', 400, /range of 256/],
+  ['/chart/glyphs/Noto%20Sans%20Regular/1-256.pbf', 404, /no such range/]
+])('%s is refused with its cause', async (path, status, message) => {
+  expect(await server.request('GET', path)).toMatchObject({ status, body: { message: expect.stringMatching(message) } })
+})
