@@ -6,6 +6,7 @@ export const PING_MS = 15 * SECOND_MS
 
 export const CLOSE = {
   goingAway: 1001,
+  tooTalkative: 1008,
   tryLater: 1013,
   badHello: 4400,
   tokenRefused: 4401,

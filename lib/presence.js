@@ -47,7 +47,7 @@ function judge ({ trip, position, isHiding, stationarySince }, fixMs, contactMs,
   }
 
   const startMs = toMs(trip.startAt)
-  const hasFix = fixMs !== null && (position.tripId ? position.tripId === trip.id : trip.pointCount > 0 || fixMs >= startMs)
+  const hasFix = fixMs !== null && (trip.pointCount > 0 || fixMs >= startMs || (!!trip.id && position.tripId === trip.id))
   const heardMs = contactMs ?? (hasFix ? fixMs : startMs)
   // A link that hides the berth may show no time at all yet.
   if (heardMs === null) return [PRESENCE.waiting, null]

@@ -1,10 +1,12 @@
 import { accounts } from './accounts/index.js'
+import { alerts } from './alerts/index.js'
 import { boats } from './boats/index.js'
 import { chart } from './chart/index.js'
 import { createClock } from './clock.js'
 import { database } from './db/index.js'
 import { createEvents } from './events.js'
 import { createHttpServer, http } from './http/index.js'
+import { live } from './live/index.js'
 import { mail } from './mail/index.js'
 import { points } from './points/index.js'
 import { tracks } from './tracks/index.js'
@@ -22,7 +24,9 @@ const DOMAINS = [
   trips,
   points,
   tracks,
-  mail
+  mail,
+  live,
+  alerts
 ]
 
 /** The whole server for a config from `makeConfig`, migrated and ready to listen. */

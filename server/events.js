@@ -15,6 +15,9 @@ import { EventEmitter } from 'node:events'
  *   boatChanged    { boatId, ownerId, isNew }
  *   boatDeleted    { boatId, memberIds }
  *   sessionEnded   { userId, sessionId }
+ *   access         { boatId, userId? }  That user joined or left the boat, or one of the boat's links was revoked.
+ *   alertChoices   { userId }
+ *   alert          { userId, alert }
  *   resync         Events may have been missed, so whatever was learnt from them must be read again.
  */
 export function createEvents (log) {

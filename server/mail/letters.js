@@ -1,7 +1,7 @@
 import { formatDuration } from '../../lib/format.js'
 
 // Names are other people's text: they stay on one line and in quotes, so that they can't pass for the server's words.
-const quote = name => `"${name.replace(/\s+/g, ' ').trim()}"`
+export const quote = name => `"${name.replace(/\s+/g, ' ').trim()}"`
 const paragraphs = (...list) => list.join('\n\n')
 
 export const inviteLetter = ({ ownerName, boatName, url, expiresAt }) => ({

@@ -53,7 +53,8 @@ export function startAccountFeed (context) {
       },
       onMessage,
       async onLost (code) {
-        const isCured = code === CLOSE.tokenRefused && !(await server.refresh(accessToken)).error
+        // Access ends with the last boat in view, and the next socket waits for a new one.
+        const isCured = code === CLOSE.noAccess || (code === CLOSE.tokenRefused && !(await server.refresh(accessToken)).error)
         if (selectIsWatching(getState())) setConnection(isCured ? 'connecting' : 'unreachable')
         return isCured
       }

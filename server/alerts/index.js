@@ -1,0 +1,60 @@
+import fastifyPlugin from 'fastify-plugin'
+
+import { MINUTE_MS, SECOND_MS } from '../../lib/time.js'
+import { CHOICES, readChoices, saveChoices } from './choices.js'
+import { dueForSilence, dueForTrip } from './due.js'
+import { sendAlert } from './send.js'
+
+const SWEEP_MS = 15 * SECOND_MS
+const SENT_AT_ONCE = 8
+
+// While the server was down every boat was silent, so they get time to report first.
+const SETTLING_MS = 3 * MINUTE_MS
+
+export const alerts = fastifyPlugin(async app => {
+  const { db, clock, events } = app
+  const running = new Set()
+  let listeningSince = clock.now()
+
+  const report = err => app.log.error({ err }, 'An alert failed')
+
+  async function sendAll (dues) {
+    for (let i = 0; i < dues.length; i += SENT_AT_ONCE) {
+      await Promise.all(dues.slice(i, i + SENT_AT_ONCE).map(due => sendAlert(app, due).catch(report)))
+    }
+  }
+
+  function send (finding) {
+    const sending = finding.then(sendAll, report).finally(() => running.delete(sending))
+    running.add(sending)
+  }
+
+  /** Looks for silent boats now. Resolves once every alert under way has left. */
+  function sweep () {
+    if (clock.now() - listeningSince >= SETTLING_MS) send(dueForSilence(db, clock.now()))
+    return Promise.all(running)
+  }
+
+  events.on('tripChanged', change => send(dueForTrip(db, change, clock.now())))
+  events.on('resync', () => { listeningSince = clock.now() })
+  const timer = setInterval(sweep, SWEEP_MS).unref()
+  app.decorate('alerts', { sweep })
+  app.addHook('onClose', async () => {
+    clearInterval(timer)
+    await Promise.all(running)
+  })
+
+  app.get('/boats/:id/alerts', {
+    config: { access: 'boatMember' },
+    schema: { summary: 'The alerts that the user has chosen for a boat', response: { 200: CHOICES } }
+  }, ({ boat, session }) => readChoices(db, boat.id, session.userId))
+
+  app.put('/boats/:id/alerts', {
+    config: { access: 'boatMember' },
+    schema: { summary: 'Choose alerts for a boat. Whatever is left out is off', body: CHOICES, response: { 200: CHOICES } }
+  }, async ({ boat, session: { userId }, body }) => {
+    await saveChoices(db, boat.id, userId, body)
+    events.emit('alertChoices', { userId })
+    return readChoices(db, boat.id, userId)
+  })
+})

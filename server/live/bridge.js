@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto'
+
+import pg from 'pg'
+
+import { backoffMs } from '../../lib/backoff.js'
+import { SECOND_MS } from '../../lib/time.js'
+import { payloadReader, toPayloads } from './notifications.js'
+
+const CHANNEL = 'btr_live'
+const HEARTBEAT_MS = 5 * SECOND_MS
+const TIMEOUT_MS = 5 * SECOND_MS
+const MAX_WAITING_EVENTS = 20_000
+const GAP = 'gap'
+
+/**
+ * Carries events between the processes that share one PostgreSQL, on a connection of its own.
+ * One NOTIFY is under way at a time and takes all that is waiting, so batches grow with the load.
+ *
+ * `onEvent(name, payload)` gets the other processes' events. `onState(isUp)` says whether they can arrive,
+ * and is called with false and then true when some were dropped.
+ */
+export async function openBridge ({ databaseUrl, log, onEvent, onState }) {
+  const ownId = randomUUID()
+  let client = null
+  let waiting = []
+  let sending = null
+  let retryTimer
+  let isClosed = false
+
+  function deliver (events) {
+    for (const [name, payload] of events) {
+      if (name === GAP) {
+        onState(false)
+        onState(true)
+      } else {
+        onEvent(name, payload)
+      }
+    }
+  }
+
+  async function connect () {
+    const candidate = new pg.Client({
+      connectionString: databaseUrl, application_name: CHANNEL, connectionTimeoutMillis: TIMEOUT_MS, query_timeout: TIMEOUT_MS
+    })
+    const read = payloadReader(ownId, deliver)
+    candidate.on('error', error => lose(candidate, error))
+    candidate.on('notification', ({ payload }) => {
+      try {
+        read(payload)
+      } catch (error) {
+        lose(candidate, error)
+      }
+    })
+    try {
+      await candidate.connect()
+      await candidate.query(`LISTEN ${CHANNEL}`)
+    } catch (error) {
+      candidate.end()
+      throw error
+    }
+    if (isClosed) return candidate.end()
+    client = candidate
+    onState(true)
+    flush()
+  }
+
+  function reconnect (failures) {
+    connect().catch(() => {
+      if (!isClosed) retryTimer = setTimeout(reconnect, backoffMs(failures, 2 * SECOND_MS), failures + 1)
+    })
+  }
+
+  function lose (lost, { code }) {
+    if (client !== lost) return
+    client = null
+    lost.end()
+    log.warn({ code }, 'lost the connection that links the server processes')
+    onState(false)
+    if (!isClosed) reconnect(1)
+  }
+
+  // With nothing to send this is the heartbeat, which finds a connection that died without a word.
+  async function sendWaiting () {
+    const [used, events] = [client, waiting]
+    waiting = []
+    try {
+      const payloads = events.length > 0 ? toPayloads(ownId, events) : []
+      await used.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload', [CHANNEL, payloads])
+    } catch (error) {
+      waiting = events.concat(waiting)
+      lose(used, error)
+    }
+  }
+
+  function flush () {
+    if (!client || sending) return
+    sending = sendWaiting().then(() => {
+      sending = null
+      if (waiting.length > 0) flush()
+    })
+  }
+
+  await connect()
+  const heartbeat = setInterval(flush, HEARTBEAT_MS)
+
+  return {
+    send (name, payload) {
+      if (waiting.length >= MAX_WAITING_EVENTS) waiting = [[GAP]]
+      if (waiting.push([name, payload]) === 1) setImmediate(flush)
+    },
+
+    async close () {
+      isClosed = true
+      clearInterval(heartbeat)
+      clearTimeout(retryTimer)
+      await sending
+      if (waiting.length > 0) flush()
+      await sending
+      const last = client
+      client = null
+      await last?.end()
+    }
+  }
+}

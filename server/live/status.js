@@ -1,0 +1,47 @@
+import { sql } from 'kysely'
+
+import { toWire } from '../../lib/track/point.js'
+import { NUMBER, TEXT, isoOrNull, object, orNull } from '../http/schemas.js'
+import { readContacts } from '../points/contacts.js'
+import { POINT } from '../points/schemas.js'
+import { selectTrips, toTrip } from '../trips/queries.js'
+import { TRIP } from '../trips/schemas.js'
+
+export const BOAT_STATUS = object({
+  boatId: TEXT,
+  boatName: TEXT,
+  trip: orNull(TRIP),
+  position: orNull(object({ ...POINT.properties, tripId: TEXT })),
+  contactAt: orNull(TEXT),
+  batteryPercent: orNull(NUMBER),
+  stationarySince: orNull(TEXT)
+})
+
+/** The boat's open trip, or else its latest. */
+const currentTripId = row => row.selectFrom('trips as own').select('own.id').whereRef('own.boatId', '=', 'boats.id')
+  .orderBy(sql`own.end_at is null`, 'desc').orderBy('own.startAt', 'desc').orderBy('own.createdAt', 'desc').limit(1)
+
+/** The BoatStatus of each of these boats that exists. */
+export async function readStatuses ({ db }, boatIds) {
+  if (boatIds.length === 0) return []
+  const boats = db.selectFrom('boats').where('boats.id', 'in', boatIds)
+  const [names, tripRows, contacts] = await Promise.all([
+    boats.select(['id', 'name']).orderBy('createdAt').execute(),
+    selectTrips(db).where('trips.id', 'in', boats.select(row => currentTripId(row).as('tripId'))).execute(),
+    readContacts(db, boatIds)
+  ])
+  const trips = new Map(tripRows.map(row => [row.boatId, toTrip(row)]))
+
+  return names.map(({ id, name }) => {
+    const { position, tripId, contactAt, batteryPercent, stationarySince } = contacts.get(id) ?? {}
+    return {
+      boatId: id,
+      boatName: name,
+      trip: trips.get(id) ?? null,
+      position: position ? { ...toWire(position), tripId } : null,
+      contactAt: isoOrNull(contactAt),
+      batteryPercent: batteryPercent ?? null,
+      stationarySince: isoOrNull(stationarySince)
+    }
+  })
+}
