@@ -5,14 +5,18 @@ import { program } from 'commander'
 
 import { backup } from './commands/backup.js'
 import { moveToPostgres } from './commands/moveToPostgres.js'
+import { resetPassword } from './commands/resetPassword.js'
 import { restore } from './commands/restore.js'
+import { decode } from './commands/decode.js'
 import { serve } from './commands/serve.js'
 import { track } from './commands/track.js'
 
 // Each adds its command to the program, and imports what is slow to load only when it runs.
 const COMMANDS = [
   serve,
+  decode,
   track,
+  resetPassword,
   backup,
   restore,
   moveToPostgres

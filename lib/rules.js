@@ -16,5 +16,6 @@ export const RULES = {
   lengthM: { type: 'number', minimum: 0.5, maximum: 500, description: 'Enter a length from 0.5 to 500 metres.' },
   mmsi: { type: 'string', pattern: '^[0-9]{9}$', description: 'An MMSI has 9 digits.' },
   silentMinutes: { type: 'integer', minimum: 5, maximum: 1440, description: 'Choose from 5 to 1,440 minutes.' },
+  hideRadiusM: { type: 'integer', minimum: 100, maximum: 10_000, description: 'Choose from 100 to 10,000 metres.' },
   note: { type: 'string', maxLength: 280, description: 'Use up to 280 characters.' }
 }

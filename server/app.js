@@ -3,11 +3,14 @@ import { alerts } from './alerts/index.js'
 import { boats } from './boats/index.js'
 import { chart } from './chart/index.js'
 import { createClock } from './clock.js'
+import { crew } from './crew/index.js'
 import { database } from './db/index.js'
 import { createEvents } from './events.js'
 import { createHttpServer, http } from './http/index.js'
+import { links } from './links/index.js'
 import { live } from './live/index.js'
 import { mail } from './mail/index.js'
+import { passwords } from './passwords/index.js'
 import { points } from './points/index.js'
 import { tracks } from './tracks/index.js'
 import { trips } from './trips/index.js'
@@ -25,6 +28,9 @@ const DOMAINS = [
   points,
   tracks,
   mail,
+  passwords,
+  crew,
+  links,
   live,
   alerts
 ]

@@ -95,8 +95,6 @@ export function createShownTracks (workers) {
     return {
       /** `{ pointCount, distanceNm, maxSogKn, first, last }`, the last two being points. */
       figures: figuresOf(sections),
-      /** The count and times of each section, to tell where two versions of a track differ. */
-      parts: sections.map(({ digest: { pointCount, first, last } }) => ({ pointCount, from: first.t, to: last.t })),
       /** Resolves to the reply to a track request, for `sendTrack`. */
       draw: query => replies([tripId, outline.version, circles, query], () => draw(tripId, sections, circles, query)),
       /** Resolves to the reply to a points request, as JSON. */

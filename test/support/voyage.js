@@ -1,11 +1,6 @@
 import { KN_PER_MPS, destination } from '../../lib/geo.js'
 import { toPoint } from '../../lib/track/point.js'
-
-/** A repeatable source of numbers from 0 to 1. */
-export function seededRandom (seed) {
-  let state = seed
-  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32
-}
+import { seededRandom } from './passage.js'
 
 /**
  * The points, with `t` in ms, of a boat that sails `legs` of `{ count, courseDeg, sogKn, stepMs? }` from `start`.

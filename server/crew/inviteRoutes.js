@@ -1,0 +1,81 @@
+import { RULES } from '../../lib/rules.js'
+import { toIso } from '../../lib/time.js'
+import { normalizeEmail } from '../accounts/users.js'
+import { BOAT } from '../boats/index.js'
+import { notFound } from '../http/errors.js'
+import { serveLinkPage } from '../http/linkPage.js'
+import { FLAG, NO_CONTENT, TEXT, list, object } from '../http/schemas.js'
+import { inviteLetter } from '../mail/letters.js'
+import { acceptInvite, listInvites, renewInvite, requireInvite } from './invites.js'
+
+const INVITE = object({ id: TEXT, email: TEXT, url: TEXT, expiresAt: TEXT, createdAt: TEXT })
+const SENT_INVITE = object({ ...INVITE.properties, inviteToken: TEXT, mailed: FLAG })
+
+export function inviteRoutes (app) {
+  const { db, mail } = app
+
+  const toInvite = ({ id, email, token, expiresAt, createdAt }) =>
+    ({ id, email, url: `${app.publicUrl()}/i/${token}`, expiresAt: toIso(expiresAt), createdAt: toIso(createdAt) })
+
+  async function sendInvite ({ id, name: boatName, ownerId, ownerName }, email) {
+    const row = await renewInvite(app, id, email)
+    const invite = toInvite(row)
+    const outcome = await mail.send({ ...inviteLetter({ ...invite, boatName, ownerName }), to: email, senderId: ownerId })
+    return { ...invite, inviteToken: row.token, mailed: outcome === 'sent' }
+  }
+
+  async function findOwnInvite ({ boat, params }) {
+    const invite = await db.selectFrom('invites').select(['id', 'email'])
+      .where('boatId', '=', boat.id).where('id', '=', params.inviteId).executeTakeFirst()
+    if (!invite) throw notFound('invitation')
+    return invite
+  }
+
+  app.post('/boats/:id/members', {
+    config: { access: 'boatOwner' },
+    schema: {
+      summary: 'Invite someone to view the boat. The link is mailed if the server can, and works once',
+      body: object({ email: RULES.email }, ['email']),
+      response: { 200: SENT_INVITE }
+    }
+  }, ({ boat, body }) => sendInvite(boat, normalizeEmail(body.email)))
+
+  app.get('/boats/:id/invites', {
+    config: { access: 'boatOwner' },
+    schema: { summary: 'The invitations that have not been used', response: { 200: list(INVITE) } }
+  }, async ({ boat }) => (await listInvites(db, boat.id)).map(toInvite))
+
+  app.post('/boats/:id/invites/:inviteId/resend', {
+    config: { access: 'boatOwner' },
+    schema: { summary: 'Renew an invitation and mail it again', response: { 200: SENT_INVITE } }
+  }, async request => sendInvite(request.boat, (await findOwnInvite(request)).email))
+
+  app.delete('/boats/:id/invites/:inviteId', {
+    config: { access: 'boatOwner' },
+    schema: { summary: 'Cancel an invitation', response: NO_CONTENT }
+  }, async (request, reply) => {
+    await db.deleteFrom('invites').where('id', '=', (await findOwnInvite(request)).id).execute()
+    return reply.code(204).send()
+  })
+
+  app.get('/invites/:token', {
+    config: { access: 'anyone' },
+    schema: {
+      summary: 'Who invites to which boat',
+      response: { 200: object({ boatName: TEXT, ownerName: TEXT, expiresAt: TEXT }) }
+    }
+  }, async ({ params }) => {
+    const { boatName, ownerName, expiresAt } = await requireInvite(app, params.token)
+    return { boatName, ownerName, expiresAt: toIso(expiresAt) }
+  })
+
+  app.post('/invites/:token/accept', {
+    config: { access: 'account' },
+    schema: { summary: 'Join a boat\'s crew', response: { 200: BOAT } }
+  }, ({ params, session }) => acceptInvite(app, params.token, session.userId))
+
+  serveLinkPage(app, 'i', async token => {
+    const { boatName } = await requireInvite(app, token)
+    return { title: `Join the crew of ${boatName}`, description: 'Accept the invitation to see where the boat is, and its trips.' }
+  })
+}

@@ -1,0 +1,60 @@
+import { SECOND_MS } from '../../lib/time.js'
+
+// What a hiding link shows is minutes old anyway. This is often enough for Race mode's contact to stay fresh.
+const HIDDEN_STEP_MS = 5 * SECOND_MS
+
+/** Passes on the positions and late points of the link's trips, under their aliases. */
+function plainFeed ({ boatId, status }, aliases) {
+  const toPosition = ({ tripId, t, lat, lon, sogKn, cogDeg, distanceNm, batteryPercent, stationarySince, isAhead }) =>
+    ({ boatId, tripId: aliases.get(tripId), t, lat, lon, sogKn, cogDeg, distanceNm, batteryPercent, stationarySince, isAhead })
+
+  function show ({ type, positions, tripId, from, to }) {
+    if (type === 'track') return aliases.has(tripId) ? [{ type, boatId, tripId: aliases.get(tripId), from, to }] : []
+    const shared = positions.filter(position => aliases.has(position.tripId))
+    return shared.length > 0 ? [{ type, positions: shared.map(toPosition) }] : []
+  }
+
+  return { status, show }
+}
+
+/**
+ * Passes on nothing, since the newest position is always hidden. News only prompts a fresh status, whose position is
+ * the newest one shown, and a `track` message for each trip whose shown part has changed.
+ */
+function hidingFeed (view, aliases) {
+  const told = new Map()
+  let promptedAt = -Infinity
+
+  async function status () {
+    const current = await view.status()
+    for (const trip of current.trips) if (!told.has(trip.id)) told.set(trip.id, trip)
+    return current
+  }
+
+  function isPrompt ({ type, positions, tripId }) {
+    if (type === 'track') return aliases.has(tripId)
+    const t = Date.parse(positions.findLast(position => aliases.has(position.tripId))?.t)
+    if (Number.isNaN(t) || Math.abs(t - promptedAt) < HIDDEN_STEP_MS) return false
+    promptedAt = t
+    return true
+  }
+
+  function tellChange (trip) {
+    const before = told.get(trip.id)
+    told.set(trip.id, trip)
+    if (before?.pointCount === trip.pointCount && before.lastPointAt === trip.lastPointAt) return []
+    const times = [before?.startAt, before?.lastPointAt, trip.startAt, trip.lastPointAt].filter(Boolean).sort()
+    return times.length > 0 ? [{ type: 'track', boatId: view.boatId, tripId: trip.id, from: times[0], to: times.at(-1) }] : []
+  }
+
+  async function show (message) {
+    if (!isPrompt(message)) return []
+    const current = await view.status()
+    return [{ type: 'status', boats: [current] }, ...current.trips.flatMap(tellChange)]
+  }
+
+  return { status, show }
+}
+
+/** `{ status(), show(message) }` for the sockets of a link. It holds until one of the boat's trips changes. */
+export const feedOf = async view => (view.isHiding ? hidingFeed : plainFeed)(view, await view.readAliases())

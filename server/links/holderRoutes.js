@@ -1,0 +1,59 @@
+import { serveLinkPage } from '../http/linkPage.js'
+import { FLAG, TEXT, list, object, orNull } from '../http/schemas.js'
+import { BOAT_STATUS } from '../live/status.js'
+import { POINT, POINTS_QUERY, toRange } from '../points/schemas.js'
+import { TRACK, TRACK_QUERY, sendTrack } from '../tracks/http.js'
+import { TRIP } from '../trips/schemas.js'
+import { previewOf } from './preview.js'
+import { requireLink } from './queries.js'
+
+const SHOWN_TRIP = object({ ...TRIP.properties, startAt: orNull(TEXT) })
+const SUMMARY = object({
+  ...BOAT_STATUS.properties,
+  trip: orNull(SHOWN_TRIP),
+  trips: list(SHOWN_TRIP),
+  isHiding: FLAG,
+  expiresAt: orNull(TEXT),
+  now: TEXT
+})
+
+// For each route and address. A clubhouse full of spectators shares one.
+const config = { access: 'link', rateLimit: { max: 6000, timeWindow: '1 minute' } }
+
+const withTripId = query => object({ ...query.properties, tripId: TEXT })
+
+export function holderRoutes (app, viewOf) {
+  const openView = async token => viewOf(await requireLink(app, token))
+
+  // These routes get the view and never the link, so they can't reach what it leaves out.
+  app.decorateRequest('linkView', null)
+  app.access.define('link', async request => { request.linkView = await openView(request.params.token) })
+
+  app.get('/shares/:token', {
+    config,
+    schema: { summary: 'What a link shows of the boat and its trips', response: { 200: SUMMARY } }
+  }, ({ linkView }) => linkView.status())
+
+  app.get('/shares/:token/track', {
+    config,
+    schema: {
+      summary: 'The line of a link\'s trip; without tripId, of the current one',
+      querystring: withTripId(TRACK_QUERY),
+      response: { 200: TRACK }
+    }
+  }, async (request, reply) => sendTrack(request, reply, await request.linkView.openTrack(request.query.tripId)))
+
+  app.get('/shares/:token/points', {
+    config,
+    schema: {
+      summary: 'The points of a link\'s trip, oldest first; without tripId, of the current one',
+      querystring: withTripId(POINTS_QUERY),
+      response: { 200: list(POINT) }
+    }
+  }, async ({ linkView, query }, reply) => {
+    const track = await linkView.openTrack(query.tripId)
+    return reply.type('application/json').send(await track.listPoints(toRange(query)))
+  })
+
+  serveLinkPage(app, 's', async token => previewOf(await (await openView(token)).status()))
+}

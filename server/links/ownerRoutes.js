@@ -1,0 +1,75 @@
+import { RULES } from '../../lib/rules.js'
+import { toIso } from '../../lib/time.js'
+import { findBoat } from '../boats/queries.js'
+import { readOnly } from '../http/errors.js'
+import { COUNT, FLAG, NO_CONTENT, TEXT, TIME, isoOrNull, list, msOrNull, object, orNull } from '../http/schemas.js'
+import { findLink, insertLink, listLinks, noSuchLink } from './queries.js'
+
+const LINK = object({
+  token: TEXT,
+  url: TEXT,
+  tripId: orNull(TEXT),
+  createdAt: TEXT,
+  expiresAt: orNull(TEXT),
+  followNextTrips: FLAG,
+  hideRadiusM: orNull(COUNT)
+})
+const HIDE_RADIUS = orNull(RULES.hideRadiusM)
+
+export function ownerRoutes (app) {
+  const { db, events } = app
+
+  const toLink = ({ token, onlyTripId, firstTripId, createdAt, expiresAt, hideRadiusM }) => ({
+    token,
+    url: `${app.publicUrl()}/s/${token}`,
+    tripId: onlyTripId ?? firstTripId,
+    createdAt: toIso(createdAt),
+    expiresAt: isoOrNull(expiresAt),
+    followNextTrips: onlyTripId === null,
+    hideRadiusM
+  })
+
+  const create = async (boat, tripId, { expiresAt, followNextTrips, hideRadiusM }) =>
+    toLink(await insertLink(app, { boatId: boat.id, tripId, followNextTrips, hideRadiusM, expiresAt: msOrNull(expiresAt) }))
+
+  app.access.define('shareOwner', app.signedIn(async request => {
+    const link = await findLink(db, request.params.token)
+    request.boat = link && await findBoat(db, request.session.userId, link.boatId)
+    if (!request.boat) throw noSuchLink()
+    if (request.boat.role !== 'owner') throw readOnly()
+  }))
+
+  app.post('/trips/:id/share', {
+    config: { access: 'tripOwner' },
+    // Every option is optional, and so is the body.
+    preValidation: async request => { request.body ??= {} },
+    schema: {
+      summary: 'Make a link to a trip. With followNextTrips, which needs an expiry, it shows the next ones too',
+      body: object({ expiresAt: orNull(TIME), followNextTrips: FLAG, hideRadiusM: HIDE_RADIUS }),
+      response: { 200: LINK }
+    }
+  }, ({ boat, trip, body }) => create(boat, trip.id, body))
+
+  app.post('/boats/:id/shares', {
+    config: { access: 'boatOwner' },
+    schema: {
+      summary: 'Make a link to the boat\'s open and next trips',
+      body: object({ expiresAt: TIME, hideRadiusM: HIDE_RADIUS }, ['expiresAt']),
+      response: { 200: LINK }
+    }
+  }, ({ boat, body }) => create(boat, null, { ...body, followNextTrips: true }))
+
+  app.get('/boats/:id/shares', {
+    config: { access: 'boatOwner' },
+    schema: { summary: 'The boat\'s links that still work, newest first', response: { 200: list(LINK) } }
+  }, async ({ boat }) => (await listLinks(app, boat.id)).map(toLink))
+
+  app.delete('/shares/:token', {
+    config: { access: 'shareOwner' },
+    schema: { summary: 'Revoke a link', response: NO_CONTENT }
+  }, async ({ boat, params }, reply) => {
+    await db.deleteFrom('links').where('token', '=', params.token).execute()
+    events.emit('access', { boatId: boat.id })
+    return reply.code(204).send()
+  })
+}

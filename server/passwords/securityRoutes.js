@@ -1,0 +1,69 @@
+import { RULES } from '../../lib/rules.js'
+import { PASSWORD_RATE_LIMIT } from '../accounts/passwordCheck.js'
+import { hashPassword } from '../accounts/passwordHash.js'
+import { findUser } from '../accounts/users.js'
+import { deleteBoat, listBoats } from '../boats/queries.js'
+import { removeViewer } from '../crew/members.js'
+import { ApiError, unauthorized } from '../http/errors.js'
+import { NO_CONTENT, object } from '../http/schemas.js'
+import { storePassword } from './resets.js'
+
+const TYPED_PASSWORD = { type: 'string', maxLength: 1024 }
+
+// The user's row goes last, so that an attempt which is cut short can be made again.
+async function deleteAccount (app, { id }) {
+  for (const boat of await listBoats(app.db, id)) {
+    await (boat.role === 'owner' ? deleteBoat(app, boat) : removeViewer(app, boat.id, id))
+  }
+  await app.sessions.endAll(id)
+  await app.db.deleteFrom('users').where('id', '=', id).execute()
+}
+
+export function securityRoutes (app) {
+  const { db, config, sessions } = app
+
+  /** Resolves to the user's row. A 401 would make the app refresh its token and try again, so a wrong one is a 403. */
+  async function confirm (request, password) {
+    const user = await findUser(db, request.session.userId)
+    if (!user) throw unauthorized()
+    if (!await app.checkPassword(request, user, password)) throw new ApiError(403, 'wrong_password', 'The password is wrong.')
+    return user
+  }
+
+  const signOutOthers = ({ userId, id }) => sessions.endAll(userId, { exceptId: id })
+
+  app.post('/auth/password', {
+    config: { access: 'account', rateLimit: PASSWORD_RATE_LIMIT },
+    schema: {
+      summary: 'Change the password, and sign out every other device',
+      body: object({ currentPassword: TYPED_PASSWORD, newPassword: RULES.password }, ['currentPassword', 'newPassword']),
+      response: NO_CONTENT
+    }
+  }, async (request, reply) => {
+    const user = await confirm(request, request.body.currentPassword)
+    const passwordHash = await hashPassword(request.body.newPassword, config.passwordCost)
+    await db.transaction().execute(trx => storePassword(trx, user.id, passwordHash))
+    await signOutOthers(request.session)
+    return reply.code(204).send()
+  })
+
+  app.post('/auth/logout-others', {
+    config: { access: 'account' },
+    schema: { summary: 'Sign out every other device', response: NO_CONTENT }
+  }, async ({ session }, reply) => {
+    await signOutOthers(session)
+    return reply.code(204).send()
+  })
+
+  app.delete('/me', {
+    config: { access: 'account', rateLimit: PASSWORD_RATE_LIMIT },
+    schema: {
+      summary: 'Delete the account with its boats, trips and links',
+      body: object({ password: TYPED_PASSWORD }, ['password']),
+      response: NO_CONTENT
+    }
+  }, async (request, reply) => {
+    await deleteAccount(app, await confirm(request, request.body.password))
+    return reply.code(204).send()
+  })
+}
