@@ -1,0 +1,34 @@
+import { InvalidArgumentError, Option } from 'commander'
+
+import { MODES } from '../../lib/track/point.js'
+
+function parseSpeed (text) {
+  if (text === 'max') return Infinity
+  if (!(Number(text) > 0)) throw new InvalidArgumentError('Use a number above 0, or max.')
+  return Number(text)
+}
+
+function parseServer (text) {
+  if (!/^https?:\/\//i.test(text) || !URL.canParse(text)) throw new InvalidArgumentError('Use an address such as https://boats.example.org.')
+  return new URL(text).href.replace(/\/+$/, '')
+}
+
+function parseBoatId (text) {
+  if (!/^[\w-]+$/.test(text)) throw new InvalidArgumentError('Use the id that the boat\'s page shows.')
+  return text
+}
+
+export function track (program) {
+  program.command('track')
+    .description('record and upload as the app does, without a screen')
+    .requiredOption('--server <url>', 'the server\'s address', parseServer)
+    .requiredOption('--email <address>', 'the owner\'s e-mail address')
+    .requiredOption('--boat <id>', 'the boat\'s id', parseBoatId)
+    .addOption(new Option('--mode <mode>', 'a point each minute, or each second').choices(Object.keys(MODES)).default('normal'))
+    .option('--data <dir>', 'where points wait until the server has them', './data')
+    .requiredOption('--replay <file>', 'an NMEA log or a GPX track, whose times are the clock')
+    .option('--speed <n|max>', 'how many times faster than real time', parseSpeed, 1)
+    .option('--shift-to-now', 'move the file\'s times to the present')
+    .addHelpText('after', '\nThe password comes from BTR_PASSWORD or a prompt.')
+    .action(async options => (await import('../track/run.js')).track(options))
+}

@@ -1,0 +1,34 @@
+// A server in memory, with a throw-away account and made-up boats.
+import { randomBytes } from 'node:crypto'
+import { parseArgs } from 'node:util'
+
+import { buildApp } from '../../server/app.js'
+import { makeConfig } from '../../server/config.js'
+import { addPassage } from './passage.js'
+
+// Each takes `{app, skipper, call, signUp}` and resolves to a line to print.
+const PARTS = [addPassage]
+
+const { values } = parseArgs({ options: { port: { type: 'string', default: '8080' } } })
+const app = await buildApp({ ...makeConfig({ memory: true, port: Number(values.port), logLevel: 'warn' }, {}), isDemo: true })
+await app.listen({ host: app.config.host, port: app.config.port })
+const serverUrl = app.localUrl()
+
+async function call (account, method, url, payload) {
+  const reply = await app.inject({ method, url, payload, headers: account ? { authorization: `Bearer ${account.accessToken}` } : {} })
+  if (reply.statusCode >= 400) throw new Error(`${method} ${url}: ${reply.json().message}`)
+  return reply.body && reply.json()
+}
+
+async function signUp (email, displayName) {
+  const password = randomBytes(5).toString('hex')
+  return { serverUrl, email, password, ...await call(null, 'POST', '/auth/register', { email, password, displayName }) }
+}
+
+const skipper = await signUp('demo@example.org', 'Demo skipper')
+const lines = []
+for (const addPart of PARTS) lines.push(await addPart({ app, skipper, call, signUp }))
+
+console.log(`The demo is at ${serverUrl}. Everything in it is made up, and is gone when it stops.`)
+console.log(`Sign in as ${skipper.email} with the password ${skipper.password}`)
+console.log(lines.join('\n'))
