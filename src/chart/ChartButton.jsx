@@ -2,7 +2,7 @@ import { useStyles, useTheme } from '../styles/index.js'
 import { IconButton } from '../ui/index.js'
 
 /** A button on the chart's edge. With `isOn` true or false it is a toggle, filled while on. */
-export function ChartButton ({ isOn, ...button }) {
+export function ChartButton ({ isOn, style, ...button }) {
   const { colors } = useTheme()
   const styles = useStyles(stylesFor)
 
@@ -11,7 +11,7 @@ export function ChartButton ({ isOn, ...button }) {
       color={isOn ? colors.onAction : colors.onSurface}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
-      style={[styles.button, isOn && styles.on]}
+      style={[styles.button, isOn && styles.on, style]}
       {...button}
     />
   )

@@ -13,6 +13,7 @@ import { selectNow } from '../../../store/time/index.js'
 import { useStyles, useTheme } from '../../../styles/index.js'
 import { Icon, Text } from '../../../ui/index.js'
 import { RecordingSheet } from './RecordingSheet.jsx'
+import { ShareButton } from './ShareButton.jsx'
 import { StartSheet } from './StartSheet.jsx'
 
 // A trip's times are those of its fixes, which the device's clock need not agree with.
@@ -35,6 +36,7 @@ export function RecordBar ({ boat, onRecord }) {
       {plan
         ? <RunningButton plan={plan} isOtherBoat={plan.boatId !== boat?.id} onPress={() => setSheet('running')} />
         : <RecordButton icon='record-circle-outline' title={tripElsewhere ? 'Record here instead' : 'Record'} isQuiet={!!tripElsewhere} onPress={() => setSheet('start')} />}
+      <ShareButton />
       {sheet === 'start' && boat && <StartSheet boat={boat} tripElsewhere={tripElsewhere} onStarted={onRecord} onDismiss={close} />}
       {sheet === 'running' && plan && <RecordingSheet plan={plan} onDismiss={close} />}
     </View>

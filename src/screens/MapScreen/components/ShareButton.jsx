@@ -1,0 +1,28 @@
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { ChartButton } from '../../../chart/index.js'
+import { ShareSheet } from '../../../sharing/index.js'
+import { selectActiveEntry } from '../../../store/fleet/index.js'
+import { useStyles } from '../../../styles/index.js'
+
+/** Shares the open trip of the owner's boat, whichever device records it. */
+export function ShareButton () {
+  const styles = useStyles(stylesFor)
+  const [sharedTripId, setSharedTripId] = useState(null)
+  const { boat, trip } = useSelector(selectActiveEntry) ?? {}
+  if (boat?.role !== 'owner' || !trip) return null
+
+  return (
+    <>
+      {trip.state === 'recording' && (
+        <ChartButton icon='share-variant-outline' label='Share this trip' style={styles.button} onPress={() => setSharedTripId(trip.id)} />
+      )}
+      {sharedTripId === trip.id && <ShareSheet boat={boat} trip={trip} onDismiss={() => setSharedTripId(null)} />}
+    </>
+  )
+}
+
+const stylesFor = () => ({
+  button: { width: 56, height: 56 }
+})
