@@ -17,6 +17,7 @@ module.exports = {
     nodeProject('system', 'test/system/**/*.spec.js'),
     nodeProject('field', 'test/field/**/*.spec.js'),
     '<rootDir>/test/screens/jest.config.cjs',
-    '<rootDir>/test/phone/jest.config.cjs'
+    '<rootDir>/test/phone/jest.android.cjs',
+    '<rootDir>/test/phone/jest.ios.cjs'
   ]
 }

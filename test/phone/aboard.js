@@ -1,0 +1,58 @@
+import { LEG, unpackVertex } from '../../lib/track/line.js'
+import { startServerProcess } from '../support/serverProcess.js'
+import { Phone, PLATFORM } from './fake/phone.js'
+
+const STORE_DOMAINS = ['launch', 'position', 'queue', 'readiness', 'recording', 'session']
+
+/**
+ * Runs a real server for the calling spec file. Returns `goAboard(phoneOptions)`, which gives a phone whose app is
+ * open and signed in, a new boat, and the means to do what screens would: dispatch actions and read selectors.
+ */
+export function withServer () {
+  let server, account, phone
+
+  beforeAll(async () => {
+    server = await startServerProcess({ args: ['--log-level', 'error'] })
+    account = await server.signUp()
+  })
+  afterEach(() => phone?.dispose())
+  afterAll(() => server.stop())
+
+  const exported = name => Object.assign({}, ...STORE_DOMAINS.map(domain => phone.app.load(`src/store/${domain}/index.js`)))[name]
+  const act = (name, ...args) => phone.finish(phone.app.store.dispatch(exported(name)(...args)))
+  const select = name => exported(name)(phone.app.store.getState())
+  const get = path => server.api(account, 'GET', path)
+
+  return async function goAboard (phoneOptions) {
+    const boat = await server.addBoat(account)
+    phone = new Phone(phoneOptions)
+    await phone.openApp()
+    const { error } = await act('signIn', { serverUrl: server.url, email: account.email, password: account.password })
+    if (error) throw new Error(error.message)
+
+    /** The boat's trips as the server has them, newest first. */
+    const trips = () => get(`/boats/${boat.id}/trips`)
+    const getOfNewestTrip = async path => get(`/trips/${(await trips())[0].id}/${path}`)
+
+    return {
+      phone,
+      serverUrl: server.url,
+      act,
+      select,
+      trips,
+      record: (mode, options) => act('startRecording', { boatId: boat.id, mode, ...options }),
+      warnings: () => select('selectWarnings').map(({ id }) => id),
+      points: () => getOfNewestTrip('points'),
+      countGaps: async () => (await getOfNewestTrip('track')).vertices.filter(vertex => unpackVertex(vertex).leg === LEG.gap).length
+    }
+  }
+}
+
+/** The titles of what has made a sound, oldest first. */
+export const sounded = phone => phone.tray.history.filter(({ isAudible }) => isAudible).map(({ title }) => title)
+
+/** Android's standing notification. */
+export const standing = phone => phone.tray.shown.find(({ id }) => id === 'service')
+
+/** `test` on the given platform. On the other it defines nothing, so that no test shows as skipped. */
+export const testOn = platform => platform === PLATFORM ? test : Object.assign(() => {}, { each: () => () => {} })

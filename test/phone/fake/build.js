@@ -1,0 +1,66 @@
+import plist from '@expo/plist'
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+import { SaxesParser } from 'saxes'
+
+export const ROOT = path.join(__dirname, '../../..')
+
+const GEOLOCATION = 'node_modules/@react-native-community/geolocation'
+export const FILES = {
+  manifest: 'android/app/src/main/AndroidManifest.xml',
+  plist: 'ios/BoatTracker/Info.plist',
+  iosLocation: `${GEOLOCATION}/ios/RNCGeolocation.mm`,
+  androidLocation: `${GEOLOCATION}/android/src/main/java/com/reactnativecommunity/geolocation/BaseLocationManager.java`,
+  service: 'node_modules/@notifee/react-native/android/src/main/java/io/invertase/notifee/NotifeeEventSubscriber.java'
+}
+
+export const readProjectFile = file => readFileSync(path.join(ROOT, file), 'utf8')
+
+/** Every element of an XML text, as `{tag, ...attributes}` without the `android:` prefix. */
+export function elementsOf (xml) {
+  const elements = []
+  const parser = new SaxesParser()
+  parser.on('opentag', ({ name, attributes }) => elements.push({
+    tag: name,
+    ...Object.fromEntries(Object.entries(attributes).map(([key, value]) => [key.replace('android:', ''), value]))
+  }))
+  parser.write(xml).close()
+  return elements
+}
+
+/** An edit for `readBuild` that takes a text or a pattern out. */
+export const without = text => source => source.replace(text, '')
+
+/** An edit for `readBuild` that takes our patch out again: it drops each block that starts with our comment. */
+export const withoutPatch = source => source.replace(/^ *\/\/ Boat Tracker:[^]*?\n\n/gm, '')
+
+/**
+ * What a native build of this checkout would be allowed and able to do, read from the real manifest, plist and
+ * installed library sources. `edits` maps keys of FILES to changes of the text, to show what a line is there for.
+ */
+export function readBuild (edits = {}) {
+  const read = key => (edits[key] ?? String)(readProjectFile(FILES[key]))
+  const code = key => read(key).replace(/^\s*\/\/.*$/gm, '')
+
+  const manifest = elementsOf(read('manifest'))
+  const info = plist.parse(read('plist'))
+  const service = manifest.find(({ name }) => name === 'app.notifee.core.ForegroundService')
+  const permissions = manifest
+    .filter(element => element.tag === 'uses-permission' && element['tools:node'] !== 'remove')
+    .map(({ name }) => name.replace('android.permission.', ''))
+  // The library's own call is inside a branch that no option can reach. Ours is not indented by one.
+  const enablesBackground = /^ {2}\[self enableBackgroundLocationUpdates\]/m.test(code('iosLocation'))
+
+  return {
+    manifest,
+    info,
+    permissions,
+    serviceType: service?.foregroundServiceType ?? 'shortService',
+    stopsWithTask: service?.stopWithTask === 'true',
+    holdsWakeLock: permissions.includes('WAKE_LOCK') && /PARTIAL_WAKE_LOCK[^]*\.acquire\(\)/.test(code('service')),
+    marksUnknownSpeed: code('androidLocation').includes('location.hasSpeed()'),
+    hasBackgroundMode: Boolean(info.UIBackgroundModes?.includes('location')),
+    enablesBackground,
+    pausesWhenStill: !code('iosLocation').includes('pausesLocationUpdatesAutomatically = NO')
+  }
+}

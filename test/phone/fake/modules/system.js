@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto'
+
+export function system (phone, app) {
+  const appState = () => phone.isAppInFront ? 'active' : 'background'
+
+  return {
+    PlatformConstants: { getConstants: () => phone.isAndroid ? { Version: 34 } : { osVersion: '17.5' } },
+    AppState: {
+      getConstants: () => ({ initialAppState: appState() }),
+      getCurrentAppState: answer => app.deliver(() => answer({ app_state: appState() }))
+    },
+    HeadlessJsTaskSupport: { notifyTaskFinished: id => app.finishHeadlessTask(id) },
+    IntentAndroid: { sendIntent: async action => { phone.user.settingsPages.push(action) } },
+    RNCConfigModule: { getConfig: () => ({ config: {} }) },
+    RNGetRandomValues: { getRandomBase64: count => randomBytes(count).toString('base64') },
+    RNDeviceInfo: {
+      model: phone.isAndroid ? 'Pixel 8' : 'iPhone 15',
+      isLocationEnabled: async () => phone.settings.isLocationOn,
+      getPowerState: async () => ({
+        batteryLevel: Math.fround(phone.battery.percent / 100),
+        batteryState: phone.battery.isCharging ? 'charging' : 'unplugged',
+        lowPowerMode: phone.settings.isPowerSaverOn
+      })
+    }
+  }
+}

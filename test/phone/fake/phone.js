@@ -1,0 +1,149 @@
+import { DAY_MS, MINUTE_MS } from '../../../lib/time.js'
+import { AppProcess } from './appProcess.js'
+import { readBuild } from './build.js'
+import { Clock } from './clock.js'
+import { Gps } from './gps.js'
+import { Radio } from './radio.js'
+import { Tray } from './tray.js'
+
+export const PLATFORM = global.PHONE_PLATFORM
+
+const ALL_ALLOWED = {
+  location: 'always',
+  isPrecise: true,
+  isLocationOn: true,
+  hasNotifications: true,
+  isBatteryUnrestricted: true,
+  isPowerSaverOn: false,
+  hasExactAlarms: true
+}
+
+/**
+ * A phone as its user and the app's native modules see it: Android 14 or iOS 17, as far as the libraries'
+ * sources and the platforms' documents say. It shows that the app fits those, not that a real phone does.
+ */
+export class Phone {
+  isAndroid = PLATFORM === 'android'
+  isAppInFront = false
+  /** The running AppProcess, if any. */
+  app = null
+  /** Why the system killed the app, each time that it did. */
+  crashes = []
+  battery = { percent: 80, isCharging: false }
+  /** `rows` is a Map per store. `beforeWrite` and `afterWrite` are the places to call `kill`. */
+  disk = { rows: {}, files: new Map(), isFull: false, failingReads: 0, readDelayMs: 0, beforeWrite () {}, afterWrite () {} }
+  /** `grants` lists the prompts that the user says yes to. The rest is what they were shown. */
+  user = { grants: [], prompts: [], settingsPages: [], shared: [] }
+  #realGlobals = new Map()
+  #prepare
+
+  /** `edits` changes the native build, as in `readBuild`. `prepare(app)` changes the JavaScript at each start. */
+  constructor ({ settings, edits, prepare } = {}) {
+    this.build = readBuild(edits)
+    this.settings = { ...ALL_ALLOWED, ...settings }
+    this.#prepare = prepare
+    // In the past, so that days of sailing do not run ahead of the real server's clock.
+    this.clock = new Clock(Math.round((Date.now() - 4 * DAY_MS) / MINUTE_MS) * MINUTE_MS)
+    this.gps = new Gps(this.clock)
+    this.radio = new Radio(this.clock)
+    this.tray = new Tray(this)
+  }
+
+  /** On Android a permission also has to be in the manifest. */
+  isAllowed (permission, isGranted) {
+    return isGranted && (!this.isAndroid || this.build.permissions.includes(permission))
+  }
+
+  get canLocate () {
+    return this.isAllowed('ACCESS_COARSE_LOCATION', ['always', 'whileInUse'].includes(this.settings.location))
+  }
+
+  get canLocateAlways () {
+    return this.isAllowed('ACCESS_BACKGROUND_LOCATION', this.settings.location === 'always')
+  }
+
+  wait (durationMs) {
+    return this.clock.pass(durationMs, () => this.app?.nextTimer())
+  }
+
+  /** Lets time pass until a promise of the app's is settled. */
+  async finish (promise) {
+    const outcome = { isSettled: false }
+    const mark = () => { outcome.isSettled = true }
+    Promise.resolve(promise).then(mark, mark)
+    const giveUpAt = this.clock.now + 5 * MINUTE_MS
+    await this.wait(0)
+    while (!outcome.isSettled) {
+      if (this.clock.now > giveUpAt) throw new Error('The app never finished')
+      await this.wait(100)
+    }
+    return promise
+  }
+
+  startProcess () {
+    this.app = new AppProcess(this)
+    this.app.start(this.#prepare)
+    return this.app
+  }
+
+  openApp () {
+    this.isAppInFront = true
+    this.app?.resume()
+    this.app?.emit('appStateDidChange', { app_state: 'active' })
+    if (!this.app) this.startProcess()
+    return this.wait(100)
+  }
+
+  switchScreenOff () {
+    this.isAppInFront = false
+    this.app?.keepAwakeFor()
+    this.app?.emit('appStateDidChange', { app_state: 'background' })
+    return this.wait(0)
+  }
+
+  /** Removes the app from the recent apps. Only an Android service lets its JavaScript live on. */
+  async swipeAppAway () {
+    await this.switchScreenOff()
+    if (!this.app?.service || this.build.stopsWithTask) this.kill()
+  }
+
+  kill () {
+    this.app?.exit()
+    this.app = null
+    this.isAppInFront = false
+  }
+
+  crash (reason) {
+    this.crashes.push(reason)
+    this.kill()
+  }
+
+  async reboot (offForMs) {
+    this.kill()
+    const restoreAlarms = this.tray.switchOff()
+    await this.wait(offForMs)
+    if (this.isAllowed('RECEIVE_BOOT_COMPLETED', true)) restoreAlarms()
+  }
+
+  /** What the user does in the system's settings. Android kills an app that loses a permission. */
+  changeSettings (changes) {
+    const access = () => [this.canLocate, this.canLocateAlways, this.settings.isPrecise, this.settings.hasNotifications]
+    const before = access()
+    Object.assign(this.settings, changes)
+    if (this.isAndroid && access().some((isHeld, index) => before[index] && !isHeld)) this.kill()
+    return this.wait(0)
+  }
+
+  replaceGlobals = values => {
+    for (const [name, value] of Object.entries(values)) {
+      if (!this.#realGlobals.has(name)) this.#realGlobals.set(name, global[name])
+      Object.defineProperty(global, name, { value, configurable: true, writable: true })
+    }
+  }
+
+  async dispose () {
+    this.kill()
+    await this.clock.settle()
+    this.replaceGlobals(Object.fromEntries(this.#realGlobals))
+  }
+}

@@ -1,0 +1,116 @@
+import { MINUTE_MS } from '../../../lib/time.js'
+
+export const NOTIFEE_EVENT = 'app.notifee.notification-event'
+const [ACTION_PRESS, DELIVERED] = [2, 3]
+const EXACT_ALARM_TYPES = [2, 3, 4]
+const HIGH_IMPORTANCE = 4
+// Android says only that an inexact alarm is late, not by how much.
+const INEXACT_DELAY_MS = 3 * MINUTE_MS
+
+/** The system's side of notifications, which outlives the app's process. */
+export class Tray {
+  /** All that the user was ever shown, as `{id, title, body, isAudible, actions, at}`. */
+  history = []
+  channels = new Map()
+  categories = []
+  #shown = new Map()
+  #alarms = new Map()
+
+  constructor (phone) {
+    this.phone = phone
+  }
+
+  get shown () {
+    return [...this.#shown.values()]
+  }
+
+  get scheduled () {
+    return [...this.#alarms.values()].map(({ notification, trigger }) => ({ id: notification.id, at: trigger.timestamp }))
+  }
+
+  post (notification) {
+    const { phone } = this
+    const { id, title, body, android } = notification
+    if (phone.isAndroid && !this.channels.has(android.channelId)) throw new Error(`No channel ${android.channelId}`)
+    if (phone.isAllowed('POST_NOTIFICATIONS', phone.settings.hasNotifications)) {
+      const looks = phone.isAndroid ? this.#androidLooks(notification) : this.#iosLooks(notification)
+      const entry = { id, title, body, at: phone.clock.now, ...looks }
+      this.#shown.set(id, entry)
+      this.history.push(entry)
+    }
+    // iOS does not wake the app for this.
+    if (phone.isAndroid) this.#tellApp({ type: DELIVERED, detail: { notification } })
+  }
+
+  schedule (notification, trigger) {
+    const { phone } = this
+    const { timestamp, alarmManager } = trigger
+    const isExact = !phone.isAndroid || EXACT_ALARM_TYPES.includes(alarmManager?.type)
+    // NotifeeAlarmManager.java: an exact alarm without the permission is dropped, and the call succeeds.
+    if (phone.isAndroid && isExact && !phone.isAllowed('SCHEDULE_EXACT_ALARM', phone.settings.hasExactAlarms)) return
+
+    const fire = () => {
+      this.#alarms.delete(notification.id)
+      this.post(notification)
+    }
+    this.unschedule(notification.id)
+    const delayMs = timestamp - phone.clock.shown + (isExact ? 0 : INEXACT_DELAY_MS)
+    this.#alarms.set(notification.id, { notification, trigger, cancel: phone.clock.after(delayMs, fire) })
+  }
+
+  unschedule (id) {
+    this.#alarms.get(id)?.cancel()
+    this.#alarms.delete(id)
+  }
+
+  remove (id) {
+    this.#shown.delete(id)
+  }
+
+  /** Empties the tray, as switching off does. Returns a function that sets the alarms again, as booting does. */
+  switchOff () {
+    const alarms = [...this.#alarms.values()]
+    for (const { notification } of alarms) this.unschedule(notification.id)
+    this.#shown.clear()
+    return () => alarms.forEach(({ notification, trigger }) => this.schedule(notification, trigger))
+  }
+
+  /** Presses the button whose title matches, on whichever notification has it. */
+  async press (title) {
+    const isWanted = action => title.test(action.title)
+    const entry = this.shown.find(({ actions }) => actions.some(isWanted))
+    if (!entry) throw new Error(`No notification has a button ${title}`)
+    const { id, opensApp } = entry.actions.find(isWanted)
+    if (entry.closesOnPress) this.remove(entry.id)
+    this.#tellApp({ type: ACTION_PRESS, detail: { notification: { id: entry.id }, pressAction: { id } } })
+    await (opensApp ? this.phone.openApp() : this.phone.wait(0))
+  }
+
+  // NotifeeEventSubscriber.java, NotifeeApiModule.m: an event starts the app if need be, with no screen.
+  #tellApp (event) {
+    const { phone } = this
+    const app = phone.app ?? phone.startProcess()
+    if (phone.isAppInFront) return app.emit(NOTIFEE_EVENT, event)
+    if (phone.isAndroid) return app.startHeadlessTask(NOTIFEE_EVENT, event)
+    app.resume()
+    app.emit(`${NOTIFEE_EVENT}-background`, event)
+  }
+
+  #androidLooks ({ id, android: { channelId, actions = [], onlyAlertOnce, autoCancel } }) {
+    const { importance, sound } = this.channels.get(channelId)
+    return {
+      isAudible: importance >= HIGH_IMPORTANCE && Boolean(sound) && !(onlyAlertOnce && this.#shown.has(id)),
+      closesOnPress: autoCancel,
+      actions: actions.map(({ title, pressAction }) => ({ title, id: pressAction.id, opensApp: 'launchActivity' in pressAction }))
+    }
+  }
+
+  #iosLooks ({ ios: { sound, categoryId } }) {
+    const { actions = [] } = this.categories.find(({ id }) => id === categoryId) ?? {}
+    return {
+      isAudible: Boolean(sound),
+      closesOnPress: true,
+      actions: actions.map(({ title, id, foreground }) => ({ title, id, opensApp: foreground }))
+    }
+  }
+}

@@ -1,1 +1,0 @@
-module.exports = { displayName: 'phone', rootDir: '../..', testMatch: ['<rootDir>/test/phone/**/*.spec.js'] }

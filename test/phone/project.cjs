@@ -1,0 +1,19 @@
+const preset = require('@react-native/jest-preset')
+
+// React Native's preset without its mocks: the fake phone stands in one layer lower, at the native modules.
+// A spec runs on both platforms, unless it is named x.android.spec.js or x.ios.spec.js.
+module.exports = platform => ({
+  displayName: 'phone',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/phone'],
+  testMatch: ['<rootDir>/test/phone/**/*.spec.js'],
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.spec' : '\\.ios\\.spec'],
+  globals: { __DEV__: false, PHONE_PLATFORM: platform },
+  haste: { ...preset.haste, defaultPlatform: platform },
+  resolver: preset.resolver,
+  testEnvironment: preset.testEnvironment,
+  sandboxInjectedGlobals: ['Math'],
+  moduleNameMapper: { '^expo$|/App\\.jsx$': '<rootDir>/test/phone/fake/noScreens.js' },
+  transform: { '\\.(js|jsx|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@notifee|immer|@reduxjs))']
+})

@@ -1,0 +1,55 @@
+import plist from '@expo/plist'
+import { readdirSync } from 'node:fs'
+import path from 'node:path'
+
+import { readBuild, readProjectFile, ROOT } from './fake/build.js'
+
+const { info, ...build } = readBuild()
+
+describe('the iOS project', () => {
+  test('runs in the background for location only', () => {
+    expect(info.UIBackgroundModes).toEqual(['location'])
+  })
+
+  test('explains each thing that it asks for, and asks for no microphone', () => {
+    expect(Object.keys(info).filter(key => key.includes('UsageDescription'))).toEqual([
+      'NSLocalNetworkUsageDescription', 'NSLocationAlwaysAndWhenInUseUsageDescription', 'NSLocationAlwaysUsageDescription',
+      'NSLocationTemporaryUsageDescriptionDictionary', 'NSLocationWhenInUseUsageDescription'
+    ])
+  })
+
+  test('compiles in the permission handlers that the app calls', () => {
+    const [, list] = /setup_permissions\(\[([^\]]*)\]/.exec(readProjectFile('ios/Podfile'))
+    expect(list.match(/\w+/g)).toEqual(['LocationAccuracy', 'LocationAlways', 'LocationWhenInUse', 'Notifications'])
+  })
+
+  test('lets warnings break through a Focus', () => {
+    const entitlements = plist.parse(readProjectFile('ios/BoatTracker/BoatTracker.entitlements'))
+    expect(entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true)
+  })
+
+  test('allows plain HTTP to local addresses only', () => {
+    expect({ ...info.NSAppTransportSecurity }).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true })
+  })
+
+  test('opens btr:// links', () => {
+    expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['btr'])
+  })
+
+  test('lists each font, and the icon font', () => {
+    const fonts = readdirSync(path.join(ROOT, 'assets/fonts')).filter(name => name.endsWith('.ttf'))
+    expect(info.UIAppFonts).toEqual(['MaterialDesignIcons.ttf', ...fonts.sort().map(name => `fonts/${name}`)])
+    expect(readProjectFile('ios/BoatTracker.xcodeproj/project.pbxproj')).toContain('/* fonts in Resources */,')
+  })
+
+  test('is built from a patched geolocation library', () => {
+    expect(build).toMatchObject({ enablesBackground: true, pausesWhenStill: false })
+  })
+})
+
+test.each(readdirSync(path.join(ROOT, 'patches')))('%s is for the installed version and gives its reason', name => {
+  const parts = name.replace(/\.patch$/, '').split('+')
+  const version = parts.pop()
+  expect(JSON.parse(readProjectFile(`node_modules/${parts.join('/')}/package.json`)).version).toBe(version)
+  expect(readProjectFile(`patches/${name}`)).toMatch(/^\+\s*\/\/ Boat Tracker: /m)
+})
