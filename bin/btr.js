@@ -4,10 +4,10 @@ import { readFileSync } from 'node:fs'
 import { program } from 'commander'
 
 import { backup } from './commands/backup.js'
+import { decode } from './commands/decode.js'
 import { moveToPostgres } from './commands/moveToPostgres.js'
 import { resetPassword } from './commands/resetPassword.js'
 import { restore } from './commands/restore.js'
-import { decode } from './commands/decode.js'
 import { serve } from './commands/serve.js'
 import { track } from './commands/track.js'
 

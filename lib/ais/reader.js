@@ -24,9 +24,12 @@ export function createAisReader (onReport, onIncomplete) {
     const report = readMessage(payload)
     if (report === null) return 'malformed'
     if (report === undefined) return 'unused'
+    if (isOwn) {
+      ownMmsi = report.mmsi
+      return 'unused'
+    }
     // A second receiver aboard, or a repeater, hears the boat's own transponder as any other.
-    if (isOwn) ownMmsi = report.mmsi
-    if (report.mmsi === ownMmsi) return 'unused'
+    if (report.mmsi === ownMmsi) report.isOwn = true
     onReport(report)
     return 'read'
   }

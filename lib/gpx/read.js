@@ -38,6 +38,16 @@ export function createGpxReader (onPoint) {
     throw new GpxError(`Line ${parser.line + skippedLines}: ${cause}`)
   }
 
+  function checkRun (position) {
+    if (position - lastTagAt > MAX_RUN_LENGTH) fail('a tag, text or comment is over a million characters long.')
+  }
+
+  function passTag () {
+    checkRun(parser.position)
+    lastTagAt = parser.position
+    text = ''
+  }
+
   function readCoordinate (attributes, name, max) {
     if (attributes[name] === undefined) fail(`a track point has no ${name}.`)
     const value = parseDecimal(attributes[name])
@@ -50,8 +60,7 @@ export function createGpxReader (onPoint) {
     if (!hasRoot && name !== 'gpx') fail(`this is not a GPX file: it starts with ${quote(`<${fullName}>`)}.`)
     hasRoot = true
     if (path.push(name) > MAX_DEPTH) fail(`elements are nested over ${MAX_DEPTH} deep.`)
-    text = ''
-    lastTagAt = parser.position
+    passTag()
 
     if (path.length === 2) {
       track = name === 'trk' ? { index: trackCount++, name: null, description: null } : null
@@ -80,8 +89,7 @@ export function createGpxReader (onPoint) {
   function closeTag () {
     const name = path.pop()
     const value = text.trim()
-    text = ''
-    lastTagAt = parser.position
+    passTag()
 
     if (point && name === 'trkpt') {
       hasPoints = true
@@ -117,7 +125,7 @@ export function createGpxReader (onPoint) {
     const xml = hasBegun ? chunk : skipLeadingSpace(chunk)
     parser.write(xml)
     writtenLength += xml.length
-    if (writtenLength - lastTagAt > MAX_RUN_LENGTH) fail('a tag, text or comment is over a million characters long.')
+    checkRun(writtenLength)
   }
 
   function end () {

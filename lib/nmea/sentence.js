@@ -35,6 +35,7 @@ export class Sentence {
     const { marks } = this
     let count = 0
     let sum = 0
+    let cutOffSum = 0
     let at = from
     for (; at < end; at++) {
       const code = text.charCodeAt(at)
@@ -42,6 +43,7 @@ export class Sentence {
         sum ^= code
       } else if (code === DOLLAR || code === BANG) {
         // Also in mid-sentence: a multiplexer that overflows cuts one sentence short with the next.
+        if (count > 0) cutOffSum ^= sum ^ code
         marks[0] = at
         count = 1
         sum = 0
@@ -56,9 +58,11 @@ export class Sentence {
     marks[count] = at
     const stated = at + 2 < end ? hexDigit(text.charCodeAt(at + 1)) * 16 + hexDigit(text.charCodeAt(at + 2)) : NaN
     this.text = text
-    this.fieldCount = count
+    // Other gateways nest sentences under one checksum. They arrive as sent, but have no fields to read.
+    const isNested = stated !== sum && stated === (sum ^ cutOffSum)
+    this.fieldCount = isNested ? 0 : count
     this.hasChecksum = stated >= 0
-    this.isIntact = stated === sum
+    this.isIntact = stated === sum || isNested
     return this.hasChecksum ? at + 3 : at
   }
 

@@ -1,0 +1,59 @@
+import { wrapLon } from '../geo.js'
+import { toIso } from '../time.js'
+import { POSITION_SCALE, READINGS } from '../track/point.js'
+
+export const GPX_MIME_TYPE = 'application/gpx+xml'
+
+const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Boat Tracker" xmlns="http://www.topografix.com/GPX/1/1"
+  xmlns:btr="urn:boat-tracker:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"
+  xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd">
+`
+const TAIL = '</gpx>\n'
+
+// GPX 1.1 has no speed or course of its own.
+const READING_TAGS = READINGS.map(({ name }) => ({ name, open: `<btr:${name}>`, close: `</btr:${name}>` }))
+
+const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\r': '&#13;' }
+/** Control characters and half emoji, which XML cannot hold even as references. */
+const NOT_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu
+
+function element (name, text) {
+  if (!text) return ''
+  return `<${name}>${text.replace(NOT_XML, '').replace(/[&<>\r]/g, character => ENTITIES[character])}</${name}>`
+}
+
+/** The schema refuses 180°, so longitude is wrapped after rounding. It also refuses exponents, hence toFixed. */
+function position ({ lat, lon }) {
+  return `lat="${lat.toFixed(7)}" lon="${wrapLon(Math.round(lon * POSITION_SCALE) / POSITION_SCALE).toFixed(7)}"`
+}
+
+function place (tag, point) {
+  const time = point.t == null ? '' : `<time>${toIso(point.t)}</time>`
+  return `<${tag} ${position(point)}>${time}${element('name', point.name)}${element('sym', point.symbolName)}</${tag}>\n`
+}
+
+// A track's file is its head, any number of runs of points, and its tail, so that it can be streamed.
+
+export const toGpxTrackHead = ({ name, description }) =>
+  `${HEAD}<trk>${element('name', name)}${element('desc', description)}<trkseg>\n`
+
+export function toGpxTrackPoints (points) {
+  let text = ''
+  for (const point of points) {
+    let readings = ''
+    for (const { name, open, close } of READING_TAGS) if (point[name] != null) readings += open + point[name] + close
+    const extensions = readings && `<extensions>${readings}</extensions>`
+    text += `<trkpt ${position(point)}><time>${toIso(point.t)}</time>${extensions}</trkpt>\n`
+  }
+  return text
+}
+
+export const GPX_TRACK_TAIL = `</trkseg></trk>\n${TAIL}`
+
+/** A whole file for a route `{name, points: [{lat, lon, name?, t?}]}`. */
+export const toGpxRoute = ({ name, points }) =>
+  `${HEAD}<rte>${element('name', name)}\n${points.map(point => place('rtept', point)).join('')}</rte>\n${TAIL}`
+
+/** A whole file for waypoints `[{lat, lon, name, symbolName?}]`. */
+export const toGpxWaypoints = waypoints => HEAD + waypoints.map(waypoint => place('wpt', waypoint)).join('') + TAIL

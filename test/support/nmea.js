@@ -1,0 +1,32 @@
+import { createNmeaReader } from '../../lib/nmea/reader.js'
+
+/** A line for the text before the checksum, such as "$SDDPT,4.2,0.0". */
+export function withChecksum (body) {
+  const sum = [...body.slice(1)].reduce((sum, character) => sum ^ character.charCodeAt(0), 0)
+  return `${body}*${sum.toString(16).toUpperCase().padStart(2, '0')}\r\n`
+}
+
+/** A single-sentence AIS message from its fields, each `[value, bits]`. */
+export function aisSentence (fields, address = 'AIVDM') {
+  const bits = fields.map(([value, width]) => (Math.round(value) >>> 0).toString(2).padStart(32, '0').slice(-width)).join('')
+  const sextets = bits.match(/.{1,6}/g).map(sextet => parseInt(sextet.padEnd(6, '0'), 2))
+  const payload = String.fromCharCode(...sextets.map(sextet => sextet + (sextet < 40 ? 48 : 56)))
+  return withChecksum(`!${address},1,1,,A,${payload},${sextets.length * 6 - bits.length}`)
+}
+
+/** A class A position report. */
+export function aisPosition ({ mmsi, lat, lon, sogKn, cogDeg }, address) {
+  return aisSentence([
+    [1, 6], [0, 2], [Number(mmsi), 30], [0, 4], [-128, 8], [(sogKn ?? 102.3) * 10, 10], [0, 1],
+    [lon * 600_000, 28], [lat * 600_000, 27], [(cogDeg ?? 360) * 10, 12], [511, 9], [0, 31]
+  ], address)
+}
+
+/** Reads a whole stream, given as one text or as its pieces. */
+export function readNmea (chunks, options) {
+  const readings = []
+  const reader = createNmeaReader(reading => readings.push(reading), options)
+  for (const chunk of [chunks].flat()) reader.write(chunk)
+  reader.end()
+  return { readings, counts: reader.counts }
+}
