@@ -1,8 +1,13 @@
+import { sleep } from '../../lib/backoff.js'
 import { CLOSE } from '../../lib/live.js'
 import { toPacket } from './viewer.js'
 
 // Jobs wait only behind a status that is being read, so this many mean that the database is stuck.
 const MAX_WAITING_JOBS = 10_000
+
+// Writing costs the same for one position as for many. So a feed whose audience takes a while to write to rests
+// for twice as long, and what comes meanwhile shares the next frame. A small or a quiet feed never waits.
+const REST = { fromMs: 2, factor: 2, mostMs: 30 }
 
 /**
  * The viewers who get the same bytes: accounts that see the same boats, or the holders of one link.
@@ -85,9 +90,12 @@ export class Feed {
     const messages = job.type === 'refresh'
       ? [{ type: 'status', boats: await this.#source.statuses([job.boatId]) }]
       : await this.#source.show(job)
+    const startMs = performance.now()
     for (const packet of messages.map(toPacket)) {
       for (const viewer of this.#viewers) viewer.send(packet)
     }
+    const spentMs = performance.now() - startMs
+    if (spentMs >= REST.fromMs && this.#jobs.length === 0) await sleep(Math.min(REST.mostMs, REST.factor * spentMs))
   }
 
   // One read serves all who came meanwhile, which is everyone after a restart.
