@@ -1,0 +1,29 @@
+import { sail } from '../../support/server.js'
+import { ACCOUNTS, ANYONE, MEMBERS, OWNER } from '../audiences.js'
+
+export const rules = {
+  'GET /boats': { audience: ACCOUNTS },
+  'POST /boats': { audience: ACCOUNTS, body: () => ({ name: 'Another' }) },
+  'GET /boats/:id': { audience: MEMBERS },
+  'PATCH /boats/:id': { audience: OWNER, body: () => ({ name: 'Renamed' }) },
+  'DELETE /boats/:id': { audience: OWNER },
+
+  'GET /boats/:id/trips': { audience: MEMBERS },
+  'PUT /trips/:id': { audience: OWNER, body: ({ trip }) => ({ ...trip, endAt: trip.startAt }) },
+  'GET /trips/:id': { audience: MEMBERS },
+  'PATCH /trips/:id': { audience: OWNER, body: () => ({ note: 'Reefed' }) },
+  'DELETE /trips/:id': { audience: OWNER },
+  'POST /trips/:id/points': { audience: OWNER, body: () => ({ points: sail(1) }) },
+  'POST /trips/:id/position': { audience: OWNER, body: () => ({ position: sail(1)[0] }) },
+  'GET /trips/:id/points': { audience: MEMBERS },
+  'GET /trips/:id/track': { audience: MEMBERS },
+  'GET /trips/:id/export.csv': { audience: MEMBERS },
+
+  'GET /live': { audience: ANYONE, status: 426 },
+  'GET /boats/:id/status': { audience: MEMBERS },
+  'GET /boats/:id/alerts': { audience: MEMBERS },
+  'PUT /boats/:id/alerts': {
+    audience: MEMBERS,
+    body: () => ({ tripStarted: true, tripEnded: true, silentMinutes: null, byMail: false })
+  }
+}

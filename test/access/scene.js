@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto'
+import { readdirSync } from 'node:fs'
+
+import { HOUR_MS, toIso } from '../../lib/time.js'
+import { hashPassword } from '../../server/accounts/passwordHash.js'
+import { insertUser } from '../../server/accounts/users.js'
+import { PASSWORD, sail } from '../support/server.js'
+
+const FOLDER = new URL('./domains/', import.meta.url)
+const DOMAINS = await Promise.all(readdirSync(FOLDER).map(file => import(new URL(file, FOLDER))))
+
+/** The rule of every route, by 'METHOD /pattern'. README.md says how to add one. */
+export const ROUTE_RULES = Object.assign({}, ...DOMAINS.map(domain => domain.rules))
+
+export const BOAT_NAME = 'Very Private Yacht'
+
+// Not through sign-up, whose limit for one address so many scenes would pass.
+async function addAccount ({ app }, displayName) {
+  const passwordHash = await hashPassword(PASSWORD, app.config.passwordCost)
+  const user = await insertUser(app.db, { email: `${randomUUID()}@example.org`, passwordHash, displayName }, app.clock.now())
+  return { user, ...await app.sessions.start(user.id) }
+}
+
+/** A boat under way, each of the actors, and whatever the domains' fixtures add. */
+export async function buildScene (server) {
+  const { api, app, clock } = server
+  const [owner, viewer, revokedViewer, stranger] =
+    await Promise.all(['Olga Owner', 'Vic Viewer', 'Rex Revoked', 'Sam Stranger'].map(name => addAccount(server, name)))
+  const boat = await server.addBoat(owner, { name: BOAT_NAME })
+  const trip = await server.startTrip(owner, boat, { deviceId: 'private-device', deviceName: 'Private phone' })
+  await server.upload(owner, trip, sail(3))
+
+  // Both have a boat of their own, so that merely owning one is not what admits the owner.
+  await Promise.all([revokedViewer, stranger].map(account => server.addBoat(account)))
+  for (const account of [viewer, revokedViewer]) {
+    const { inviteToken } = await api(owner, 'POST', `/boats/${boat.id}/members`, { email: account.user.email })
+    await api(account, 'POST', `/invites/${inviteToken}/accept`)
+  }
+  await api(revokedViewer, 'GET', `/trips/${trip.id}`)
+  await api(owner, 'DELETE', `/boats/${boat.id}/members/${revokedViewer.user.id}`)
+
+  const share = () => api(owner, 'POST', `/trips/${trip.id}/share`, { expiresAt: toIso(clock.now() + HOUR_MS) })
+  const [link, expired] = [await share(), await share()]
+  await app.db.updateTable('links').set({ expiresAt: clock.now() }).where('token', '=', expired.token).execute()
+
+  // A link's holders try its token as an access token too.
+  const holderOf = ({ token }) => ({ shareToken: token, accessToken: token })
+  const actors = { owner, viewer, revokedViewer, stranger, linkHolder: holderOf(link), expiredLink: holderOf(expired), nobody: null }
+  const scene = { server, actors, ...actors, boat, trip, link, ids: { boats: boat.id, trips: trip.id } }
+  for (const { fixture } of DOMAINS) Object.assign(scene, await fixture?.(scene))
+  return scene
+}
