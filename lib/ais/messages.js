@@ -9,9 +9,8 @@ const readText = (bits, from, length) => bits.text(from, length).trim() || null
 
 function withPosition (messageType, mmsi, lon, lat, sogKn, cogDeg, headingDeg, navStatus) {
   const isKnown = Math.abs(lat) <= 90 && Math.abs(lon) <= 180
-  return {
-    kind: 'ais', messageType, mmsi, lat: isKnown ? lat : null, lon: isKnown ? lon : null, sogKn, cogDeg, headingDeg, navStatus
-  }
+  if (!isKnown) lat = lon = null
+  return { kind: 'ais', messageType, mmsi, lat, lon, sogKn, cogDeg, headingDeg, navStatus }
 }
 
 /** Classes A and B have the same fields from the speed on, at different places. */

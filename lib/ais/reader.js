@@ -41,7 +41,7 @@ export function createAisReader (onReport, onIncomplete) {
   function readPart (sentence, tagBlock, total, isOwn) {
     // A feed that merges stations tells their messages apart only in the tag block.
     const origin = (GROUP_ID.exec(tagBlock) ?? SOURCE.exec(tagBlock))?.[1] ?? ''
-    const key = `${sentence.string(0)},${total},${sentence.string(3)},${sentence.string(4)},${origin}`
+    let key = `${sentence.string(0)},${total},${sentence.string(3)},${sentence.string(4)},${origin}`
     const part = sentence.number(2)
     if (part === 1) {
       abandon(key)
@@ -50,6 +50,8 @@ export function createAisReader (onReport, onIncomplete) {
       return 'read'
     }
 
+    // Some feeds tag only the first part.
+    if (origin === '' && !open.has(key)) key = [...open.keys()].reverse().find(other => other.startsWith(key))
     const message = open.get(key)
     if (!message || part !== message.partCount + 1 || sentenceCount - message.openedAt > MAX_WAIT_SENTENCES) {
       open.delete(key)

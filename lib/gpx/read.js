@@ -110,7 +110,8 @@ export function createGpxReader (onPoint) {
   parser.on('cdata', addText)
   // saxes knows only XML's five entities and never reads a DOCTYPE's, so nothing is expanded or fetched.
   parser.on('error', error => {
-    fail(`${hasRoot ? 'the XML is broken' : 'this is not a GPX file'}: ${error.message.replace(/^\d+:\d+: /, '').slice(0, 100)}`)
+    const detail = error.message.replace(/^\d+:\d+: /, '').slice(0, 100)
+    fail(`${hasRoot ? 'the XML is broken' : 'this is not a GPX file'}: ${detail}`)
   })
 
   /** XML forbids blank lines before its declaration, but scripts and copy-and-paste leave them. */

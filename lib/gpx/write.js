@@ -1,5 +1,5 @@
 import { wrapLon } from '../geo.js'
-import { toIso } from '../time.js'
+import { MINUTE_MS, toIso } from '../time.js'
 import { POSITION_SCALE, READINGS } from '../track/point.js'
 
 export const GPX_MIME_TYPE = 'application/gpx+xml'
@@ -11,8 +11,24 @@ const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 `
 const TAIL = '</gpx>\n'
 
-// GPX 1.1 has no speed or course of its own.
-const READING_TAGS = READINGS.map(({ name }) => ({ name, open: `<btr:${name}>`, close: `</btr:${name}>` }))
+const MAX_REMEMBERED = 10_000
+
+/** GPX 1.1 has no speed or course of its own. A track has few distinct readings, so their elements are reused. */
+const READING_WRITERS = READINGS.map(({ name, scale }) => {
+  const elements = new Map()
+  return point => {
+    if (point[name] == null) return ''
+    const steps = Math.round(point[name] * scale) | 0
+    let text = elements.get(steps)
+    if (text === undefined) {
+      if (elements.size >= MAX_REMEMBERED) elements.clear()
+      // Unlike a template, join gives a string in one piece, which is quicker to copy each time it is used.
+      text = [`<btr:${name}>`, steps / scale, `</btr:${name}>`].join('')
+      elements.set(steps, text)
+    }
+    return text
+  }
+})
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\r': '&#13;' }
 /** Control characters and half emoji, which XML cannot hold even as references. */
@@ -23,9 +39,31 @@ function element (name, text) {
   return `<${name}>${text.replace(NOT_XML, '').replace(/[&<>\r]/g, character => ENTITIES[character])}</${name}>`
 }
 
-/** The schema refuses 180°, so longitude is wrapped after rounding. It also refuses exponents, hence toFixed. */
-function position ({ lat, lon }) {
-  return `lat="${lat.toFixed(7)}" lon="${wrapLon(Math.round(lon * POSITION_SCALE) / POSITION_SCALE).toFixed(7)}"`
+const toSteps = deg => Math.round(deg * POSITION_SCALE)
+
+/** Never with an exponent, which the schema refuses. Whole numbers turn into text much faster than toFixed works. */
+function decimal (steps) {
+  const size = Math.abs(steps)
+  const fraction = String(POSITION_SCALE + size % POSITION_SCALE).slice(1)
+  return `${steps < 0 ? '-' : ''}${Math.floor(size / POSITION_SCALE)}.${fraction}`
+}
+
+/** The schema refuses exactly 180°, so longitude is wrapped after rounding. */
+const position = ({ lat, lon }) =>
+  `lat="${decimal(toSteps(lat))}" lon="${decimal(toSteps(wrapLon(toSteps(lon) / POSITION_SCALE)))}"`
+
+/** As toIso, which is slow enough to be worth calling only once for each minute of a track. */
+function createTimeWriter () {
+  let minute = null
+  let prefix = ''
+  return t => {
+    if (Math.floor(t / MINUTE_MS) !== minute) {
+      minute = Math.floor(t / MINUTE_MS)
+      prefix = toIso(minute * MINUTE_MS).slice(0, -'00.000Z'.length)
+    }
+    const digits = String(Math.floor(t - minute * MINUTE_MS)).padStart(5, '0')
+    return `${prefix}${digits.slice(0, 2)}.${digits.slice(2)}Z`
+  }
 }
 
 function place (tag, point) {
@@ -39,12 +77,13 @@ export const toGpxTrackHead = ({ name, description }) =>
   `${HEAD}<trk>${element('name', name)}${element('desc', description)}<trkseg>\n`
 
 export function toGpxTrackPoints (points) {
+  const time = createTimeWriter()
   let text = ''
   for (const point of points) {
     let readings = ''
-    for (const { name, open, close } of READING_TAGS) if (point[name] != null) readings += open + point[name] + close
+    for (const write of READING_WRITERS) readings += write(point)
     const extensions = readings && `<extensions>${readings}</extensions>`
-    text += `<trkpt ${position(point)}><time>${toIso(point.t)}</time>${extensions}</trkpt>\n`
+    text += `<trkpt ${position(point)}><time>${time(point.t)}</time>${extensions}</trkpt>\n`
   }
   return text
 }
