@@ -3,7 +3,7 @@
 
 const isKind = kind => ['==', ['get', 'kind'], kind]
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' }
-const trackWidth = extraPx => ['interpolate', ['linear'], ['zoom'], 4, 2.5 + extraPx, 12, 4 + extraPx, 17, 5.5 + extraPx]
+const trackWidth = extraPx => ['interpolate', ['linear'], ['zoom'], 4, 2.5 + extraPx, 12, 3.6 + extraPx, 17, 5 + extraPx]
 
 /** For trackShape.js. A plain track is a thin line of one colour, for boats in the background. */
 export function trackLayers (colors, isPlain) {
@@ -20,7 +20,7 @@ export function trackLayers (colors, isPlain) {
   if (isPlain) return [gap, sailed('sailed', ROUND, { 'line-color': colors.otherBoat, 'line-width': 2 })]
   return [
     gap,
-    sailed('casing', { 'line-join': 'round' }, { 'line-color': colors.trackCasing, 'line-width': trackWidth(2.5) }),
+    sailed('casing', { 'line-join': 'round' }, { 'line-color': colors.trackCasing, 'line-width': trackWidth(1.8) }),
     sailed('sailed', ROUND, { 'line-color': bySpeed, 'line-width': trackWidth(0) })
   ]
 }

@@ -17,8 +17,8 @@ export const CHART_PALETTES = {
     otherBoat: '#0A7268',
     stale: '#7B858E',
     gap: '#56636F',
-    trackCasing: '#FFFFFF',
-    speeds: ['#27348B', '#1F63B5', '#1290B0', '#14A583', '#5DB43A', '#B5B512', '#F0A800']
+    trackCasing: '#17344D',
+    speeds: ['#3743A8', '#2673CF', '#14A0C4', '#1DBB94', '#70CB45', '#CDD524', '#FFC21A']
   },
   dark: {
     missing: '#1C1F22',

@@ -30,7 +30,7 @@ function baseLayers (colors) {
       layout: ROUND,
       paint: { 'line-color': colors.coast, 'line-width': byZoom(2, 0.8, 8, 1.6, 13, 2.4) }
     }),
-    fromTiles('land', 'fill', 'land', { paint: { 'fill-color': colors.land, 'fill-antialias': false } }),
+    fromTiles('land', 'fill', 'land', { paint: { 'fill-color': colors.land } }),
     fromTiles('lake', 'fill', 'lake', { paint: { 'fill-color': colors.lake } }),
     fromTiles('lake-shore', 'line', 'lake', {
       minzoom: 4,

@@ -48,6 +48,7 @@ test.each([
   ['Møn', 54.98, 12.4, 'land'],
   ['the Baltic off Møn', 54.9, 12.7, 'water'],
   ['the Solent', 50.775, -1.3, 'water'],
+  ['the mouth of Southampton Water', 50.803, -1.305, 'water'],
   ['the Isle of Wight', 50.68, -1.3, 'land'],
   ['the middle of Asia', 47, 100, 'land'],
   ['Chukotka, east of 180°', 67, -177, 'land'],

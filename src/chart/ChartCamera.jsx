@@ -1,16 +1,18 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react'
 
-import { fitBounds } from '../../lib/chart/view.js'
+import { fitBounds, metresPerPx } from '../../lib/chart/view.js'
+import { M_PER_DEG } from '../../lib/geo.js'
 import { useChart } from './chartContext.js'
 
 const ARRIVAL_MS = 500
 /** Shows a few miles around a boat. */
-const BOAT_ZOOM = 11
+const BOAT_ZOOM = 10.3
 /** Further out than this, going to a boat also zooms in. */
 const FAR_ZOOM = 7
 const MAX_FIT_ZOOM = 15
-// Leaves room for a hull and its label at the edge of the bounds.
-const FIT_MARGIN_PX = 44
+// Leaves room for a hull and its label at the edge of the bounds, and more on the right, for the buttons.
+const FIT_MARGIN_PX = 52
+const BUTTONS_PX = 40
 
 // The first move of a camera is animated, unless it would be a dive from far out. The later ones follow at once.
 function useMove () {
@@ -47,8 +49,11 @@ export function FitCamera ({ bounds, maxZoom = MAX_FIT_ZOOM }) {
   const move = useMove()
 
   const fit = useEffectEvent(() => {
-    const area = { width: room.width - 2 * FIT_MARGIN_PX, height: room.height - 2 * FIT_MARGIN_PX }
-    move(() => ({ ...fitBounds(bounds, area, maxZoom), pitch: 0, bearing: 0 }))
+    const marginPx = Math.min(FIT_MARGIN_PX, room.height / 6)
+    const free = { width: room.width - 2 * marginPx - BUTTONS_PX, height: room.height - 2 * marginPx }
+    const { center, zoom } = fitBounds(bounds, free, maxZoom)
+    const lon = center.lon + BUTTONS_PX / 2 * metresPerPx(0, zoom) / M_PER_DEG
+    move(() => ({ center: { ...center, lon }, zoom, pitch: 0, bearing: 0 }))
   })
   const area = bounds.join()
   useLayoutEffect(() => { fit() }, [area, room])

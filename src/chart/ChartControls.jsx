@@ -29,7 +29,7 @@ export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFo
       <View style={styles.bottom} onLayout={({ nativeEvent }) => onFooterHeight(Math.round(nativeEvent.layout.height))}>
         <View style={[styles.row, { marginLeft: margins.left, marginRight: margins.right }]}>
           {!!view && <View style={styles.keys}>{legends}<ScaleBar view={view} /></View>}
-          {footer}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
         <View style={[styles.credits, { paddingBottom: margins.bottom }, !!view && { backgroundColor: `${paper}B3` }]}>
           {!!view && <Text {...credit}>{CHART_NOTICE} · {CHART_CREDITS}</Text>}
@@ -39,13 +39,20 @@ export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFo
   )
 }
 
-const stylesFor = ({ faces, space }) => ({
+const stylesFor = ({ faces, space, sizeClass }) => ({
   controls: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   // On a low screen the column wraps towards the middle, rather than run under the footer.
   buttons: { flex: 1, alignSelf: 'flex-end', flexWrap: 'wrap-reverse', gap: space(1), padding: space(1), pointerEvents: 'box-none' },
   bottom: { pointerEvents: 'box-none' },
-  row: { gap: space(1), paddingHorizontal: space(1), paddingBottom: space(0.75), pointerEvents: 'box-none' },
-  keys: { flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space(1), pointerEvents: 'none' },
+  row: {
+    ...sizeClass !== 'compact' && { flexDirection: 'row', alignItems: 'flex-end' },
+    gap: space(1),
+    paddingHorizontal: space(1),
+    paddingBottom: space(0.75),
+    pointerEvents: 'box-none'
+  },
+  footer: { ...sizeClass !== 'compact' && { width: 400, marginLeft: 'auto' }, gap: space(1), pointerEvents: 'box-none' },
+  keys: { flexShrink: 1, flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space(1), pointerEvents: 'none' },
   credits: { paddingHorizontal: space(1), pointerEvents: 'none' },
   credit: { fontFamily: faces.caption, fontSize: 11, lineHeight: 16, textAlign: 'center' }
 })

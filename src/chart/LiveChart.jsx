@@ -31,7 +31,7 @@ export function LiveChart ({ status, nowMs, shareToken, ...chart }) {
   const buttons = (
     <>
       {position && <ChartButton icon='compass-outline' label='Centre on the boat' isOn={mode === 'boat'} onPress={() => setMode('boat')} />}
-      {bounds && <ChartButton icon='fit-to-screen-outline' label='Show the whole trip' isOn={mode === 'all'} onPress={() => setMode('all')} />}
+      {bounds && <ChartButton icon='map-marker-path' label='Show the whole trip' isOn={mode === 'all'} onPress={() => setMode('all')} />}
     </>
   )
 

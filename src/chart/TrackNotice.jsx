@@ -12,5 +12,5 @@ export function TrackNotice ({ track: { line, isLoaded, error }, emptyMessage })
 }
 
 const stylesFor = ({ radius }) => ({
-  notice: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: radius }
+  notice: { borderRadius: radius }
 })

@@ -19,7 +19,7 @@ export function TripChart ({ trip, shareToken, ...chart }) {
 
   return (
     <ChartView
-      buttons={bounds && <ChartButton icon='fit-to-screen-outline' label='Show the whole trip' isOn={isFitted} onPress={() => setMovedTripId(null)} />}
+      buttons={bounds && <ChartButton icon='map-marker-path' label='Show the whole trip' isOn={isFitted} onPress={() => setMovedTripId(null)} />}
       legends={<SpeedLegend line={track.line} />}
       footer={<TrackNotice track={track} emptyMessage='This trip has no positions.' />}
       onGesture={() => setMovedTripId(trip.id)}

@@ -5,6 +5,8 @@ import { ChartButton, FitCamera, useLineBounds, useTrack } from '../chart/index.
 import { selectActiveEntry, selectFleet } from '../store/fleet/index.js'
 
 const FLEET_ZOOM = 12
+const ALL_BOATS = { icon: 'map-marker-multiple-outline', label: 'Show all boats' }
+const WHOLE_TRIP = { icon: 'map-marker-path', label: 'Show the whole trip' }
 
 function useOverview () {
   const positions = useSelector(selectFleet).map(({ position }) => position).filter(Boolean)
@@ -12,8 +14,8 @@ function useOverview () {
   const { line } = useTrack(trip)
   const tripBounds = useLineBounds(line, position)
 
-  if (positions.length > (position ? 1 : 0)) return { label: 'Show all boats', bounds: boundsOf(positions), maxZoom: FLEET_ZOOM }
-  return line.settled.length + line.tail.length > 1 ? { label: 'Show the whole trip', bounds: tripBounds } : null
+  if (positions.length > (position ? 1 : 0)) return { button: ALL_BOATS, bounds: boundsOf(positions), maxZoom: FLEET_ZOOM }
+  return line.settled.length + line.tail.length > 1 ? { button: WHOLE_TRIP, bounds: tripBounds } : null
 }
 
 function OverviewCamera ({ camera }) {
@@ -22,8 +24,8 @@ function OverviewCamera ({ camera }) {
 }
 
 function OverviewButton ({ camera }) {
-  const label = useOverview()?.label
-  return label && <ChartButton icon='fit-to-screen-outline' label={label} isOn={camera.mode === 'all'} onPress={() => camera.setMode('all')} />
+  const button = useOverview()?.button
+  return button && <ChartButton {...button} isOn={camera.mode === 'all'} onPress={() => camera.setMode('all')} />
 }
 
 /** Zooms out to all the boats or, where there is only one, to its whole trip. */

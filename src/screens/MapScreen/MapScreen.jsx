@@ -8,6 +8,7 @@ import { ChartButton, ChartView, useCameraMode } from '../../chart/index.js'
 import { extensionsWith } from '../../extensions/registry.js'
 import { selectActiveBoat } from '../../store/apis/boats.js'
 import { selectBoatIdAboard, selectFleet } from '../../store/fleet/index.js'
+import { selectIsVisible } from '../../store/launch/index.js'
 import { wantLocation } from '../../store/position/index.js'
 import { selectCanLocate } from '../../store/readiness/index.js'
 import { setActiveBoat } from '../../store/settings/index.js'
@@ -38,6 +39,7 @@ export default function MapScreen () {
   const styles = useStyles(stylesFor)
   const insets = useSafeAreaInsets()
   const camera = useCameraMode(useSelector(selectUsualCamera))
+  const isVisible = useSelector(selectIsVisible)
   const [isFull, setIsFull] = useState(false)
   const leaveFullScreen = useCallback(() => setIsFull(false), [])
 
@@ -67,7 +69,8 @@ export default function MapScreen () {
         margins={insets}
         onGesture={camera.onGesture}
       >
-        {overlays('Layers')}
+        {/* A phone in a pocket gets a fix every second, and has no use for a redrawn chart. */}
+        {isVisible && overlays('Layers')}
       </ChartView>
     </View>
   )

@@ -70,9 +70,10 @@ export function startTrackLoader ({ dispatch, getState, listen, server }) {
 
   listen(statusesReceived, ({ payload: { shareToken, boats, isComplete } }) => {
     for (const track of tracks().filter(track => track.shareToken === (shareToken ?? null))) {
+      const status = boats.find(({ boatId }) => boatId === track.boatId)
       // A link that hides the end of a trip can show another part of it once the trip has closed.
-      const hasClosed = boats.some(({ trip }) => trip?.id === track.tripId && trip.state === 'closed')
-      if (isComplete || hasClosed) want(keyOf(track))
+      const hasClosed = status?.trip?.id === track.tripId && status.trip.state === 'closed'
+      if (status && (isComplete || hasClosed)) want(keyOf(track))
     }
   })
 

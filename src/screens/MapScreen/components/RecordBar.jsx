@@ -76,7 +76,7 @@ function RecordButton ({ icon, title, label = title, figure, isQuiet, onPress })
 }
 
 const stylesFor = ({ colors, radius, space }) => ({
-  bar: { flexDirection: 'row', gap: space(1), width: '100%', maxWidth: 420 },
+  bar: { flexDirection: 'row', gap: space(1) },
   button: { flex: 1, borderRadius: radius, backgroundColor: colors.action },
   quiet: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.raised },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space(1.25), minHeight: 56, paddingHorizontal: space(2) },

@@ -24,5 +24,5 @@ export function ShareButton () {
 }
 
 const stylesFor = () => ({
-  button: { width: 56, height: 56 }
+  button: { width: 56, height: 'auto' }
 })

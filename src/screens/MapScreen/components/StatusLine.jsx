@@ -56,7 +56,8 @@ export function StatusLine () {
   const content = (
     <View style={[styles.line, opensUploads && styles.target]}>
       <Icon name={icon} size={20} color={ink} />
-      <Text testID='status-line' role='status' variant='titleSmall' style={[styles.text, { color: ink }]}>{text}</Text>
+      {/* Not announced: its counts change every second, and what is urgent also comes as an alert. */}
+      <Text testID='status-line' variant='titleSmall' style={[styles.text, { color: ink }]}>{text}</Text>
       <BatteryLevel percent={batteryPercent} color={ink} />
       {opensUploads && <Icon name='chevron-right' size={20} color={ink} />}
     </View>
