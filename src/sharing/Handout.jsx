@@ -8,7 +8,7 @@ import { Button, Stack, Text } from '../ui/index.js'
 import { useCopy } from './useCopy.js'
 
 const QR_DP = 232
-const QUIET_ZONE_DP = 24
+const QUIET_ZONE_DP = 32
 
 /** An address and the ways to pass it on: the system's share sheet under `title`, the clipboard, and a QR code. */
 export function Handout ({ url, title }) {

@@ -47,7 +47,7 @@ export function LinkOptions ({ trip, options, onChange }) {
       <ChoiceRow
         icon='eye-off-outline'
         title='Hide start and end'
-        message={`Keeps your berth private. ${NEWEST_POINT}`}
+        message={`Keeps your berth private: at least this much is hidden, in a circle set off centre. ${NEWEST_POINT}`}
         options={RADII}
         value={hideRadiusM}
         onChoose={hideRadiusM => set({ hideRadiusM })}

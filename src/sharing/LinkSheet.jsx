@@ -23,7 +23,7 @@ export function LinkSheet ({ link, boat, trip, onDismiss }) {
   return (
     <Sheet title={`Link to ${boat.name}`} onDismiss={onDismiss}>
       <ReachWarning offlineMessage='The link works, but shows nothing new until this device is back in range.' />
-      <Row icon='link-variant' title={nameLink(link, trip)} detail={`${describeLink(link)}. Anyone who has the link can watch.`} />
+      <Row icon='link-variant' title={nameLink(link, trip)} detail={`${describeLink(link)}\nAnyone who has it can watch`} />
       <Handout url={link.url} title={`Follow ${boat.name}`} />
       <Divider />
       <Row icon='link-variant-off' title='Revoke link' isDanger onPress={() => setIsAsking(true)} />

@@ -8,7 +8,7 @@ import { Banner, Button, Section, Sheet } from '../ui/index.js'
 import { LinkList } from './LinkList.jsx'
 import { FIRST_OPTIONS, LinkOptions } from './LinkOptions.jsx'
 import { LinkSheet } from './LinkSheet.jsx'
-import { NoteRow } from './NoteRow.jsx'
+import { NoteSection } from './NoteSection.jsx'
 import { ReachWarning } from './ReachWarning.jsx'
 
 function promiseOf (trip) {
@@ -41,11 +41,11 @@ export function ShareSheet ({ boat, trip, onDismiss }) {
   return (
     <Sheet title={trip ? 'Share this trip' : 'Share the next trips'} footer={footer} onDismiss={onDismiss}>
       <ReachWarning offlineMessage='A new link needs the server. Links that you have already sent keep working.' />
-      {!!trip && <NoteRow tripId={trip.id} />}
       {earlier.length > 0 && <Section title='Already shared'><LinkList boat={boat} links={earlier} /></Section>}
       <Section title='New link' note={promiseOf(trip)}>
         <LinkOptions trip={trip} options={options} onChange={setOptions} />
       </Section>
+      {!!trip && <NoteSection tripId={trip.id} />}
     </Sheet>
   )
 }

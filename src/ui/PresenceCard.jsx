@@ -8,12 +8,15 @@ import { Icon } from './Icon.jsx'
 import { PRESENCE_LOOKS } from './presenceLooks.js'
 import { toneOf } from './tones.js'
 
-/** Whether a boat's position is current, with its tracker's battery and the skipper's note. `nowMs` is the server's clock. */
-export function PresenceCard ({ status, nowMs, style }) {
+/**
+ * Whether a boat's position is current, with its tracker's battery and the skipper's note. `nowMs` is the server's clock.
+ * A viewer who is cut off can't know that, and is told `instead`: `{ tone, icon, label, detail }`.
+ */
+export function PresenceCard ({ status, nowMs, instead, style }) {
   const theme = useTheme()
   const styles = useStyles(stylesFor)
-  const { state, label, detail } = presenceOf(status, nowMs)
-  const { tone, icon } = PRESENCE_LOOKS[state]
+  const presence = presenceOf(status, nowMs)
+  const { tone, icon, label, detail } = instead ?? { ...presence, ...PRESENCE_LOOKS[presence.state] }
   const { ground, ink } = toneOf(theme, tone)
   const note = status?.trip?.note
 

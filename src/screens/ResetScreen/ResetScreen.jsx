@@ -39,7 +39,7 @@ export default function ResetScreen ({ route: { params: { token, server } } }) {
         ? <EmptyState {...outcome} action={{ label: isSignedIn ? 'Open Boat Tracker' : 'Sign in', onPress: goHome }} />
         : (
           <Stack isPadded>
-            <Text variant='bodyLarge'>Choose a new password. All your devices are then signed out.</Text>
+            <Text variant='bodyLarge'>Choose a new password. All your devices will be signed out.</Text>
             <Field
               control={control}
               name='password'

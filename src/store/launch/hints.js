@@ -1,3 +1,4 @@
+import { selectLink } from '../live/selectors.js'
 import { selectServerUrl } from '../session/selectors.js'
 import { networkChanged, visibilityChanged } from './index.js'
 
@@ -9,7 +10,7 @@ export function startHints ({ device, dispatch, watch, persistence }) {
   })
 
   let stopNetwork
-  watch(selectServerUrl, serverUrl => {
+  watch(state => selectServerUrl(state) ?? selectLink(state)?.serverUrl, serverUrl => {
     stopNetwork?.()
     stopNetwork = serverUrl ? device.network.watch(serverUrl, isConnected => dispatch(networkChanged(isConnected))) : null
   })

@@ -1,4 +1,4 @@
-import { isRetryHint } from '../launch/index.js'
+import { isRetryHint, networkChanged } from '../launch/index.js'
 import { keepConnected } from './connection.js'
 import { createReceiver } from './receiver.js'
 
@@ -15,7 +15,8 @@ export function followFeed (context, selectKey, describe) {
     receiver?.reset()
   }
 
-  context.listen(isRetryHint, () => connection?.retry())
+  // A lost network counts too: until the socket is found dead, the viewer's own silence passes for the boat's.
+  context.listen(action => isRetryHint(action) || networkChanged.match(action), () => connection?.retry())
 
   context.watch(selectKey, key => {
     stop()

@@ -68,7 +68,7 @@ export function AlertsSection ({ boat }) {
   const query = useQuery(getAlertChoices, boat.id)
   const hasMail = useHasMail()
   const note = hasMail
-    ? 'Notifications arrive only while the app runs. E-mail reaches you when it is closed, too.'
+    ? 'Notifications arrive only while the app runs. Mail also reaches you when it is closed.'
     : `Alerts arrive only while the app runs${hasMail === false ? ', since this server sends no mail' : ''}.`
 
   return (

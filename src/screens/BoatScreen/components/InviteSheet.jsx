@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { useMutation } from '../../../hooks/index.js'
-import { formatExpiry, Handout, ReachWarning } from '../../../sharing/index.js'
+import { formatDayAndTime, Handout, ReachWarning } from '../../../sharing/index.js'
 import { cancelInvite, resendInvite } from '../../../store/apis/crew.js'
 import { describeError } from '../../../tools/describeError.js'
 import { ActivityIndicator, Banner, ConfirmDialog, Divider, Row, Sheet, useNotice } from '../../../ui/index.js'
@@ -42,7 +42,7 @@ export function InviteSheet ({ boat, invite, isExpired, onRenewed, onDismiss }) 
       <Row
         icon='account-clock-outline'
         title={invite.email}
-        detail={isExpired ? 'This invitation has expired.' : `The link admits one person, until ${formatExpiry(invite.expiresAt)}.`}
+        detail={isExpired ? 'This invitation has expired.' : `The link admits one person, until ${formatDayAndTime(invite.expiresAt)}.`}
       />
       {!isExpired && <Handout url={invite.url} title={`Join the crew of ${boat.name}`} />}
       <Divider />

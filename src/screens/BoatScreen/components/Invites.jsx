@@ -2,7 +2,6 @@ import { useState } from 'react'
 
 import { MINUTE_MS } from '../../../../lib/time.js'
 import { useNow, useQuery } from '../../../hooks/index.js'
-import { formatExpiry } from '../../../sharing/index.js'
 import { listInvites } from '../../../store/apis/crew.js'
 import { Button, Row, Stack } from '../../../ui/index.js'
 import { InviteDialog } from './InviteDialog.jsx'
@@ -22,8 +21,8 @@ export function Invites ({ boat }) {
         <Row
           key={invite.id}
           icon='account-clock-outline'
-          title={invite.email}
-          detail={isExpired(invite) ? 'Invitation expired' : `Invited, can join until ${formatExpiry(invite.expiresAt)}`}
+          title={isExpired(invite) ? 'Invitation expired' : 'Invited, not yet joined'}
+          detail={invite.email}
           isLink
           onPress={() => setOpenInvite(invite)}
         />

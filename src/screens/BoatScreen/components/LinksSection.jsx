@@ -4,18 +4,15 @@ import { useSelector } from 'react-redux'
 import { useQuery } from '../../../hooks/index.js'
 import { LinkList, ShareSheet } from '../../../sharing/index.js'
 import { listLinks } from '../../../store/apis/links.js'
-import { selectBoatTrips } from '../../../store/apis/trips.js'
-import { selectBoatStatus } from '../../../store/live/index.js'
+import { selectTripElsewhere } from '../../../store/fleet/index.js'
+import { selectRecordingTrip } from '../../../store/recording/index.js'
 import { Button, Section, Stack } from '../../../ui/index.js'
 import { SectionState } from './SectionState.jsx'
 
-// This device knows of its own trip before the server does, and the live feed knows of another device's.
+// This device knows of its own trip before the server does.
 function selectOpenTrip (state, boatId) {
-  const trips = selectBoatTrips(state, boatId)
-  const reported = selectBoatStatus(state, boatId)?.trip
-  const own = trips.filter(trip => trip.isOnDevice)
-  const isReportedOpen = reported?.state === 'recording' && !own.some(({ id }) => id === reported.id)
-  return own.find(trip => !trip.endAt) ?? (isReportedOpen ? reported : null)
+  const own = selectRecordingTrip(state)
+  return own?.boatId === boatId ? own : selectTripElsewhere(state, boatId)
 }
 
 export function LinksSection ({ boat }) {

@@ -24,7 +24,7 @@ export function Invitation ({ token, serverUrl, isAnswered }) {
         icon='email-open-outline'
         title='This invitation is no longer open'
         message='It has been used, has expired or was withdrawn. If you joined with it, the boat is in your account. If not, ask the skipper for a new one.'
-        action={{ label: isSignedIn ? 'Open my boats' : 'Sign in', onPress: goHome }}
+        action={{ label: isSignedIn ? 'Open the map' : 'Sign in', onPress: goHome }}
       />
     )
   }

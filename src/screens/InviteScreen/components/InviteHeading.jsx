@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { formatExpiry } from '../../../sharing/index.js'
+import { formatDayAndTime } from '../../../sharing/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { Text } from '../../../ui/index.js'
 
@@ -12,7 +12,7 @@ export function InviteHeading ({ invite: { boatName, ownerName, expiresAt }, chi
       <Text variant='bodyLarge' style={styles.ink}>{ownerName} invites you to follow</Text>
       <Text role='heading' aria-level={2} variant='headlineLarge' style={styles.ink}>{boatName}</Text>
       <Text variant='bodyMedium' style={styles.ink}>
-        You will see the boat live on the chart, and all its trips. Join by {formatExpiry(expiresAt)}.
+        You will see the boat live on the chart, and all its trips. Join by {formatDayAndTime(expiresAt)}.
       </Text>
       {children}
     </View>

@@ -20,7 +20,7 @@ export function JoinCrew ({ token, isAnswered }) {
     setState({ isBusy: true })
     const { data: boat, error } = await dispatch(joinCrew(token))
     if (error) return setState({ error })
-    notify(`You are now in the crew of ${boat.name}`)
+    notify(boat.role === 'owner' ? `${boat.name} is your own boat. The invitation stays open.` : `You are now in the crew of ${boat.name}`)
     goHome()
   }
 

@@ -1,4 +1,4 @@
-import { formatExpiry } from '../../../sharing/index.js'
+import { formatDayAndTime } from '../../../sharing/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { Text } from '../../../ui/index.js'
 
@@ -6,9 +6,9 @@ import { Text } from '../../../ui/index.js'
 export function LinkFacts ({ status: { trip, isHiding, expiresAt } }) {
   const styles = useStyles(stylesFor)
   const hiding = trip?.state === 'recording'
-    ? 'The skipper hides the start and the newest part of the track, so the boat is further on than shown.'
+    ? 'The track’s start and its newest part are hidden, so the boat is not exactly where shown.'
     : 'The skipper hides the track near its start and end.'
-  const facts = [isHiding && hiding, expiresAt && `This link works until ${formatExpiry(expiresAt)}.`]
+  const facts = [isHiding && hiding, expiresAt && `This link works until ${formatDayAndTime(expiresAt)}.`]
 
   return <Text variant='bodySmall' style={styles.facts}>{facts.filter(Boolean).join(' ')}</Text>
 }

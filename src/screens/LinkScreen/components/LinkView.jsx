@@ -8,7 +8,7 @@ import { LinkFacts } from './LinkFacts.jsx'
 import { LinkFigures } from './LinkFigures.jsx'
 import { LinkPresence } from './LinkPresence.jsx'
 
-const NOT_STARTED = { icon: 'sail-boat', title: 'Not under way yet', message: 'Keep this link. The chart appears here by itself.' }
+const NOT_STARTED = { icon: 'sail-boat', title: 'Keep this link', message: 'This page updates by itself, and needs no account.' }
 const ALL_HIDDEN = { icon: 'eye-off-outline', title: 'No position to show', message: 'The skipper hides the track near its start and end.' }
 
 function emptyChartFor ({ trip, position, isHiding, trips }) {

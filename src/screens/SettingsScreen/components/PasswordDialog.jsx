@@ -16,7 +16,7 @@ export function PasswordDialog ({ onDismiss }) {
   return (
     <FormDialog
       title='Change password'
-      message='Your other devices are signed out.'
+      message='Your other devices will be signed out, also one that is recording.'
       defaultValues={{ currentPassword: '', newPassword: '' }}
       onSubmit={save}
       onDismiss={onDismiss}

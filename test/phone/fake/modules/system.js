@@ -11,6 +11,7 @@ export function system (phone, app) {
     },
     HeadlessJsTaskSupport: { notifyTaskFinished: id => app.finishHeadlessTask(id) },
     IntentAndroid: { sendIntent: async action => { phone.user.settingsPages.push(action) } },
+    RNCClipboard: { setString: text => { phone.user.clipboard = text } },
     RNCConfigModule: { getConfig: () => ({ config: {} }) },
     RNGetRandomValues: { getRandomBase64: count => randomBytes(count).toString('base64') },
     RNDeviceInfo: {

@@ -5,10 +5,10 @@ import { RULES } from '../../lib/rules.js'
 import { useMutation, useQuery } from '../hooks/index.js'
 import { selectIsTripUnsent } from '../store/apis/links.js'
 import { getTrip, setTripNote } from '../store/apis/trips.js'
-import { Field, FormDialog, Row } from '../ui/index.js'
+import { Field, FormDialog, Row, Section } from '../ui/index.js'
 
 /** The skipper's note on a trip. It is kept by the server, so there is none until that knows the trip. */
-export function NoteRow ({ tripId }) {
+export function NoteSection ({ tripId }) {
   const isUnsent = useSelector(state => selectIsTripUnsent(state, tripId))
   const { data: trip } = useQuery(getTrip, tripId, { skip: isUnsent })
   const [save] = useMutation(setTripNote)
@@ -16,10 +16,10 @@ export function NoteRow ({ tripId }) {
   if (isUnsent) return null
 
   return (
-    <>
+    <Section title='Skipper’s note'>
       <Row
         icon='message-text-outline'
-        title={trip?.note ? 'Skipper’s note' : 'Add a note'}
+        title={trip?.note ? 'Change the note' : 'Add a note'}
         detail={trip?.note || 'Your crew and this trip’s links see it.'}
         onPress={() => setIsEditing(true)}
       />
@@ -45,6 +45,6 @@ export function NoteRow ({ tripId }) {
           )}
         </FormDialog>
       )}
-    </>
+    </Section>
   )
 }
