@@ -1,41 +1,13 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 
 import { serverApi } from './apis/serverApi.js'
+import { createHooks } from './hooks.js'
 import { launched } from './launch/index.js'
 import { createPersistence } from './persistence.js'
 import { createPages } from './queue/pages.js'
 import { createReducer } from './reducers.js'
 import { APP_SERVICES } from './services.js'
 import { createServerClient } from './session/serverClient.js'
-
-// A listener that throws is reported by the middleware and stops no other.
-function createHooks (listeners, getState) {
-  const listen = (trigger, effect) =>
-    listeners.startListening({ matcher: trigger.match ?? trigger, effect: action => effect(action) })
-
-  function watch (selector, effect) {
-    let value = selector(getState())
-    const stop = listen(() => selector(getState()) !== value, () => {
-      const previous = value
-      value = selector(getState())
-      return effect(value, previous)
-    })
-    effect(value, undefined)
-    return stop
-  }
-
-  const until = (selector, timeoutMs) => new Promise(resolve => {
-    if (selector(getState())) return resolve()
-    const timer = timeoutMs && setTimeout(finish, timeoutMs)
-    const stop = listen(() => selector(getState()), finish)
-    function finish () {
-      clearTimeout(timer)
-      resolve(stop())
-    }
-  })
-
-  return { listen, watch, until }
-}
 
 /**
  * The whole app but its screens, on the given device.
@@ -78,7 +50,7 @@ export function createAppStore (device, services = APP_SERVICES) {
 
   async function dispose () {
     await ready
-    listeners.clearListeners()
+    context.stopListening()
     for (const stop of stops) stop?.()
     dispatch(serverApi.util.resetApiState())
     await Promise.all([persistence.flush(), context.pages.flush()])

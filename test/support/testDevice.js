@@ -25,6 +25,8 @@ function openSocket (url, { onOpen, onMessage, onClose }) {
   return { send: text => socket.send(text), close: () => socket.terminate() }
 }
 
+const refuse = () => Promise.reject(new Error('Offline'))
+
 function createSignal () {
   const handlers = new Set()
   return {
@@ -44,11 +46,12 @@ export async function createTestApp ({
   boat = { lat: 54.5, lon: 10.25 },
   services,
   isVisible = false,
+  isOffline = false,
   device: overrides
 } = {}) {
   const [fixes, network, screen, presses] = Array.from({ length: 4 }, createSignal)
   const base = createNodeDevice({ storage, now: () => clock.now, location: { watch: fixes.watch } })
-  const app = { storage, clock, boat, calls: [], notices: [], intercept: (call, send) => send(call) }
+  const app = { storage, clock, boat, calls: [], notices: [], intercept: isOffline ? refuse : (call, send) => send(call) }
 
   app.device = {
     ...base,
@@ -82,7 +85,7 @@ export async function createTestApp ({
     },
 
     goOffline () {
-      app.intercept = async () => { throw new Error('Offline') }
+      app.intercept = refuse
     },
 
     goOnline () {

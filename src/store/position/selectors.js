@@ -1,5 +1,3 @@
-import { selectNow } from '../time/index.js'
-
 /** This device's newest good fix `{point, accuracyM, receivedAt}`, or null. Its age goes by `receivedAt`. */
 export const selectFix = state => state.position.fix
 
@@ -9,7 +7,4 @@ export const selectLastKnownPosition = ({ position }) => position.fix?.point ?? 
 export const selectIsLocationDenied = state => state.position.error === 'denied'
 
 /** How long the location watch has gone without a good fix. */
-export function selectSilenceMs (state) {
-  const { fix, watchingSince } = state.position
-  return watchingSince === null ? 0 : Math.max(0, selectNow(state) - Math.max(watchingSince, fix?.receivedAt ?? 0))
-}
+export const selectSilenceMs = state => state.position.silenceMs

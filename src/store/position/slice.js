@@ -1,23 +1,30 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 import { MINUTE_MS } from '../../../lib/time.js'
+import { ticked } from '../time/index.js'
 
 export const positionSlice = createSlice({
   name: 'position',
-  initialState: { fix: null, lastKnown: null, watchingSince: null, error: null, isWantedOnScreen: false },
+  initialState: { fix: null, lastKnown: null, heardAt: null, silenceMs: 0, error: null, isWantedOnScreen: false },
   reducers: {
     /** The payload is a clean fix, as lib/fixes/filter.js makes them. */
     fixReceived (state, { payload: fix }) {
       if (fix.isJump) return state
       // Saved, so it changes seldom.
       const isSavedFresh = state.lastKnown && Math.abs(fix.point.t - state.lastKnown.t) < MINUTE_MS
-      return { ...state, fix, lastKnown: isSavedFresh ? state.lastKnown : fix.point, error: null }
+      return { ...state, fix, lastKnown: isSavedFresh ? state.lastKnown : fix.point, heardAt: fix.receivedAt, silenceMs: 0, error: null }
     },
-    watchChanged (state, { payload }) { state.watchingSince = payload },
+    watchChanged (state, { payload: startedAt }) { Object.assign(state, { heardAt: startedAt, silenceMs: 0 }) },
     locationFailed (state, { payload }) { state.error = payload },
     /** A screen that shows this device's position asks for fixes with `true`, and lets go with `false`. */
     wantLocation (state, { payload }) { state.isWantedOnScreen = payload }
-  }
+  },
+  extraReducers: builder => builder.addCase(ticked, (state, { payload: now }) => {
+    if (state.heardAt === null) return
+    // The clock may have been set back.
+    state.heardAt = Math.min(state.heardAt, now)
+    state.silenceMs = now - state.heardAt
+  })
 })
 
 export const { fixReceived, watchChanged, locationFailed, wantLocation } = positionSlice.actions

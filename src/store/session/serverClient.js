@@ -28,6 +28,7 @@ function toUrl (serverUrl, path, params = {}) {
 /** The app's one way to the server. Calls resolve to `{data}` or `{error: {status, code, message}}`. */
 export function createServerClient ({ device, dispatch, getState, persistence }) {
   let refreshing = null
+  let presented = null
 
   async function send ({ serverUrl = selectServerUrl(getState()), path, params, method = 'GET', body, file, timeoutMs }, token) {
     const payload = file ?? (body && JSON.stringify(body))
@@ -56,10 +57,15 @@ export function createServerClient ({ device, dispatch, getState, persistence })
     }
     const { session } = getState()
     if (!session.tokens) return { error: SIGNED_OUT }
-    const { data, error } = await send({ method: 'POST', path: '/auth/refresh', body: { refreshToken: session.tokens.refreshToken } })
+    // Using a refresh token retires the one before it. So while the disk is too full to save the new one,
+    // the saved one is presented again, or a restart would end the sign-in.
+    const isSavedStillGood = presented?.account === selectAccount(getState()) && presented.token === tokens?.refreshToken
+    if (!isSavedStillGood) presented = { account: selectAccount(getState()), token: session.tokens.refreshToken }
+    const { data, error } = await send({ method: 'POST', path: '/auth/refresh', body: { refreshToken: presented.token } })
     if (getState().session.revision !== session.revision) return {}
     if (error && error.status !== 401) return { error: isPassing(error) ? error : UNREACHABLE }
     if (data && !data.accessToken) return { error: UNREACHABLE }
+    if (error) presented = null
     dispatch(error ? sessionChanged({ tokens: null }) : sessionGranted(session.serverUrl, data))
     await persistence.flush()
     return error ? { error: SIGNED_OUT } : {}
