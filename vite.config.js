@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react'
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vite'
+import { compression } from 'vite-plugin-compression2'
 
 import { slimFonts } from './web/slimFonts.js'
 
@@ -12,7 +13,8 @@ const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url))
 export default defineConfig(({ mode }) => ({
   root: pathTo('web'),
   base: '/app/',
-  plugins: [react(), slimFonts(pathTo('src'))],
+  // The server sends the .gz beside a file, which spares a link's visitor 1.8 MB.
+  plugins: [react(), slimFonts(pathTo('src')), compression({ algorithms: ['gzip'], include: /\.(js|css)$/ })],
   resolve: {
     extensions: ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'],
     alias: [
@@ -23,5 +25,13 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   worker: { format: 'es' },
   optimizeDeps: { rolldownOptions },
-  build: { rolldownOptions, outDir: pathTo('dist/portal'), emptyOutDir: true, assetsInlineLimit: 0, chunkSizeWarningLimit: 1200 }
+  // The default import of a CommonJS library then means what it means to Metro and Jest.
+  legacy: { inconsistentCjsInterop: true },
+  build: {
+    outDir: pathTo('dist/portal'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: { ...rolldownOptions, checks: { pluginTimings: false } }
+  }
 }))

@@ -1,5 +1,5 @@
+import { useMemo } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
-import { StatusBar } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider, useSelector } from 'react-redux'
 
@@ -9,6 +9,7 @@ import { Navigator } from './navigation/Navigator.jsx'
 import { Splash } from './navigation/Splash.jsx'
 import { selectIsReady } from './store/launch/index.js'
 import { ThemeProvider } from './styles/index.js'
+import { quietWhileHidden } from './tools/quietWhileHidden.js'
 import { NoticeProvider } from './ui/index.js'
 
 function ThemedApp () {
@@ -16,7 +17,6 @@ function ThemedApp () {
 
   return (
     <ThemeProvider scheme={useScheme()}>
-      <StatusBar barStyle='light-content' />
       <ErrorBoundary FallbackComponent={CrashNotice}>
         {isReady ? <NoticeProvider><Navigator /></NoticeProvider> : <Splash />}
       </ErrorBoundary>
@@ -25,5 +25,6 @@ function ThemedApp () {
 }
 
 export default function App ({ store }) {
-  return <Provider store={store}><SafeAreaProvider><ThemedApp /></SafeAreaProvider></Provider>
+  const quietStore = useMemo(() => quietWhileHidden(store), [store])
+  return <Provider store={quietStore}><SafeAreaProvider><ThemedApp /></SafeAreaProvider></Provider>
 }

@@ -33,15 +33,18 @@ export function slimFonts (sourceFolder) {
       glyphs = Object.entries(JSON.parse(readFileSync(GLYPH_MAP, 'utf8'))).filter(([name]) => strings.has(name))
     },
 
-    async load (id) {
-      if (id.endsWith('/glyphmaps/MaterialDesignIcons.json')) return JSON.stringify(Object.fromEntries(glyphs))
-      if (!id.endsWith('.ttf')) return null
+    load: {
+      filter: { id: /\.ttf$|\/glyphmaps\/MaterialDesignIcons\.json$/ },
 
-      const name = basename(id, '.ttf')
-      const codePoints = name === 'MaterialDesignIcons' ? glyphs.map(([, codePoint]) => codePoint) : TEXT_CODE_POINTS
-      const source = await subsetFont(readFileSync(id), String.fromCodePoint(...codePoints), { targetFormat: 'woff2' })
-      const reference = this.emitFile({ type: 'asset', name: `${name}.woff2`, source })
-      return { code: `export default import.meta.ROLLUP_FILE_URL_${reference}`, moduleType: 'js' }
+      async handler (id) {
+        if (id.endsWith('.json')) return JSON.stringify(Object.fromEntries(glyphs))
+
+        const name = basename(id, '.ttf')
+        const codePoints = name === 'MaterialDesignIcons' ? glyphs.map(([, code]) => code) : TEXT_CODE_POINTS
+        const source = await subsetFont(readFileSync(id), String.fromCodePoint(...codePoints), { targetFormat: 'woff2' })
+        const reference = this.emitFile({ type: 'asset', name: `${name}.woff2`, source })
+        return { code: `export default import.meta.ROLLUP_FILE_URL_${reference}`, moduleType: 'js' }
+      }
     }
   }
 }

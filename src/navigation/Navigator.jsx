@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { Suspense, useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useSelector } from 'react-redux'
 
@@ -8,7 +8,7 @@ import { selectIsSignedIn } from '../store/session/index.js'
 import { useTheme } from '../styles/index.js'
 import { CrashNotice } from './CrashNotice.jsx'
 import { linking } from './linking.js'
-import { screensFor } from './screens.js'
+import { SCREENS, screensFor } from './screens.js'
 import { Splash } from './Splash.jsx'
 
 const Stack = createNativeStackNavigator()
@@ -16,7 +16,7 @@ const Stack = createNativeStackNavigator()
 const documentTitle = { formatter: options => [options?.title, 'Boat Tracker'].filter(Boolean).join(' · ') }
 
 const screenLayout = ({ children }) => (
-  <ErrorBoundary FallbackComponent={CrashNotice}><Suspense fallback={<Splash />}>{children}</Suspense></ErrorBoundary>
+  <ErrorBoundary FallbackComponent={CrashNotice}>{children}</ErrorBoundary>
 )
 
 function useNavigationTheme () {
@@ -29,6 +29,11 @@ function useNavigationTheme () {
 
 export function Navigator () {
   const isSignedIn = useSelector(selectIsSignedIn)
+
+  // Fetched while there is a connection, so that the portal's screens also open without one.
+  useEffect(() => {
+    if (isSignedIn) SCREENS.forEach(({ preload }) => preload())
+  }, [isSignedIn])
 
   return (
     <NavigationContainer linking={linking} documentTitle={documentTitle} theme={useNavigationTheme()} fallback={<Splash />}>

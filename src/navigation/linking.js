@@ -15,8 +15,8 @@ export const linking = {
 
   // An address opens the whole stack, so that Back leads where it would have without the reload.
   getStateFromPath (path, options) {
-    const route = getStateFromPath(path, options)?.routes[0]
-    return route && { routes: [...routesBeneath(route.name), route] }
+    const { name, params } = getStateFromPath(path, options)?.routes[0] ?? {}
+    return name && { routes: [...routesBeneath(name), { name, params }] }
   },
 
   getPathFromState: (state, options) => getPathFromState(state, options).replace(/^\/app(?=$|\?)/, '/app/')

@@ -1,10 +1,11 @@
-import { lazy } from 'react'
+import { deferScreen } from './deferScreen.jsx'
 
 // `access`: 'account' (the default) needs a sign-in, 'guest' is shown only without one, 'anyone' works either way.
-// `parent` is the screen that lies beneath when this one is opened by its address.
+// `parent` is the screen that lies beneath when this one is opened by its address. Map lies beneath them all,
+// and `waitsForFocus` keeps it from loading a chart that nobody sees.
 // Of the screens that are allowed, the first is home.
 export const SCREENS = [
-  { name: 'Map', path: 'app', title: 'Map', load: () => import('../screens/MapScreen/MapScreen.jsx') },
+  { name: 'Map', path: 'app', title: 'Map', waitsForFocus: true, load: () => import('../screens/MapScreen/MapScreen.jsx') },
   { name: 'SignIn', path: 'app/sign-in', title: 'Sign in', access: 'guest', load: () => import('../screens/SignInScreen/SignInScreen.jsx') },
   { name: 'Boats', path: 'app/boats', title: 'Boats & sharing', load: () => import('../screens/BoatsScreen/BoatsScreen.jsx') },
   { name: 'Boat', path: 'app/boats/:boatId', title: 'Boat', parent: 'Boats', load: () => import('../screens/BoatScreen/BoatScreen.jsx') },
@@ -17,6 +18,6 @@ export const SCREENS = [
   { name: 'Link', path: 's/:token', title: 'Shared trip', access: 'anyone', load: () => import('../screens/LinkScreen/LinkScreen.jsx') },
   { name: 'Invite', path: 'i/:token', title: 'Invitation', access: 'anyone', load: () => import('../screens/InviteScreen/InviteScreen.jsx') },
   { name: 'Reset', path: 'r/:token', title: 'New password', access: 'anyone', load: () => import('../screens/ResetScreen/ResetScreen.jsx') }
-].map(screen => ({ access: 'account', component: lazy(screen.load), ...screen }))
+].map(screen => ({ access: 'account', ...screen, ...deferScreen(screen) }))
 
 export const screensFor = isSignedIn => SCREENS.filter(({ access }) => access !== (isSignedIn ? 'guest' : 'account'))

@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 
+import { SystemChrome } from './SystemChrome'
 import { buildTheme, sizeClassOf } from './theme.js'
 
 export function ThemeProvider ({ scheme, children }) {
@@ -9,5 +10,5 @@ export function ThemeProvider ({ scheme, children }) {
   const sizeClass = sizeClassOf(width)
   const theme = useMemo(() => buildTheme({ scheme, sizeClass, fontScale }), [scheme, sizeClass, fontScale])
 
-  return <PaperProvider theme={theme}>{children}</PaperProvider>
+  return <PaperProvider theme={theme}><SystemChrome />{children}</PaperProvider>
 }

@@ -1,5 +1,5 @@
 // Material 3 roles, followed by the app's own: `bezel` frames the screen, `action` fills the main
-// button, `ok` and `caution` report a state. `error` is the only red, and means danger or loss.
+// button, `ok` and `caution` report a state. Red is only for danger or loss.
 
 export const PALETTES = {
   light: {
@@ -38,6 +38,8 @@ export const PALETTES = {
     neatline: '#F1DFA9',
     action: '#0A5384',
     onAction: '#FFFFFF',
+    dangerAction: '#B3201B',
+    onDangerAction: '#FFFFFF',
     ok: '#12663D',
     okContainer: '#DCF1E4',
     onOkContainer: '#0A3F25',
@@ -81,6 +83,8 @@ export const PALETTES = {
     neatline: '#564D33',
     action: '#1A4260',
     onAction: '#C0D1DC',
+    dangerAction: '#6B1F19',
+    onDangerAction: '#E3C1BD',
     ok: '#62A882',
     okContainer: '#0E261A',
     onOkContainer: '#94BFA7',

@@ -9,7 +9,7 @@ export function Button ({ label, kind = 'outlined', isDanger, isBusy, disabled, 
   const { colors } = useTheme()
   const styles = useStyles(stylesFor)
   const paint = kind === 'main'
-    ? { buttonColor: isDanger ? colors.error : colors.action, textColor: isDanger ? colors.onError : colors.onAction }
+    ? { buttonColor: colors[isDanger ? 'dangerAction' : 'action'], textColor: colors[isDanger ? 'onDangerAction' : 'onAction'] }
     : { textColor: isDanger ? colors.error : colors.primary }
 
   return (

@@ -12,16 +12,20 @@ export function Figure ({ label, value, unit, size = 'medium', isOnBezel, style 
 
   return (
     <View accessible role='group' aria-label={[label, value, unit].filter(Boolean).join(' ')} style={style}>
-      <Text variant='labelSmall' style={quiet}>{label}</Text>
-      <Text variant={VARIANTS[size]} numberOfLines={1} adjustsFontSizeToFit style={isOnBezel && styles.onBezel}>
-        {value}
-        {!!unit && <Text style={[styles.unit, quiet]}> {unit}</Text>}
-      </Text>
+      {!!label && <Text variant='labelSmall' style={quiet}>{label}</Text>}
+      <View style={styles.reading}>
+        <Text variant={VARIANTS[size]} numberOfLines={1} adjustsFontSizeToFit style={[styles.value, isOnBezel && styles.onBezel]}>
+          {value}
+        </Text>
+        {!!unit && <Text style={[styles.unit, quiet]}>{unit}</Text>}
+      </View>
     </View>
   )
 }
 
-const stylesFor = ({ colors, faces }) => ({
+const stylesFor = ({ colors, faces, space }) => ({
+  reading: { flexDirection: 'row', alignItems: 'baseline', gap: space(0.5) },
+  value: { flexShrink: 1 },
   quiet: { color: colors.onSurfaceVariant },
   quietOnBezel: { color: colors.onBezelVariant },
   onBezel: { color: colors.onBezel },

@@ -7,7 +7,7 @@ import { EmptyState } from './EmptyState.jsx'
 import { Skeleton } from './Skeleton.jsx'
 
 function SavedCopyBanner ({ query }) {
-  const ageMs = useNow(MINUTE_MS) - query.fetchedAt
+  const ageMs = useNow() - query.fetchedAt
   const age = ageMs >= MINUTE_MS ? ` from ${formatDuration(ageMs)} ago` : ''
   const cause = query.error.status === 0 ? 'No connection.' : describeError(query.error)
 
@@ -16,7 +16,7 @@ function SavedCopyBanner ({ query }) {
       tone='caution'
       icon='cloud-off-outline'
       message={`${cause} ${query.data === undefined ? 'Showing what is on this device.' : `Showing the saved copy${age}.`}`}
-      action={{ label: 'Retry', isBusy: query.isFetching, onPress: query.refetch }}
+      action={{ label: 'Retry', loading: query.isFetching, onPress: query.refetch }}
     />
   )
 }
@@ -34,7 +34,7 @@ export function QueryState ({ query, data = query.data, empty, skeletonRows, chi
         icon={query.error.status === 0 ? 'cloud-off-outline' : 'alert-circle-outline'}
         title={query.error.status === 0 ? 'No connection' : 'Could not load this'}
         message={describeError(query.error)}
-        action={{ label: 'Try again', kind: 'outlined', isBusy: query.isFetching, onPress: query.refetch }}
+        action={{ label: 'Try again', kind: 'outlined', loading: query.isFetching, onPress: query.refetch }}
       />
     )
   }

@@ -35,10 +35,17 @@ export function Screen ({ title, subtitle, actions, footer, isFilled, hasBack = 
   )
 }
 
-const stylesFor = ({ colors, columnWidth, space }) => ({
+const stylesFor = ({ colors, columnWidth, sizeClass, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  column: { flexGrow: 1, width: '100%', maxWidth: columnWidth, alignSelf: 'center', paddingBottom: space(2) },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: columnWidth,
+    paddingTop: sizeClass === 'compact' ? 0 : space(2),
+    paddingBottom: space(2)
+  },
   footer: { borderTopWidth: 1, borderColor: colors.outlineVariant },
   buttons: { width: '100%', maxWidth: columnWidth, alignSelf: 'center', gap: space(1), padding: space(2) }
 })

@@ -10,7 +10,7 @@ import { Banner, Button, Screen, Section, Skeleton } from '../../ui/index.js'
 import { BrowserLimits } from './components/BrowserLimits.jsx'
 import { Step } from './components/Step.jsx'
 
-const GOAL = Platform.OS === 'web' ? 'record in this browser' : 'record with the screen off'
+const GOAL = Platform.OS === 'web' ? 'to record in this browser' : 'to record with the screen off'
 
 const MAKERS_NOTE = 'Samsung, Xiaomi, Huawei and others add a list of sleeping apps, which no app can check. ' +
   'If a track has gaps, take Boat Tracker off that list in the phone’s battery settings.'
@@ -28,8 +28,10 @@ export default function GuideScreen () {
   return (
     <Screen title='Recording guide' footer={isReady && <Button kind='main' label='Done' onPress={goBack} />}>
       {steps.length === 0 && <Skeleton />}
-      {isReady && <Banner tone='ok' title={`Ready to ${GOAL}`} message='This is checked again at the start of every trip.' />}
-      {open.length > 0 && <Banner icon='clipboard-check-outline' title={`${formatCount(open.length, 'step')} left to ${GOAL}`} />}
+      {isReady && <Banner tone='ok' title={`Ready ${GOAL}`} message='This is checked again at the start of every trip.' />}
+      {open.length > 0 && (
+        <Banner icon='clipboard-check-outline' title={`${formatCount(open.length, 'step')} left`} message='Each guards against gaps in your track.' />
+      )}
       <View role='list' style={styles.steps}>
         {steps.map((entry, index) => (
           <Step key={entry.step} {...entry} number={index + 1} isNext={entry === open[0]} isLast={entry === steps.at(-1)} />

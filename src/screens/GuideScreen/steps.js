@@ -5,7 +5,7 @@ const OPEN_SETTINGS = 'Open settings'
 /** The words for each of the store's readiness steps: `why` it matters, and `how` to put it right. */
 export const STEPS = {
   locationOn: {
-    title: 'Location switched on',
+    title: 'Location services',
     why: 'With the phone’s location switch off, no app gets a position.',
     how: Platform.select({
       ios: 'In Settings, open Privacy & Security, then Location Services.',
@@ -14,7 +14,7 @@ export const STEPS = {
     button: OPEN_SETTINGS
   },
   location: {
-    title: 'Location allowed',
+    title: 'Access to location',
     why: 'The track is made from this device’s position. It goes only to your own server.',
     how: Platform.select({
       web: 'If the browser does not ask, allow location for this site from the icon beside its address. It needs HTTPS.',

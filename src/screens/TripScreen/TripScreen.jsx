@@ -4,6 +4,7 @@ import { useQuery } from '../../hooks/index.js'
 import { useGoBack } from '../../navigation/useGoBack.js'
 import { selectActiveBoat, selectBoats } from '../../store/apis/boats.js'
 import { getTrip, selectBoatTrips } from '../../store/apis/trips.js'
+import { isGone } from '../../tools/describeError.js'
 import { formatTripDate } from '../../tools/tripFacts.js'
 import { EmptyState, QueryState, Screen } from '../../ui/index.js'
 import { TripDetail } from './components/TripDetail.jsx'
@@ -12,14 +13,15 @@ export default function TripScreen ({ route: { params: { tripId } } }) {
   const goBack = useGoBack()
   // The list has the trips that the server lacks, and those that were saved for offline use.
   const listed = useSelector(state => selectBoatTrips(state, selectActiveBoat(state)?.id).find(({ id }) => id === tripId))
-  const query = useQuery(getTrip, tripId, { skip: !!listed?.isOnDevice })
-  const trip = query.data ?? listed
+  const query = useQuery(getTrip, tripId, { skip: !!listed })
+  const trip = listed ?? query.data
   const boat = useSelector(selectBoats)?.find(({ id }) => id === trip?.boatId)
-  const isGone = [400, 404, 410].includes(query.error?.status)
+  // An address with a malformed id is refused as bad input.
+  const isMissing = isGone(query.error) || query.error?.status === 400
 
   return (
-    <Screen title={trip && !isGone ? formatTripDate(trip) : 'Trip'} subtitle={boat?.name} isFilled>
-      {isGone
+    <Screen title={trip && !isMissing ? formatTripDate(trip) : 'Trip'} subtitle={boat?.name} isFilled>
+      {isMissing
         ? (
           <EmptyState
             icon='notebook-remove-outline'

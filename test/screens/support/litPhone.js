@@ -1,6 +1,7 @@
 import * as reactNative from 'react-native'
 
 import { AppProcess } from '../../phone/fake/appProcess.js'
+import { Gps } from '../../phone/fake/gps.js'
 import { NATIVE_MODULES } from '../../phone/fake/modules/index.js'
 import { Phone } from '../../phone/fake/phone.js'
 
@@ -48,6 +49,10 @@ class LitPhone extends Phone {
     this.user = { grants: [], prompts: [], settingsPages: [], shared: [] }
     this.radio.switchTo('online')
     this.clock.now = RealDate.now()
+    // The old receiver's next fix may lie in what is now the future.
+    const { listeners } = this.gps
+    this.gps.listeners = new Set()
+    this.gps = Object.assign(new Gps(this.clock), { listeners })
     this.#pulse = setInterval(() => this.wait(PULSE_MS), PULSE_MS)
   }
 

@@ -8,10 +8,12 @@ const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 560 } 
 const nativeViews = name => screen.UNSAFE_root.findAll(({ type }) => type === name)
 const nativeMap = () => nativeViews('RNMBXMapView')[0]
 
+export const layOutChart = async () => fireEvent(await screen.findByTestId('chart'), 'layout', LAYOUT)
+
 /** Lays the chart out and reports its style as loaded. Resolves to the native map view. */
 export async function loadMap () {
   NativeModules.RNMBXCameraModule.updateCameraStop.mockClear()
-  fireEvent(await screen.findByTestId('chart'), 'layout', LAYOUT)
+  await layOutChart()
   const map = await waitFor(() => screen.UNSAFE_getByType(MapView))
   fireEvent(map.children[0], 'layout', LAYOUT)
   await waitFor(() => expect(nativeMap()).toBeDefined())

@@ -1,10 +1,14 @@
 import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { useMutation } from '../../../hooks/index.js'
 import { deleteBoat } from '../../../store/apis/boats.js'
-import { ConfirmDialog, Row, Section, useNotice } from '../../../ui/index.js'
+import { selectPlan, stopRecording } from '../../../store/recording/index.js'
+import { Banner, ConfirmDialog, Row, Section, useNotice } from '../../../ui/index.js'
 
 export function DeleteBoat ({ boat, onDeleted }) {
+  const dispatch = useDispatch()
+  const isRecording = useSelector(selectPlan)?.boatId === boat.id
   const notify = useNotice()
   const [remove] = useMutation(deleteBoat)
   const [isAsking, setIsAsking] = useState(false)
@@ -12,6 +16,7 @@ export function DeleteBoat ({ boat, onDeleted }) {
   async function confirm () {
     const { error } = await remove(boat.id)
     if (error) return { error }
+    if (isRecording) dispatch(stopRecording())
     notify(`${boat.name} was deleted`)
     onDeleted()
   }
@@ -27,7 +32,9 @@ export function DeleteBoat ({ boat, onDeleted }) {
           isDanger
           onConfirm={confirm}
           onDismiss={() => setIsAsking(false)}
-        />
+        >
+          {isRecording && <Banner tone='caution' title='Recording is on' message='Deleting the boat also ends this trip.' />}
+        </ConfirmDialog>
       )}
     </Section>
   )

@@ -12,7 +12,7 @@ export function BoatRow ({ boat }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const isActive = useSelector(selectActiveBoat)?.id === boat.id
-  const facts = [boat.lengthM && `${boat.lengthM} m`, boat.role === 'owner' ? 'Details, crew and links' : `Skipper ${boat.ownerName}`]
+  const facts = [boat.lengthM && `${boat.lengthM} m`, boat.role === 'owner' ? 'Crew and links' : `Skipper ${boat.ownerName}`]
 
   return (
     <Row

@@ -68,7 +68,7 @@ export function AccountForm ({ server, inviteToken }) {
         <Button kind='main' label={isNew ? 'Create account' : 'Sign in'} isBusy={entry.isBusy} onPress={submit} />
         {!isNew && <ForgotPassword control={control} serverUrl={serverUrl} />}
         {canSignUp
-          ? <Button kind='text' label={isNew ? 'I already have an account' : 'Create an account'} onPress={switchForm} />
+          ? <Button label={isNew ? 'I already have an account' : 'Create an account'} onPress={switchForm} />
           : <Banner tone='neutral' message='New here? On this server you need an invitation from a skipper.' />}
       </Stack>
     </Stack>

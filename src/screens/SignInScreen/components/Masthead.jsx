@@ -10,7 +10,7 @@ const DEPTH_CONTOURS = [
   'M430 8C316 24 300 120 318 172S296 220 282 256 302 306 276 334 246 396 258 430',
   'M400-30C276-6 252 104 270 166S246 212 230 250 244 300 220 326 180 392 196 430'
 ]
-const TACKS = [[318, 392], [206, 366], [296, 318], [214, 292], [300, 246]]
+const TACKS = [[236, 404], [312, 366], [238, 334], [306, 300], [256, 276]]
 
 function ChartSketch () {
   const { colors } = useTheme()
@@ -23,8 +23,8 @@ function ChartSketch () {
       ))}
       <Path d={`M${TACKS.join('L')}`} fill='none' stroke={colors.onBezel} strokeWidth={1.5} strokeLinejoin='round' />
       {TACKS.slice(0, -1).map(([x, y]) => <Circle key={x} cx={x} cy={y} r={2.5} fill={colors.onBezel} />)}
-      <G transform={`translate(${TACKS.at(-1)}) rotate(62)`}>
-        <Path d='M0-18V-52' stroke={colors.onBezel} strokeDasharray='2 4' />
+      <G transform={`translate(${TACKS.at(-1)}) rotate(-64)`}>
+        <Path d='M0-18V-40' stroke={colors.onBezel} strokeDasharray='2 4' />
         <Path d='M0-15C6-8 7.5 2 5.5 12H-5.5C-7.5 2-6-8 0-15Z' fill={colors.onBezel} />
       </G>
     </Svg>

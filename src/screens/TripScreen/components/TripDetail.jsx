@@ -34,7 +34,7 @@ export function TripDetail ({ trip: listed, boat, onDeleted }) {
           </Stack>
           <TripFigures trip={trip} />
           {!!trip.note && <Text variant='bodyLarge'>“{trip.note}”</Text>}
-          <Stack isRow gap={1}>
+          <Stack key={trip.id} isRow gap={1}>
             {boat?.role === 'owner' && <ShareButton boat={boat} trip={listed} style={styles.button} />}
             <ExportButton trip={trip} style={styles.button} />
             {/* Points that are still on this device are discarded from Uploads, which says what would be lost. */}

@@ -41,7 +41,7 @@ export function BoatTrips ({ boat }) {
           <View style={styles.list}>
             <TripList trips={trips} selectedId={shown?.id} onOpen={open} onRefresh={query.refetch} />
           </View>
-          {!!shown && <TripDetail key={shown.id} trip={shown} boat={boat} />}
+          {!!shown && <TripDetail trip={shown} boat={boat} />}
         </View>
       )}
     </QueryState>

@@ -8,7 +8,7 @@ import { distanceFigure, formatDuration, UNITS } from '../../../../lib/format.js
 import { selectUnits } from '../../../store/settings/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { formatTripDate, formatTripTimes } from '../../../tools/tripFacts.js'
-import { Text } from '../../../ui/index.js'
+import { Figure, Text } from '../../../ui/index.js'
 import { TripTags } from '../../TripScreen/components/TripTags.jsx'
 import { useLiveTrip } from '../../TripScreen/useLiveTrip.js'
 
@@ -33,13 +33,13 @@ export const TripRow = memo(function TripRow ({ trip: listed, isSelected, onOpen
           <Text variant='bodyMedium' style={styles.quiet}>{formatTripTimes(trip)}</Text>
           <TripTags trip={trip} style={styles.tags} />
         </View>
-        <Text variant='displaySmall'>{distance}<Text style={styles.unit}> {unit}</Text></Text>
+        <Figure size='small' value={distance} unit={unit} />
       </>
     </TouchableRipple>
   )
 })
 
-const stylesFor = ({ colors, faces, space }) => ({
+const stylesFor = ({ colors, space }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -53,6 +53,5 @@ const stylesFor = ({ colors, faces, space }) => ({
   day: { minWidth: space(5), alignItems: 'center' },
   middle: { flex: 1 },
   quiet: { color: colors.onSurfaceVariant },
-  tags: { marginTop: space(0.5) },
-  unit: { fontFamily: faces.caption, fontSize: 16, color: colors.onSurfaceVariant }
+  tags: { marginTop: space(0.5) }
 })

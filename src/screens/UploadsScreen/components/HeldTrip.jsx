@@ -42,9 +42,9 @@ export function HeldTrip ({ trip }) {
         <ConfirmDialog
           title={`Discard ${formatCount(waiting + refused, 'point')}?`}
           message='They exist only on this device, and will be lost for good. To keep a copy, export the trip first.'
-          confirmLabel='Discard'
+          confirmLabel='Discard for good'
           isDanger
-          onConfirm={() => dispatch(discardLocalTrip(id)).catch(error => ({ error }))}
+          onConfirm={() => dispatch(discardLocalTrip(id))}
           onDismiss={() => setIsDiscarding(false)}
         />
       )}

@@ -1,0 +1,17 @@
+import { selectIsVisible } from '../store/launch/index.js'
+
+/** The store as React sees it. The screens stay mounted in a pocket, where a render for each fix only drains the battery. */
+export function quietWhileHidden (store) {
+  function subscribe (listener) {
+    let wasVisible = true
+    return store.subscribe(() => {
+      const isVisible = selectIsVisible(store.getState())
+      // The change to hidden is the last one that is told.
+      const isTold = isVisible || wasVisible
+      wasVisible = isVisible
+      if (isTold) listener()
+    })
+  }
+
+  return { ...store, subscribe }
+}
