@@ -139,6 +139,10 @@ export const service = {
   stop: () => inTurn(stopService)
 }
 
+// Android lets the user switch off one channel while notifications as a whole stay allowed.
+export const checkWarningsAllowed = async () =>
+  await permissions.hasNotifications() && !await notifee.isChannelBlocked('warnings')
+
 export const checkBatteryUnrestricted = async () => IS_ANDROID ? !await notifee.isBatteryOptimizationEnabled() : null
 
 // Must run as the bundle loads, because the system also starts the app with no screen to deliver a press.

@@ -34,15 +34,22 @@ async function checkLocation () {
 // Android 12 ignores a request for the precise permission without the approximate one.
 const askLocation = () => ask('location', async () => (await requestMultiple([FINE, COARSE]))[FINE])
 
+const hasNotifications = async () => (await checkNotifications()).status === RESULTS.GRANTED
+
+// With the permission given, what is left to put right is a channel, which only Settings can do.
+const askNotifications = async () => await hasNotifications()
+  ? openSettings('notifications')
+  : ask('notifications', async () => (await requestNotifications()).status, 'notifications')
+
 export const permissions = {
   checkLocation,
-  hasNotifications: async () => (await checkNotifications()).status === RESULTS.GRANTED,
+  hasNotifications,
   hasExactAlarms: canScheduleExactAlarms,
   steps: {
     location: askLocation,
     precise: askLocation,
     always: () => ask('always', () => request(BACKGROUND)),
-    notifications: () => ask('notifications', async () => (await requestNotifications()).status, 'notifications'),
+    notifications: askNotifications,
     exactAlarms: () => openSettings('alarms'),
     locationOn: () => Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
     powerSaver: () => Linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS'),

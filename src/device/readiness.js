@@ -1,6 +1,6 @@
 import { getPowerState, isLocationEnabled } from 'react-native-device-info'
 
-import { checkBatteryUnrestricted } from './notifications'
+import { checkBatteryUnrestricted, checkWarningsAllowed } from './notifications'
 import { permissions } from './permissions'
 
 export const readiness = {
@@ -8,7 +8,7 @@ export const readiness = {
     const [access, isLocationOn, hasNotifications, isBatteryUnrestricted, power, hasExactAlarms] = await Promise.all([
       permissions.checkLocation(),
       isLocationEnabled(),
-      permissions.hasNotifications(),
+      checkWarningsAllowed(),
       checkBatteryUnrestricted(),
       getPowerState(),
       permissions.hasExactAlarms()

@@ -15,6 +15,11 @@ export function withServer () {
     server = await startServerProcess({ args: ['--log-level', 'error'] })
     account = await server.signUp()
   })
+  // The store jitters its retries. Seeded, a spec takes the same course each time.
+  beforeEach(() => {
+    let seed = 1
+    Math.random = () => (seed = seed * 48_271 % 0x7fffffff) / 0x7fffffff
+  })
   afterEach(() => phone?.dispose())
   afterAll(() => server.stop())
 

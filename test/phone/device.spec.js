@@ -84,6 +84,13 @@ describe(`the device adapters, on ${PLATFORM}`, () => {
     expect(phone.user.settingsPages).toEqual(['application'])
   })
 
+  testOn('android')('with only the Warnings channel switched off, notifications count as off', async () => {
+    const { readiness } = await openDevice({ settings: { blockedChannels: ['warnings'] } })
+    expect(await phone.finish(readiness.check())).toMatchObject({ hasNotifications: false })
+    await phone.finish(readiness.request('notifications'))
+    expect(phone.user.settingsPages).toEqual(['notifications'])
+  })
+
   test('every step that the guide can list leads somewhere', async () => {
     const { readiness } = await openDevice()
     const { selectReadinessSteps } = phone.app.load('src/store/readiness/index.js')

@@ -13,6 +13,7 @@ const ALL_ALLOWED = {
   isPrecise: true,
   isLocationOn: true,
   hasNotifications: true,
+  blockedChannels: [],
   isBatteryUnrestricted: true,
   isPowerSaverOn: false,
   hasExactAlarms: true

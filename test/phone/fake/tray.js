@@ -32,7 +32,8 @@ export class Tray {
     const { phone } = this
     const { id, title, body, android } = notification
     if (phone.isAndroid && !this.channels.has(android.channelId)) throw new Error(`No channel ${android.channelId}`)
-    if (phone.isAllowed('POST_NOTIFICATIONS', phone.settings.hasNotifications)) {
+    const { hasNotifications, blockedChannels } = phone.settings
+    if (phone.isAllowed('POST_NOTIFICATIONS', hasNotifications) && !blockedChannels.includes(android?.channelId)) {
       const looks = phone.isAndroid ? this.#androidLooks(notification) : this.#iosLooks(notification)
       const entry = { id, title, body, at: phone.clock.now, ...looks }
       this.#shown.set(id, entry)

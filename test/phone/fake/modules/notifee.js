@@ -64,6 +64,7 @@ export function notifee (phone, app) {
     NotifeeApiModule: {
       ANDROID_API_LEVEL: 34,
       createChannels: async channels => channels.forEach(channel => tray.channels.set(channel.id, channel)),
+      isChannelBlocked: async id => phone.settings.blockedChannels.includes(id),
       async setNotificationCategories (categories) { tray.categories = categories },
       async displayNotification (notification) {
         if (notification.android?.asForegroundService) service.show(notification)
