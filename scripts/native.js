@@ -1,5 +1,5 @@
 // What can be checked of a phone build without Gradle or Xcode: that every native library is linked, that its
-// code generation passes, and that both bundles build and compile as a release build makes them.
+// code generation passes, and that both bundles, made as a release build makes them, compile under Hermes.
 // Usage: node scripts/native.js [android|ios]
 import { execFileSync } from 'node:child_process'
 import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs'
@@ -31,8 +31,10 @@ function bundle (platform, file) {
 
 function compile (platform, file) {
   if (process.platform === 'linux' && process.arch !== 'x64') return 'skipped: hermesc has no build for Linux on Arm'
-  run(inPackage('hermes-compiler', `hermesc/${HERMESC[process.platform]}`), ['-w', '-O', '-emit-binary', '-out', `${file}.hbc`, file])
-  return `${(statSync(`${file}.hbc`).size / 1e6).toFixed(1)} MB of bytecode`
+  // Without the optimiser, which takes six times as long. It is the parser that refuses code.
+  const hermesc = inPackage('hermes-compiler', `hermesc/${HERMESC[process.platform]}`)
+  run(hermesc, ['-w', '-O0', '-emit-binary', '-out', `${file}.hbc`, file])
+  return 'passed'
 }
 
 // A package whose JavaScript is bundled while its native half is not linked crashes the app at launch.
