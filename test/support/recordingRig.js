@@ -6,7 +6,7 @@ import { startServer } from './server.js'
 import { createTestApp } from './testDevice.js'
 
 /** For a spec file: one server, and for each test a new skipper and boat, with `rig.app` signed in. */
-export function useRecordingRig (services = RECORDER_SERVICES) {
+export function setUpRecordingRig (services = RECORDER_SERVICES) {
   const apps = []
   const rig = {
     async launch (options) {

@@ -1,4 +1,4 @@
-import { useRecordingRig } from '../../../test/support/recordingRig.js'
+import { setUpRecordingRig } from '../../../test/support/recordingRig.js'
 import { selectIsStorageFull } from '../launch/index.js'
 import { selectPlan, selectRecordingStatus, selectWarnings, stopRecording } from '../recording/index.js'
 import { selectIsSignedIn, signOut } from '../session/index.js'
@@ -6,7 +6,7 @@ import {
   discardLocalTrip, readLocalPoints, retryUpload, selectIsReachable, selectLocalTrips, selectRefusedCount, selectWaitingCount
 } from './index.js'
 
-const rig = useRecordingRig()
+const rig = setUpRecordingRig()
 
 const isBatch = call => call.url.endsWith('/points')
 const answer = (status, body) => ({ status, text: typeof body === 'string' ? body : JSON.stringify(body) })

@@ -1,7 +1,7 @@
 import { distanceM } from '../../../lib/geo.js'
 import { DAY_MS, HOUR_MS } from '../../../lib/time.js'
 import { LEG } from '../../../lib/track/line.js'
-import { useRecordingRig } from '../../../test/support/recordingRig.js'
+import { setUpRecordingRig } from '../../../test/support/recordingRig.js'
 import { selectFix } from '../position/index.js'
 import { selectLocalTrips } from '../queue/index.js'
 import { RECORDER_SERVICES } from '../services.js'
@@ -10,7 +10,7 @@ import {
 } from './index.js'
 import { startOwnLine } from './ownLine.js'
 
-const rig = useRecordingRig([...RECORDER_SERVICES, startOwnLine])
+const rig = setUpRecordingRig([...RECORDER_SERVICES, startOwnLine])
 
 const steps = points => points.slice(1).map((point, i) => (point.t - points[i].t) / 1000)
 const lieStill = (minutes, fields) => rig.app.sail(minutes * 60, { speedKn: 0, ...fields })

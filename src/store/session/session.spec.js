@@ -1,10 +1,10 @@
 import { HOUR_MS } from '../../../lib/time.js'
-import { useRecordingRig } from '../../../test/support/recordingRig.js'
+import { setUpRecordingRig } from '../../../test/support/recordingRig.js'
 import { selectIsReachable, selectWaitingCount } from '../queue/index.js'
 import { selectPlan, selectRecordingStatus } from '../recording/index.js'
 import { selectAccessToken, selectIsSessionExpired, selectIsSignedIn, signIn, signOut } from './index.js'
 
-const rig = useRecordingRig()
+const rig = setUpRecordingRig()
 
 const isRefresh = call => call.url.endsWith('/auth/refresh')
 const fetchMe = (app = rig.app) => app.dispatch((dispatch, getState, { server }) => server.request({ path: '/me' }))
