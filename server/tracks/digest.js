@@ -5,8 +5,9 @@ import { LEG, toLine } from '../../lib/track/line.js'
 import { simplifyLine } from '../../lib/track/simplify.js'
 import { flatten } from './flatLine.js'
 
-const TOLERANCE_M = 1
-const LEVEL_VERTICES = [2048, 512, 128, 32, 8]
+// Finer than this, a line only follows the receiver's noise.
+const TOLERANCE_M = 2
+const LEVEL_VERTICES = [2048, 512, 96, 16]
 
 /** The unbroken runs of points outside the circles. */
 function splitRuns (points, circles) {

@@ -6,7 +6,14 @@ export const countVertices = flat => flat.length / WIDTH
 
 export function flatten (line) {
   const flat = new Float64Array(line.length * WIDTH)
-  line.forEach(({ t, lat, lon, sogKn, leg }, i) => flat.set([t, lat, lon, sogKn ?? NaN, leg], i * WIDTH))
+  let at = 0
+  for (const { t, lat, lon, sogKn, leg } of line) {
+    flat[at++] = t
+    flat[at++] = lat
+    flat[at++] = lon
+    flat[at++] = sogKn ?? NaN
+    flat[at++] = leg
+  }
   return flat
 }
 

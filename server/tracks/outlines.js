@@ -1,12 +1,15 @@
 import { LRUCache } from 'lru-cache'
 
 import { digestBytes } from './digest.js'
+import { pieceCuts } from './sections.js'
 
 const SCAN = new URL('./tasks/scan.js', import.meta.url)
 const CACHE_BYTES = 256 * 2 ** 20
 const POINT_BYTES = 150
+const PIECES_AT_ONCE = 4
 
 const sum = (list, valueOf) => list.reduce((total, item) => total + valueOf(item), 0)
+const countPoints = sections => sum(sections, ({ digest }) => digest.pointCount)
 const outlineBytes = ({ sections, start, end }) =>
   sum(sections, ({ digest }) => digestBytes(digest)) + (1 + start.length + end.length) * POINT_BYTES
 
@@ -18,14 +21,27 @@ export function createOutlines (workers) {
   const outlines = new LRUCache({ maxSize: CACHE_BYTES, sizeCalculation: outlineBytes })
   const updates = new Map()
 
-  async function update (trip, known) {
-    const last = known?.sections.at(-1)?.span
-    const { sections: fresh, start, end } = await workers.run(SCAN, { tripId: trip.id, last, to: Date.parse(trip.lastPointAt) })
-    const sections = last ? [...known.sections.slice(0, -1), ...fresh] : fresh
-    // Points that the last section can't account for have arrived late, somewhere before it.
-    if (last && sum(sections, ({ digest }) => digest.pointCount) < trip.pointCount) return update(trip)
+  // In pieces, a few at a time: a long trip uses every worker, yet other jobs get their turn in between.
+  async function scan (trip, from, pointCount) {
+    const lastPointAt = Date.parse(trip.lastPointAt)
+    const cuts = [from, ...pieceCuts(from ?? Date.parse(trip.startAt), lastPointAt, pointCount)]
+    const waiting = cuts.entries()
+    const pieces = []
+    await Promise.all(Array.from({ length: PIECES_AT_ONCE }, async () => {
+      for (const [i, from] of waiting) pieces[i] = await workers.run(SCAN, { tripId: trip.id, from, until: cuts[i + 1], lastPointAt })
+    }))
+    return { sections: pieces.flatMap(piece => piece.sections), start: pieces[0].start, end: pieces.at(-1).end }
+  }
 
-    const outline = { version: trip.pointCount, sections, start: start ?? known?.start ?? [], end }
+  async function update (trip, known) {
+    const kept = known?.sections.slice(0, -1) ?? []
+    const isWhole = kept.length === 0
+    const fresh = await scan(trip, isWhole ? undefined : kept.at(-1).span.to + 1, trip.pointCount - countPoints(kept))
+    const sections = [...kept, ...fresh.sections]
+    // Points that are still missing have arrived late, in one of the sections that were kept.
+    if (!isWhole && countPoints(sections) < trip.pointCount) return update(trip)
+
+    const outline = { version: trip.pointCount, sections, start: (isWhole ? fresh : known).start, end: fresh.end }
     outlines.set(trip.id, outline)
     return outline
   }

@@ -1,6 +1,6 @@
 import { boundsOf } from '../../lib/chart/view.js'
-import { destination } from '../../lib/geo.js'
-import { toIso } from '../../lib/time.js'
+import { destination, distanceM } from '../../lib/geo.js'
+import { DAY_MS, toIso } from '../../lib/time.js'
 import { LEG, toLine, unpackVertex } from '../../lib/track/line.js'
 import { toWire } from '../../lib/track/point.js'
 import { startServer } from '../../test/support/server.js'
@@ -101,4 +101,15 @@ test('the bounds of a trip across 180° go the short way', async () => {
   const trip = await tripWith(points)
   const { bounds: [west, , east] } = await trackOf(trip, { bbox: '179.99,-17.01,-179.99,-16.99' })
   expect([west, east]).toEqual([expect.closeTo(179.9), expect.closeTo(180.13)])
+})
+
+test('a trip that is read in several pieces, one of them empty, has every point and every leg once', async () => {
+  const day = [...voyage(START, [{ count: 75_000, courseDeg: 10, sogKn: 6 }])]
+  const points = [...day, ...day.map(point => ({ ...point, t: point.t + 10 * DAY_MS, lon: point.lon + 1 }))]
+  const trip = await server.api(owner, 'GET', `/trips/${(await tripWith(points)).id}`)
+  expect((await server.app.openTrack(trip)).figures).toMatchObject({ pointCount: 150_000, distanceNm: expect.closeTo(trip.distanceNm, 6) })
+  expect((await trackOf(trip)).line.filter(({ leg }) => leg !== LEG.sailed).map(({ t }) => t)).toEqual([points[75_000].t])
+
+  const { first, last } = (await server.app.openTrack(trip, { radiusM: 500, shift: { north: 0, east: 0 } })).figures
+  for (const rangeM of [distanceM(first, points[0]), distanceM(last, points.at(-1))]) expect(rangeM).toBeGreaterThan(500)
 })

@@ -1,49 +1,53 @@
 import { endOf, startOf } from '../../../lib/privacy.js'
-import { MINUTE_MS } from '../../../lib/time.js'
 import { readPoints } from '../../points/read.js'
 import { digestPoints } from '../digest.js'
+import { findCut } from '../sections.js'
 
-const USUAL_POINTS = 3000
-const MOST_POINTS = 20_000
-// A section's ends show in the drawn line. They fall on round times, so that they don't count out the hidden points.
-const ROUND_MS = 20 * MINUTE_MS
 // Read beside a section: before it enough for a trip's end at 1 Hz, and after it enough to judge its last leg.
 const POINTS_BEFORE = 128
+const CHUNKS_BEFORE = 3
 const POINTS_AFTER = 3
 
-const slotOf = point => Math.floor(point.t / ROUND_MS)
-
-/** Where the section that begins at `first` gives way to the next, or undefined if the points end too soon. */
-function findCut (points, first) {
-  for (let i = first + USUAL_POINTS; i + POINTS_AFTER <= points.length; i++) {
-    if (slotOf(points[i]) !== slotOf(points[i - 1]) || i - first === MOST_POINTS) return i
-  }
+/** A time from which reading gives some points ahead of `t`, or undefined for the trip's beginning. */
+async function findLeadIn (db, tripId, t) {
+  const chunk = await db.selectFrom('trackChunks').select('lastPointAt').where('tripId', '=', tripId)
+    .where('lastPointAt', '<', t).orderBy('lastPointAt', 'desc').limit(1).offset(CHUNKS_BEFORE).executeTakeFirst()
+  return chunk?.lastPointAt
 }
 
-function toSection (points, from, to) {
-  const span = { from, to, read: { from: points[0].t, to: points.at(-1).t } }
-  return { span, digest: digestPoints(points, { from, to, circles: [] }) }
+function indexAt (points, time) {
+  const index = points.findIndex(({ t }) => t >= time)
+  return index < 0 ? points.length : index
+}
+
+function toSection (points, first, end) {
+  const read = points.slice(Math.max(0, first - POINTS_BEFORE), end + POINTS_AFTER)
+  const span = { from: points[first].t, to: points[end - 1].t, read: { from: read[0].t, to: read.at(-1).t } }
+  return { span, digest: digestPoints(read, { ...span, circles: [] }) }
 }
 
 /**
- * Cuts a trip's points, up to `to`, into sections `{ span, digest }`. Given the span of the `last` section of an
- * earlier scan, it does only that one and what follows. Also gives the points that count as its `start` and `end`.
+ * Cuts a trip's points with `from <= t < until` into sections `{ span, digest }`, reading nothing after
+ * `lastPointAt`. Also gives the `start` and `end` of all that it read, which in the first and the last piece of a
+ * trip are the trip's own.
  */
-export default async function scan ({ tripId, last, to }, { db }) {
+export default async function scan ({ tripId, from = -Infinity, until = Infinity, lastPointAt }, { db }) {
+  const leadIn = from === -Infinity ? undefined : await findLeadIn(db, tripId, from)
   const sections = []
   let points = []
-  let from = last?.from
   let start
-  for await (const page of readPoints(db, tripId, { from: last?.read.from, to })) {
+  for await (const page of readPoints(db, tripId, { from: leadIn, to: lastPointAt })) {
     points = points.concat(page)
-    from ??= points[0].t
-    if (points[0].t === from) start ??= startOf(points)
-    for (let cut; (cut = findCut(points, points.findIndex(({ t }) => t >= from)));) {
-      sections.push(toSection(points.slice(0, cut + POINTS_AFTER), from, points[cut].t - 1))
+    start ??= startOf(points)
+    const nextCut = () => findCut(points, indexAt(points, from), Math.min(indexAt(points, until), points.length - POINTS_AFTER))
+    for (let cut; (cut = nextCut());) {
+      sections.push(toSection(points, indexAt(points, from), cut))
       from = points[cut].t
       points = points.slice(cut - POINTS_BEFORE)
     }
+    if (points.at(-POINTS_AFTER)?.t >= until) break
   }
-  if (points.length > 0) sections.push(toSection(points, from, points.at(-1).t))
-  return { sections, start, end: endOf(points) }
+  const [first, end] = [indexAt(points, from), indexAt(points, until)]
+  if (first < end) sections.push(toSection(points, first, end))
+  return { sections, start: start ?? [], end: endOf(points) }
 }
