@@ -39,7 +39,8 @@ const isAtSea = insideTest(readSeas().flat())
 function seaShare (shore) {
   const [west, south, east, north] = boundsOf(shore.map(([lon, lat]) => ({ lat, lon })))
   const steps = Array.from({ length: SAMPLES_ACROSS }, (_, i) => (i + 0.5) / SAMPLES_ACROSS)
-  const samples = steps.flatMap(x => steps.map(y => [west + x * (east - west), south + y * (north - south)])).filter(insideTest([shore]))
+  const samples = steps.flatMap(x => steps.map(y => [west + x * (east - west), south + y * (north - south)]))
+    .filter(insideTest([shore]))
   return samples.filter(isAtSea).length / Math.max(1, samples.length)
 }
 

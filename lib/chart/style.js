@@ -21,6 +21,18 @@ function baseLayers (colors) {
     { id: 'missing', type: 'background', paint: { 'background-color': colors.missing } },
     fromTiles('water', 'fill', 'water', { paint: { 'fill-color': colors.water, 'fill-antialias': false } }),
     fromTiles('graticule', 'line', 'graticule', { paint: { 'line-color': colors.graticule, 'line-width': 0.6 } }),
+    fromTiles('graticule-name', 'symbol', 'graticule', {
+      minzoom: 4,
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': 520,
+        'text-field': ['get', 'name'],
+        'text-font': [CHART_FONT],
+        'text-size': 11,
+        'text-offset': [0, -0.7]
+      },
+      paint: { 'text-color': colors.graticuleName }
+    }),
     // Both outlines lie under the land, which hides their inner half and the cut along 180°.
     fromTiles('shore', 'line', 'land', {
       layout: ROUND,
@@ -28,7 +40,7 @@ function baseLayers (colors) {
     }),
     fromTiles('coast', 'line', 'land', {
       layout: ROUND,
-      paint: { 'line-color': colors.coast, 'line-width': byZoom(2, 0.8, 8, 1.6, 13, 2.4) }
+      paint: { 'line-color': colors.coast, 'line-width': byZoom(2, 1.2, 8, 2.4, 13, 3.2) }
     }),
     fromTiles('land', 'fill', 'land', { paint: { 'fill-color': colors.land } }),
     fromTiles('lake', 'fill', 'lake', { paint: { 'fill-color': colors.lake } }),

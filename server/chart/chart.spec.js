@@ -76,6 +76,11 @@ test('cities are named from afar, and harbour towns close in', async () => {
   expect(fromAfar).not.toContain('Cowes')
 })
 
+test('meridians and parallels are named as on a chart', async () => {
+  const { layers } = await tileAt(-33.9, -71.9, 9)
+  expect(featuresOf(layers.graticule).map(({ properties }) => properties.name)).toEqual(expect.arrayContaining(['072°W', '071°50′W', '33°50′S']))
+})
+
 test('a tile may be cached, and comes unpacked to a client that cannot unpack it', async () => {
   const get = headers => server.request('GET', '/chart/tiles/3/4/2.pbf', { headers })
   const [packed, plain] = [await get({ 'accept-encoding': 'gzip' }), await get({})]

@@ -2,7 +2,9 @@ import { LRUCache } from 'lru-cache'
 import { Piscina } from 'piscina'
 
 import { MINUTE_MS } from '../../lib/time.js'
+import { busy } from '../http/errors.js'
 
+const MAX_WAITING_TILES = 1000
 const CACHE_BYTES = 32 * 1024 * 1024
 // The worker holds the whole coastline, so a server that nobody looks at lets it go.
 const WORKER_IDLE_MS = 15 * MINUTE_MS
@@ -22,6 +24,7 @@ export function createTiles () {
         maxThreads: 1,
         idleTimeout: WORKER_IDLE_MS
       })
+      if (pool.queueSize >= MAX_WAITING_TILES) throw busy()
       return Buffer.from(await pool.run(tile))
     }
   })

@@ -28,10 +28,10 @@ export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFo
       </View>
       <View style={styles.bottom} onLayout={({ nativeEvent }) => onFooterHeight(Math.round(nativeEvent.layout.height))}>
         <View style={[styles.row, { marginLeft: margins.left, marginRight: margins.right }]}>
-          {!!view && <View style={styles.keys}>{legends}<ScaleBar view={view} /></View>}
+          {!!view && <View style={styles.keys}><ScaleBar view={view} />{legends}</View>}
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <View style={[styles.credits, { paddingBottom: margins.bottom }, !!view && { backgroundColor: `${paper}B3` }]}>
+        <View style={[styles.credits, { paddingBottom: margins.bottom }, !!view && { backgroundColor: `${paper}F2` }]}>
           {!!view && <Text {...credit}>{CHART_NOTICE} · {CHART_CREDITS}</Text>}
         </View>
       </View>
@@ -42,7 +42,14 @@ export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFo
 const stylesFor = ({ faces, space, sizeClass }) => ({
   controls: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   // On a low screen the column wraps towards the middle, rather than run under the footer.
-  buttons: { flex: 1, alignSelf: 'flex-end', flexWrap: 'wrap-reverse', gap: space(1), padding: space(1), pointerEvents: 'box-none' },
+  buttons: {
+    flex: 1,
+    alignSelf: 'flex-end',
+    flexWrap: 'wrap-reverse',
+    gap: space(1),
+    padding: space(1),
+    pointerEvents: 'box-none'
+  },
   bottom: { pointerEvents: 'box-none' },
   row: {
     ...sizeClass !== 'compact' && { flexDirection: 'row', alignItems: 'flex-end' },
@@ -52,7 +59,7 @@ const stylesFor = ({ faces, space, sizeClass }) => ({
     pointerEvents: 'box-none'
   },
   footer: { ...sizeClass !== 'compact' && { width: 400, marginLeft: 'auto' }, gap: space(1), pointerEvents: 'box-none' },
-  keys: { flexShrink: 1, flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space(1), pointerEvents: 'none' },
+  keys: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space(1), pointerEvents: 'none' },
   credits: { paddingHorizontal: space(1), pointerEvents: 'none' },
   credit: { fontFamily: faces.caption, fontSize: 11, lineHeight: 16, textAlign: 'center' }
 })

@@ -57,24 +57,26 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
     gate.moveTo({ zoom: Math.min(ZOOM_RANGE.max, Math.max(ZOOM_RANGE.min, view.zoom + steps)), durationMs: ZOOM_STEP_MS })
   }
 
-  // In a browser, a screen that another one covers is measured as empty.
+  // In a browser, a screen that another one covers is measured as empty, and needs no map yet.
   const measure = ({ nativeEvent: { layout: { width, height } } }) => width > 0 && setSize({ width, height })
 
   return (
     <ChartContext value={chart}>
       <View testID='chart' style={[styles.chart, { backgroundColor: colors.missing }, style]} onLayout={measure}>
-        <MapSurface
-          key={tileServerUrl}
-          ref={surface}
-          mapStyle={mapStyle}
-          inset={inset}
-          onCamera={reportView}
-          onGesture={handleGesture}
-          onTouch={gate.touch}
-          {...presses}
-        >
-          {size && children}
-        </MapSurface>
+        {size && (
+          <MapSurface
+            key={tileServerUrl}
+            ref={surface}
+            mapStyle={mapStyle}
+            inset={inset}
+            onCamera={reportView}
+            onGesture={handleGesture}
+            onTouch={gate.touch}
+            {...presses}
+          >
+            {children}
+          </MapSurface>
+        )}
         <ChartControls {...{ buttons, legends, footer, margins }} onZoom={zoomBy} onFooterHeight={setFooterHeight} />
       </View>
     </ChartContext>

@@ -16,10 +16,11 @@ export function TripChart ({ trip, shareToken, ...chart }) {
   const bounds = useLineBounds(track.line)
   const [movedTripId, setMovedTripId] = useState(null)
   const isFitted = movedTripId !== trip.id
+  const refit = () => setMovedTripId(null)
 
   return (
     <ChartView
-      buttons={bounds && <ChartButton icon='map-marker-path' label='Show the whole trip' isOn={isFitted} onPress={() => setMovedTripId(null)} />}
+      buttons={bounds && <ChartButton icon='map-marker-path' label='Show the whole trip' isOn={isFitted} onPress={refit} />}
       legends={<SpeedLegend line={track.line} />}
       footer={<TrackNotice track={track} emptyMessage='This trip has no positions.' />}
       onGesture={() => setMovedTripId(trip.id)}

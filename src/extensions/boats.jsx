@@ -36,7 +36,8 @@ function CompassButton ({ camera }) {
     else if (!hasPosition) notify(isAboard ? 'Waiting for a GPS fix.' : `${boat.name} shows here once a trip is recorded.`)
   }
 
-  return boat && <ChartButton icon='compass-outline' label='Centre on the boat' isOn={hasPosition && camera.mode === 'boat'} onPress={centre} />
+  const isFollowing = hasPosition && camera.mode === 'boat'
+  return boat && <ChartButton icon='compass-outline' label='Centre on the boat' isOn={isFollowing} onPress={centre} />
 }
 
 /** Every boat with a position, the active one on top, and the compass button that goes to it. */

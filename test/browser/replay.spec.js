@@ -1,9 +1,7 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
 
-import { BTR, childEnv } from '../support/serverProcess.js'
+import { startTrack } from '../support/trackProcess.js'
 import { hull, offCentrePx, statusLine } from './support/chart.js'
 import { expect, signIn, test } from './support/index.js'
 
@@ -21,12 +19,8 @@ test('a real passage, replayed by btr track, shows the boat moving off Møn', as
   await signIn(page, skipper)
   await expect(statusLine(page)).toHaveText('Not recording')
 
-  const account = ['--server', server.url, '--email', skipper.email, '--boat', boat.id, '--data', outputDir]
-  const tracker = spawn(process.execPath, [BTR, 'track', ...account, '--replay', LOG, '--mode', 'race', '--speed', '20', '--shift-to-now'], {
-    env: childEnv({ BTR_PASSWORD: skipper.password }),
-    stdio: ['ignore', 'ignore', 'inherit']
-  })
-  const exited = once(tracker, 'exit')
+  const args = ['--data', outputDir, '--replay', LOG, '--mode', 'race', '--speed', '20', '--shift-to-now']
+  const tracker = startTrack({ server, as: skipper, boat, args })
 
   try {
     await expect(statusLine(page)).toHaveText(/^Live/)
@@ -42,7 +36,6 @@ test('a real passage, replayed by btr track, shows the boat moving off Møn', as
     await expect(page.getByRole('img', { name: /^Track colours/ })).toBeVisible()
     await expect.poll(() => offCentrePx(page)).toBeLessThan(5)
   } finally {
-    tracker.kill('SIGKILL')
-    await exited
+    await tracker.stop('SIGKILL')
   }
 })

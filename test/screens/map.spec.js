@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { NativeModules } from 'react-native'
 
 import { MINUTE_MS, SECOND_MS } from '../../lib/time.js'
-import { cameraStops, loadMap, moveCamera, shapeOf } from './support/mapbox.js'
+import { cameraStops, layOutChart, loadMap, moveCamera, shapeOf } from './support/mapbox.js'
 
 let mockToken
 jest.mock('../../src/device/mapToken.js', () => ({ get MAPBOX_TOKEN () { return mockToken } }))
@@ -51,6 +51,7 @@ describe('the chart', () => {
   test('is left out of a build without a token, which says why and still records', async () => {
     mockToken = null
     await openApp({ as: skipper })
+    await layOutChart()
     await see(/has no Mapbox token/)
     await record('Race')
 

@@ -8,7 +8,6 @@ import { ChartButton, ChartView, useCameraMode } from '../../chart/index.js'
 import { extensionsWith } from '../../extensions/registry.js'
 import { selectActiveBoat } from '../../store/apis/boats.js'
 import { selectBoatIdAboard, selectFleet } from '../../store/fleet/index.js'
-import { selectIsVisible } from '../../store/launch/index.js'
 import { wantLocation } from '../../store/position/index.js'
 import { selectCanLocate } from '../../store/readiness/index.js'
 import { setActiveBoat } from '../../store/settings/index.js'
@@ -20,8 +19,10 @@ import { TopBar } from './components/TopBar.jsx'
 import { Warnings } from './components/Warnings.jsx'
 
 // Someone who only watches, and watches several boats, wants to see them all first.
-const selectUsualCamera = state =>
-  selectActiveBoat(state)?.role === 'viewer' && selectFleet(state).some(({ isActive, position }) => position && !isActive) ? 'all' : 'boat'
+function selectUsualCamera (state) {
+  const hasOthers = selectFleet(state).some(({ isActive, position }) => position && !isActive)
+  return hasOthers && selectActiveBoat(state)?.role === 'viewer' ? 'all' : 'boat'
+}
 
 // Location is never asked for here: only used, once it has been allowed.
 function useOwnPosition () {
@@ -39,7 +40,6 @@ export default function MapScreen () {
   const styles = useStyles(stylesFor)
   const insets = useSafeAreaInsets()
   const camera = useCameraMode(useSelector(selectUsualCamera))
-  const isVisible = useSelector(selectIsVisible)
   const [isFull, setIsFull] = useState(false)
   const leaveFullScreen = useCallback(() => setIsFull(false), [])
 
@@ -69,8 +69,7 @@ export default function MapScreen () {
         margins={insets}
         onGesture={camera.onGesture}
       >
-        {/* A phone in a pocket gets a fix every second, and has no use for a redrawn chart. */}
-        {isVisible && overlays('Layers')}
+        {overlays('Layers')}
       </ChartView>
     </View>
   )

@@ -55,7 +55,10 @@ function latestTrip (heard, local) {
  * one, `position` may be null, and `staleMs` is its age if it can no longer be taken for where the boat is.
  */
 export const selectFleet = createSelector(
-  [selectBoats, selectActiveBoat, selectBoatStatuses, selectLocalTrips, selectBoatIdAboard, selectOwnPosition, selectOwnStaleMs, selectServerNow],
+  [
+    selectBoats, selectActiveBoat, selectBoatStatuses, selectLocalTrips,
+    selectBoatIdAboard, selectOwnPosition, selectOwnStaleMs, selectServerNow
+  ],
   (boats = [], active, statuses, localTrips, boatIdAboard, ownPosition, ownStaleMs, nowMs) => boats.map(boat => {
     const status = statuses.find(({ boatId }) => boatId === boat.id) ?? null
     const trip = latestTrip(status?.trip, localTrips.findLast(({ boatId }) => boatId === boat.id))

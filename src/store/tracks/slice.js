@@ -17,6 +17,7 @@ const NO_ACCESS = { status: 404, code: 'not_found', message: 'This trip is no lo
 export const keyOf = ({ tripId, shareToken }) => `${shareToken ?? ''}/${tripId}`
 
 // Each fix redraws only the short tail. Now and then the tail joins the settled part, which has a limit.
+// That part is frozen here, so that Immer does not walk through all its vertices.
 function extend (track, points) {
   const lastT = (track.tail.at(-1) ?? track.settled.at(-1))?.t ?? -Infinity
   const tail = [...track.tail, ...points.filter(point => point.t > lastT)]
@@ -27,9 +28,10 @@ function extend (track, points) {
   // The newest point stays behind: only the next one can tell whether it is an outlier.
   const vertices = toLine(tail, track.settled.slice(-2)).filter(vertex => vertex.t < tail.at(-1).t)
   const joined = [...track.settled, ...simplifyLine(vertices, { toleranceM: SETTLE_TOLERANCE_M })]
-  const isOver = joined.length > MAX_SETTLED_VERTICES
-  const settled = isOver ? simplifyLine(joined, { maxVertices: FETCHED_VERTICES }) : joined
-  return { ...track, settled: Object.freeze(settled), tail: tail.slice(-1), isPartial: track.isPartial || isOver, focus: isOver ? null : track.focus }
+  const extended = { ...track, settled: Object.freeze(joined), tail: tail.slice(-1) }
+  if (joined.length <= MAX_SETTLED_VERTICES) return extended
+  const thinned = simplifyLine(joined, { maxVertices: FETCHED_VERTICES })
+  return { ...extended, settled: Object.freeze(thinned), isPartial: true, focus: null }
 }
 
 /**

@@ -5,6 +5,9 @@ import { NativeModules } from 'react-native'
 
 const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 560 } } }
 
+// Both native modules have this event, and the library's own mock lacks it.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged'
+
 const nativeViews = name => screen.UNSAFE_root.findAll(({ type }) => type === name)
 const nativeMap = () => nativeViews('RNMBXMapView')[0]
 

@@ -17,11 +17,19 @@ export function BoatSwitcher ({ onChoose }) {
   const [isOpen, setIsOpen] = useState(false)
   const { boat, position } = useSelector(selectActiveEntry) ?? {}
 
-  if (!boat) return <View style={styles.switcher}><Text role='heading' variant='titleLarge' style={styles.name}>Boat Tracker</Text></View>
+  if (!boat) {
+    return <View style={styles.switcher}><Text role='heading' variant='titleLarge' style={styles.name}>Boat Tracker</Text></View>
+  }
 
   return (
     <>
-      <TouchableRipple role='button' aria-label={`${boat.name}: switch boat`} rippleColor={`${colors.onBezel}20`} style={styles.switcher} onPress={() => setIsOpen(true)}>
+      <TouchableRipple
+        role='button'
+        aria-label={`${boat.name}: switch boat`}
+        rippleColor={`${colors.onBezel}20`}
+        style={styles.switcher}
+        onPress={() => setIsOpen(true)}
+      >
         <View>
           <View style={styles.title}>
             <Text variant='titleLarge' numberOfLines={1} style={styles.name}>{boat.name}</Text>
@@ -42,12 +50,13 @@ function BoatSheet ({ onChoose, onDismiss }) {
     onDismiss()
     action()
   }
+  const openBoats = closeAnd(() => navigation.navigate('Boats'))
 
   return (
     <Sheet title='Show a boat' onDismiss={onDismiss}>
       {fleet.map(entry => <BoatRow key={entry.boat.id} entry={entry} onPress={closeAnd(() => onChoose(entry.boat.id))} />)}
       <Divider />
-      <Row icon='account-group-outline' title='Add, edit or share a boat' isLink onPress={closeAnd(() => navigation.navigate('Boats'))} />
+      <Row icon='account-group-outline' title='Add, edit or share a boat' isLink onPress={openBoats} />
     </Sheet>
   )
 }

@@ -16,10 +16,11 @@ export function CreateBoatPrompt ({ areBoatsKnown }) {
   const { error } = useSelector(selectBoatsQuery)
 
   if (!areBoatsKnown) {
-    const retry = { label: 'Retry', onPress: () => dispatch(listBoats.initiate(undefined, { subscribe: false, forceRefetch: true })) }
+    if (!error) return <Plate><Skeleton rows={1} /></Plate>
+    const onPress = () => dispatch(listBoats.initiate(undefined, { subscribe: false, forceRefetch: true }))
     return (
       <Plate>
-        {error ? <Banner tone='caution' title='Your boats could not be loaded' message={describeError(error)} action={retry} /> : <Skeleton rows={1} />}
+        <Banner tone='caution' title='No list of boats yet' message={describeError(error)} action={{ label: 'Retry', onPress }} />
       </Plate>
     )
   }

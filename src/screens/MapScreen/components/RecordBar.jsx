@@ -29,13 +29,14 @@ export function RecordBar ({ boat, onRecord }) {
   const [sheet, setSheet] = useState(null)
   const plan = useSelector(selectPlan)
   const tripElsewhere = useSelector(state => selectTripElsewhere(state, boat?.id))
+  const offer = tripElsewhere ? 'Record here instead' : 'Record'
   const close = () => setSheet(null)
 
   return (
     <View style={styles.bar}>
       {plan
         ? <RunningButton plan={plan} isOtherBoat={plan.boatId !== boat?.id} onPress={() => setSheet('running')} />
-        : <RecordButton icon='record-circle-outline' title={tripElsewhere ? 'Record here instead' : 'Record'} isQuiet={!!tripElsewhere} onPress={() => setSheet('start')} />}
+        : <RecordButton icon='record-circle-outline' title={offer} isQuiet={!!tripElsewhere} onPress={() => setSheet('start')} />}
       <ShareButton />
       {sheet === 'start' && boat && <StartSheet boat={boat} tripElsewhere={tripElsewhere} onStarted={onRecord} onDismiss={close} />}
       {sheet === 'running' && plan && <RecordingSheet plan={plan} onDismiss={close} />}
@@ -65,7 +66,14 @@ function RecordButton ({ icon, title, label = title, figure, isQuiet, onPress })
   const color = isQuiet ? colors.primary : colors.onAction
 
   return (
-    <TouchableRipple borderless role='button' aria-label={label} rippleColor={`${color}30`} style={[styles.button, isQuiet && styles.quiet]} onPress={onPress}>
+    <TouchableRipple
+      borderless
+      role='button'
+      aria-label={label}
+      rippleColor={`${color}30`}
+      style={[styles.button, isQuiet && styles.quiet]}
+      onPress={onPress}
+    >
       <View style={styles.content}>
         <Icon name={icon} size={28} color={color} />
         <Text variant='titleMedium' numberOfLines={1} style={[styles.title, { color }]}>{title}</Text>
@@ -79,6 +87,13 @@ const stylesFor = ({ colors, radius, space }) => ({
   bar: { flexDirection: 'row', gap: space(1) },
   button: { flex: 1, borderRadius: radius, backgroundColor: colors.action },
   quiet: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.raised },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space(1.25), minHeight: 56, paddingHorizontal: space(2) },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space(1.25),
+    minHeight: 56,
+    paddingHorizontal: space(2)
+  },
   title: { flexShrink: 1 }
 })

@@ -23,7 +23,9 @@ export function RecordingSheet ({ plan, onDismiss }) {
     return (
       <ConfirmDialog
         title='Stop recording?'
-        message={plan.tripId ? 'The trip is saved, and the crew sees that you have stopped.' : 'No new trip will start when the boat moves.'}
+        message={plan.tripId
+          ? 'The trip is saved, and the crew sees that you have stopped.'
+          : 'No new trip will start when the boat moves.'}
         confirmLabel='Stop'
         cancelLabel='Keep recording'
         onConfirm={() => dispatch(stopRecording())}

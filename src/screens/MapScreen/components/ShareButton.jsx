@@ -12,11 +12,12 @@ export function ShareButton () {
   const [sharedTripId, setSharedTripId] = useState(null)
   const { boat, trip } = useSelector(selectActiveEntry) ?? {}
   if (boat?.role !== 'owner' || !trip) return null
+  const open = () => setSharedTripId(trip.id)
 
   return (
     <>
       {trip.state === 'recording' && (
-        <ChartButton icon='share-variant-outline' label='Share this trip' style={styles.button} onPress={() => setSharedTripId(trip.id)} />
+        <ChartButton icon='share-variant-outline' label='Share this trip' style={styles.button} onPress={open} />
       )}
       {sharedTripId === trip.id && <ShareSheet boat={boat} trip={trip} onDismiss={() => setSharedTripId(null)} />}
     </>

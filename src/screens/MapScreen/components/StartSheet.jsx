@@ -9,12 +9,16 @@ import { Banner, Button, Sheet } from '../../../ui/index.js'
 import { useAttempt } from '../../../ui/useAttempt.js'
 import { RecordChoices } from './RecordChoices.jsx'
 
-const selectIsPhoneUnready = state => !!selectReadiness(state)?.canRunInBackground && selectReadinessSteps(state).some(({ isDone }) => !isDone)
+const selectIsPhoneUnready = state =>
+  !!selectReadiness(state)?.canRunInBackground && selectReadinessSteps(state).some(({ isDone }) => !isDone)
 
-function describeTakeOver (trip, isOtherTab) {
-  return isOtherTab
-    ? { title: 'Another tab is recording', message: 'Taking over moves the trip to this tab.' }
-    : { title: `${trip.deviceName ?? 'Another device'} is recording`, message: 'Taking over ends its trip, and starts a new one on this device.' }
+function TakeOverBanner ({ trip }) {
+  const deviceId = useSelector(selectDeviceId)
+  const [recorder, message] = deviceId && trip.deviceId === deviceId
+    ? ['Another tab', 'Taking over moves the trip to this tab.']
+    : [trip.deviceName ?? 'Another device', 'Taking over ends its trip, and starts a new one on this device.']
+
+  return <Banner tone='caution' icon='cellphone-link' title={`${recorder} is recording`} message={message} />
 }
 
 /** Starts a trip. `tripElsewhere` is the boat's trip that something else is recording, if any. */
@@ -22,7 +26,6 @@ export function StartSheet ({ boat, tripElsewhere, onStarted, onDismiss }) {
   const navigation = useNavigation()
   const dispatch = useDispatch()
   const isPhoneUnready = useSelector(selectIsPhoneUnready)
-  const deviceId = useSelector(selectDeviceId)
   const mode = tripElsewhere?.mode ?? 'normal'
   const [choices, setChoices] = useState({ mode, restartsWhenMoving: mode === 'race' })
 
@@ -51,7 +54,7 @@ export function StartSheet ({ boat, tripElsewhere, onStarted, onDismiss }) {
       onDismiss={onDismiss}
     >
       {!!failure && <Banner tone='danger' message={failure} action={openGuide} />}
-      {!!tripElsewhere && <Banner tone='caution' icon='cellphone-link' {...describeTakeOver(tripElsewhere, !!deviceId && tripElsewhere.deviceId === deviceId)} />}
+      {!!tripElsewhere && <TakeOverBanner trip={tripElsewhere} />}
       <RecordChoices value={choices} onChange={changes => setChoices({ ...choices, ...changes })} />
       {isPhoneUnready && !failure && (
         <Banner tone='info' message='This phone is not yet set up to record with the screen off.' action={openGuide} />

@@ -12,13 +12,14 @@ import { useStyles, useTheme } from '../../../styles/index.js'
 import { BatteryLevel, Icon, PRESENCE_LOOKS, Text } from '../../../ui/index.js'
 import { toneOf } from '../../../ui/tones.js'
 
+const OFFLINE_LOOK = { tone: 'caution', icon: 'cloud-off-outline' }
 const RECORDING_LOOKS = {
   idle: { tone: 'neutral', icon: 'pause-circle-outline' },
   searching: { tone: 'info', icon: 'crosshairs-question' },
   live: { tone: 'ok', icon: 'access-point' },
   resting: { tone: 'info', icon: 'anchor' },
   uploading: { tone: 'info', icon: 'cloud-upload-outline', opensUploads: true },
-  offline: { tone: 'caution', icon: 'cloud-off-outline', opensUploads: true },
+  offline: { ...OFFLINE_LOOK, opensUploads: true },
   noGps: { tone: 'danger', icon: 'crosshairs-off' },
   refused: { tone: 'danger', icon: 'cloud-alert-outline', opensUploads: true }
 }
@@ -34,12 +35,13 @@ function selectLine (state) {
   const isViewer = entry.boat.role === 'viewer'
   const trip = selectTripElsewhere(state, entry.boat.id)
   if (selectLiveConnection(state) === 'unreachable') {
-    return { text: isViewer || trip ? 'You are offline: this is the last that was heard' : `${text}, offline`, tone: 'caution', icon: 'cloud-off-outline' }
+    return { ...OFFLINE_LOOK, text: isViewer || trip ? 'You are offline: last known position' : `${text}, offline` }
   }
   if (isViewer) return null
   if (!trip) return own
   const { state: presence, label } = presenceOf(entry.status, selectServerNow(state))
-  return { text: `${label} · ${trip.deviceName ?? 'another device'}`, batteryPercent: entry.status.batteryPercent, ...PRESENCE_LOOKS[presence] }
+  const { batteryPercent } = entry.status
+  return { ...PRESENCE_LOOKS[presence], text: `${label} · ${trip.deviceName ?? 'another device'}`, batteryPercent }
 }
 
 /** The one line that answers "is it recording, and does the crew see me?". */
@@ -53,6 +55,7 @@ export function StatusLine () {
 
   const { text, tone, icon, batteryPercent, opensUploads } = line
   const { ground, ink } = toneOf(theme, tone)
+  const openUploads = () => navigation.navigate('Uploads')
   const content = (
     <View style={[styles.line, opensUploads && styles.target]}>
       <Icon name={icon} size={20} color={ink} />
@@ -66,7 +69,7 @@ export function StatusLine () {
   return (
     <View style={[styles.band, { paddingLeft: left, paddingRight: right, backgroundColor: ground }]}>
       {opensUploads
-        ? <TouchableRipple role='button' aria-label={`${text}: show uploads`} onPress={() => navigation.navigate('Uploads')}>{content}</TouchableRipple>
+        ? <TouchableRipple role='button' aria-label={`${text}: show uploads`} onPress={openUploads}>{content}</TouchableRipple>
         : content}
     </View>
   )

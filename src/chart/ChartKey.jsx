@@ -1,0 +1,25 @@
+import { View } from 'react-native'
+
+import { useStyles } from '../styles/index.js'
+import { Text } from '../ui/index.js'
+import { useChartColors } from './chartContext.js'
+
+/** A small key on the chart: a sample (`children`) between two words. `label` says it all to a screen reader. */
+export function ChartKey ({ label, before, after, children }) {
+  const { ink, paper } = useChartColors()
+  const styles = useStyles(stylesFor)
+  const word = text => !!text && <Text maxFontSizeMultiplier={1.3} style={[styles.word, { color: ink }]}>{text}</Text>
+
+  return (
+    <View accessible role='img' aria-label={label} style={[styles.key, { backgroundColor: `${paper}F2` }]}>
+      {word(before)}
+      {children}
+      {word(after)}
+    </View>
+  )
+}
+
+const stylesFor = ({ faces }) => ({
+  key: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 3 },
+  word: { fontFamily: faces.caption, fontSize: 13, lineHeight: 16 }
+})
