@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { backoffMs } from '../../lib/backoff.js'
+import { selectCopySavedAt } from '../store/apis/offlineCopies.js'
 import { isPassing } from '../store/session/serverClient.js'
 
 function useRetries ({ status, error }, refetch) {
@@ -27,6 +28,7 @@ export function useQuery (endpoint, arg, { skip = false } = {}) {
   const stableArg = useMemo(() => JSON.parse(argKey)[0] ?? undefined, [argKey])
   const select = useMemo(() => endpoint.select(skip ? skipToken : stableArg), [endpoint, stableArg, skip])
   const result = useSelector(select)
+  const savedAt = useSelector(state => selectCopySavedAt(state, endpoint, stableArg))
 
   useEffect(() => {
     if (!skip) return dispatch(endpoint.initiate(stableArg)).unsubscribe
@@ -44,7 +46,7 @@ export function useQuery (endpoint, arg, { skip = false } = {}) {
     error,
     isLoading: !skip && data === undefined && !error,
     isFetching: status === 'pending',
-    fetchedAt: fulfilledTimeStamp,
+    fetchedAt: fulfilledTimeStamp ?? savedAt,
     refetch
   }
 }

@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit'
 
+import { copiesSlice } from './apis/offlineCopies.js'
 import { serverApi } from './apis/serverApi.js'
 import { launchSlice } from './launch/index.js'
 import { liveSlice } from './live/slice.js'
@@ -26,6 +27,7 @@ export function createReducer ({ persist }) {
     queue: persist('queue', queueSlice.reducer, { fields: ['trips'], belongsToLeader: true }),
     live: persist('live', liveSlice.reducer, { fields: ['account', 'offsetMs', 'hasAlerts', 'savedStatuses'] }),
     tracks: tracksSlice.reducer,
+    copies: copiesSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer
   })
 }

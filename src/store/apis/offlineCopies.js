@@ -1,3 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit'
+
 import { selectAccount } from '../session/selectors.js'
 import { serverApi } from './serverApi.js'
 
@@ -5,6 +7,19 @@ import { serverApi } from './serverApi.js'
 const MAX_ENTRIES = 3000
 
 const prefixOf = account => `copy/${account}/`
+
+const nameOf = (endpointName, arg) => `${endpointName}/${arg ?? ''}`
+
+// RTK Query gives a restored reply no time, so the time at which it was saved is kept here.
+export const copiesSlice = createSlice({
+  name: 'copies',
+  initialState: {},
+  reducers: {
+    copyRestored (state, { payload: { name, savedAt } }) { state[name] = savedAt }
+  }
+})
+
+export const selectCopySavedAt = (state, endpoint, arg) => state.copies[nameOf(endpoint.name, arg)]
 
 // Copies are a convenience: the server has the originals, so a failure here is not worth a word.
 const ignore = () => {}
@@ -16,21 +31,26 @@ const ignore = () => {}
 export const KEPT_OFFLINE = {
   keepUnusedDataFor: Infinity,
 
-  onQueryStarted (arg, { dispatch, getState, getCacheEntry, queryFulfilled, extra: { device: { storage } } }) {
+  onQueryStarted (arg, { dispatch, getState, getCacheEntry, queryFulfilled, extra: { device } }) {
     const account = selectAccount(getState())
     const { endpointName } = getCacheEntry()
-    const key = `${prefixOf(account)}${endpointName}/${arg ?? ''}`
+    const name = nameOf(endpointName, arg)
+    const key = prefixOf(account) + name
     const isCurrent = () => account && selectAccount(getState()) === account
     const isWanted = () => isCurrent() && getCacheEntry().data === undefined
 
     async function restore () {
-      const text = isWanted() && await storage.getItem(key)
+      const text = isWanted() && await device.storage.getItem(key)
       if (!text || !isWanted()) return
-      dispatch(serverApi.util.upsertQueryEntries([{ endpointName, arg, value: JSON.parse(text) }], { keepRequestState: true }))
+      const { savedAt, value } = JSON.parse(text)
+      dispatch(copiesSlice.actions.copyRestored({ name, savedAt }))
+      dispatch(serverApi.util.upsertQueryEntries([{ endpointName, arg, value }], { keepRequestState: true }))
     }
 
-    const save = ({ data }) =>
-      isCurrent() && storage.setItem(key, JSON.stringify(Array.isArray(data) ? data.slice(0, MAX_ENTRIES) : data))
+    function save ({ data }) {
+      const value = Array.isArray(data) ? data.slice(0, MAX_ENTRIES) : data
+      return isCurrent() && device.storage.setItem(key, JSON.stringify({ savedAt: device.now(), value }))
+    }
 
     restore().catch(ignore)
     queryFulfilled.then(save).catch(ignore)
