@@ -20,9 +20,9 @@ export function childEnv (env) {
  * `dataDir` or a `databaseUrl`. `args` are further options. Beside the helpers of serverClient.js it has
  * `url`, `port`, `pid`, `log()` and `stop(signal = 'SIGTERM')`, which resolves to the exit code.
  */
-export async function startServerProcess ({ port = 0, dataDir, databaseUrl, args = [], env } = {}) {
+export async function startServerProcess ({ btrPath = BTR, port = 0, dataDir, databaseUrl, args = [], env } = {}) {
   const storage = dataDir ? ['--data', dataDir] : databaseUrl ? [] : ['--memory']
-  const child = spawn(process.execPath, [BTR, 'serve', '--port', String(port), ...storage, ...args], {
+  const child = spawn(process.execPath, [btrPath, 'serve', '--port', String(port), ...storage, ...args], {
     env: childEnv({ ...databaseUrl && { DATABASE_URL: databaseUrl }, ...env }),
     stdio: ['ignore', 'pipe', 'pipe']
   })
