@@ -13,7 +13,11 @@ export function Banner ({ tone = 'info', icon, title, message, action, style }) 
   const isUrgent = tone === 'danger' || tone === 'caution'
 
   return (
-    <View role={isUrgent ? 'alert' : 'status'} aria-live='polite' style={[styles.banner, { backgroundColor: ground }, style]}>
+    <View
+      role={isUrgent ? 'alert' : 'status'}
+      aria-live='polite'
+      style={[styles.banner, { backgroundColor: ground }, style]}
+    >
       <View style={styles.message}>
         <Icon name={icon ?? toneIcon} size={22} color={ink} />
         <View style={styles.texts}>
@@ -27,8 +31,21 @@ export function Banner ({ tone = 'info', icon, title, message, action, style }) 
 }
 
 const stylesFor = ({ space }) => ({
-  banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', paddingRight: space(0.5) },
-  message: { flexDirection: 'row', flexGrow: 1, flexBasis: 220, gap: space(1.5), padding: space(1.5), paddingLeft: space(2) },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: space(0.5)
+  },
+  message: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 220,
+    gap: space(1.5),
+    padding: space(1.5),
+    paddingLeft: space(2)
+  },
   texts: { flex: 1, justifyContent: 'center' },
   action: { textDecorationLine: 'underline' }
 })

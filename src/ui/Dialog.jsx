@@ -27,5 +27,12 @@ const stylesFor = ({ colors, space }) => ({
   body: { flexGrow: 0 },
   title: { paddingHorizontal: space(2), paddingTop: space(2.5), paddingBottom: space(1) },
   message: { paddingHorizontal: space(2), paddingBottom: space(1), color: colors.onSurfaceVariant },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space(1), padding: space(2), paddingTop: space(1) }
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space(1),
+    padding: space(2),
+    paddingTop: space(1)
+  }
 })

@@ -22,7 +22,14 @@ export function EmptyState ({ icon, title, message, action }) {
 
 const stylesFor = ({ colors, space }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space(1), padding: space(4) },
-  dial: { padding: 18, marginBottom: space(1), borderRadius: 40, borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
+  dial: {
+    padding: 18,
+    marginBottom: space(1),
+    borderRadius: 40,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.outline
+  },
   title: { textAlign: 'center' },
   message: { maxWidth: 380, textAlign: 'center', color: colors.onSurfaceVariant },
   action: { marginTop: space(1.5) }

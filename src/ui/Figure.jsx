@@ -3,7 +3,7 @@ import { Text } from 'react-native-paper'
 
 import { useStyles } from '../styles/index.js'
 
-const VARIANTS = { small: 'displaySmall', medium: 'displayMedium', large: 'displayLarge' }
+const VARIANTS = { small: 'displaySmall', medium: 'displayMedium' }
 
 /** An instrument readout: a caption over a large tabular figure, with its unit set apart. */
 export function Figure ({ label, value, unit, size = 'medium', isOnBezel, style }) {
@@ -14,7 +14,12 @@ export function Figure ({ label, value, unit, size = 'medium', isOnBezel, style 
     <View accessible role='group' aria-label={[label, value, unit].filter(Boolean).join(' ')} style={style}>
       {!!label && <Text variant='labelSmall' style={quiet}>{label}</Text>}
       <View style={styles.reading}>
-        <Text variant={VARIANTS[size]} numberOfLines={1} adjustsFontSizeToFit style={[styles.value, isOnBezel && styles.onBezel]}>
+        <Text
+          variant={VARIANTS[size]}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[styles.value, isOnBezel && styles.onBezel]}
+        >
           {value}
         </Text>
         {!!unit && <Text style={[styles.unit, quiet]}>{unit}</Text>}

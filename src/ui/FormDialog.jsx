@@ -17,7 +17,10 @@ export function FormDialog ({ defaultValues, submitLabel = 'Save', isDanger, onS
   const [isAsking, setIsAsking] = useState(false)
   const { attempt, isBusy, failure } = useAttempt(onSubmit, onDismiss)
   const submit = () => isBusy || form.handleSubmit(values => attempt(values))()
-  const actions = [{ label: 'Cancel', onPress: onDismiss }, { label: submitLabel, kind: 'main', isDanger, isBusy, onPress: submit }]
+  const actions = [
+    { label: 'Cancel', onPress: onDismiss },
+    { label: submitLabel, kind: 'main', isDanger, isBusy, onPress: submit }
+  ]
 
   return (
     <>

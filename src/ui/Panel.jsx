@@ -42,6 +42,13 @@ const stylesFor = ({ colors, radius, space }) => ({
   fill: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space(2) },
   atBottom: { alignItems: 'center', justifyContent: 'flex-end' },
-  panel: { flexShrink: 1, width: '100%', maxWidth: 460, overflow: 'hidden', borderRadius: 2 * radius, backgroundColor: colors.raised },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 460,
+    overflow: 'hidden',
+    borderRadius: 2 * radius,
+    backgroundColor: colors.raised
+  },
   sheet: { maxWidth: 600, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 }
 })

@@ -6,7 +6,8 @@ import { Shimmer } from './Shimmer'
 /** The outline of a list that is on its way. */
 export function Skeleton ({ rows = 4 }) {
   const { colors, space } = useTheme()
-  const bar = (width, height) => ({ width, height, marginTop: space(1), borderRadius: 3, backgroundColor: colors.outlineVariant })
+  const bar = (width, height) =>
+    ({ width, height, marginTop: space(1), borderRadius: 3, backgroundColor: colors.outlineVariant })
 
   return (
     <View accessible role='progressbar' aria-label='Loading' style={{ paddingHorizontal: space(2) }}>

@@ -1,4 +1,4 @@
-export { ActivityIndicator, Divider, ProgressBar, Text } from 'react-native-paper'
+export { ActivityIndicator, Divider, Text } from 'react-native-paper'
 
 export { Banner } from './Banner.jsx'
 export { BatteryLevel } from './BatteryLevel.jsx'

@@ -22,7 +22,13 @@ export function ModalLayer ({ label, onDismiss, children }) {
     <Portal>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <View role='dialog' aria-modal aria-label={label} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+          <View
+            role='dialog'
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onDismiss}
+            style={StyleSheet.absoluteFill}
+          >
             {children}
           </View>
         </NavigationRouteContext>

@@ -1,4 +1,4 @@
-import { button, expect, field, logTrip, PASSWORD, refusedWith, signIn, test } from './support/index.js'
+import { button, expect, field, logTrip, NO_CONNECTION, PASSWORD, refusedWith, signIn, test } from './support/index.js'
 
 test('sign-up names what is wrong beside each field, and then leads to the map', async ({ page }) => {
   await page.goto('/')
@@ -69,4 +69,15 @@ test('the next account in the same browser reaches nothing of the last one', asy
     await expect(page.getByText(text)).toBeVisible()
     await expect(page.getByText('Marlin')).toHaveCount(0)
   }
+})
+
+test('a screen that fails says so, and comes back on a second try', async ({ page, watchdog }) => {
+  watchdog.allow(NO_CONNECTION, /Failed to fetch dynamically imported module/)
+  await page.route('**/SignInScreen-*.js', route => route.abort())
+  await page.goto('/app/')
+  await expect(page.getByText('This screen failed')).toBeVisible()
+
+  await page.unrouteAll()
+  await button(page, 'Try again').click()
+  await expect(button(page, 'Sign in')).toBeVisible()
 })

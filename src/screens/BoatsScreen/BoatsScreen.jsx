@@ -21,7 +21,10 @@ export default function BoatsScreen () {
   const [isCreating, setIsCreating] = useState(false)
 
   return (
-    <Screen title='Boats & sharing' footer={<Button kind='main' icon='plus' label='Create a boat' onPress={() => setIsCreating(true)} />}>
+    <Screen
+      title='Boats & sharing'
+      footer={<Button kind='main' icon='plus' label='Create a boat' onPress={() => setIsCreating(true)} />}
+    >
       <QueryState query={query} empty={NO_BOATS} skeletonRows={2}>
         {boats => (
           <>

@@ -30,7 +30,11 @@ export default function GuideScreen () {
       {steps.length === 0 && <Skeleton />}
       {isReady && <Banner tone='ok' title={`Ready ${GOAL}`} message='This is checked again at the start of every trip.' />}
       {open.length > 0 && (
-        <Banner icon='clipboard-check-outline' title={`${formatCount(open.length, 'step')} left`} message='Each guards against gaps in your track.' />
+        <Banner
+          icon='clipboard-check-outline'
+          title={`${formatCount(open.length, 'step')} left`}
+          message='Each guards against gaps in your track.'
+        />
       )}
       <View role='list' style={styles.steps}>
         {steps.map((entry, index) => (
@@ -40,7 +44,10 @@ export default function GuideScreen () {
       {Platform.OS === 'web' && <BrowserLimits />}
       {Platform.OS === 'android' && <Section title='Some makes need more' note={MAKERS_NOTE} />}
       {Platform.OS === 'ios' && (
-        <Section title='Leave the app running' note='Swiping Boat Tracker away stops the recording until you open it again.' />
+        <Section
+          title='Leave the app running'
+          note='Swiping Boat Tracker away stops the recording until you open it again.'
+        />
       )}
     </Screen>
   )

@@ -32,13 +32,19 @@ export const STEPS = {
   always: {
     title: 'Location all the time',
     why: 'It lets recording go on with the screen off and the phone stowed below.',
-    how: Platform.select({ ios: 'Choose “Change to Always Allow”, or “Always” under Location.', default: 'Choose “Allow all the time”.' }),
+    how: Platform.select({
+      ios: 'Choose “Change to Always Allow”, or “Always” under Location.',
+      default: 'Choose “Allow all the time”.'
+    }),
     button: 'Allow all the time'
   },
   notifications: {
     title: 'Notifications',
     why: 'They warn you when the position is lost, the battery runs low or a trip ends by itself.',
-    how: Platform.select({ web: 'If the browser does not ask, allow them from the icon beside the address.', default: 'Choose “Allow”.' }),
+    how: Platform.select({
+      web: 'If the browser does not ask, allow them from the icon beside the address.',
+      default: 'Choose “Allow”.'
+    }),
     button: 'Allow notifications'
   },
   battery: {

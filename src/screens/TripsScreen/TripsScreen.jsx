@@ -13,7 +13,11 @@ export default function TripsScreen ({ navigation }) {
   const boatsQuery = useQuery(listBoats)
   const [isSwitching, setIsSwitching] = useState(false)
 
-  const switchAction = boatsQuery.data?.length > 1 && { icon: 'swap-horizontal', label: 'Switch boat', onPress: () => setIsSwitching(true) }
+  const switchAction = boatsQuery.data?.length > 1 && {
+    icon: 'swap-horizontal',
+    label: 'Switch boat',
+    onPress: () => setIsSwitching(true)
+  }
   const noBoat = {
     icon: 'sail-boat',
     title: 'No boat yet',

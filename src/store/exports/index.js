@@ -9,7 +9,10 @@ import { readWholeTrip } from './wholeTrip.js'
 
 function describeFile (state, { boatId, startAt }) {
   const boatName = selectBoats(state)?.find(({ id }) => id === boatId)?.name ?? 'Trip'
-  return { name: `${boatName} ${dayjs(startAt).format('YYYY-MM-DD HHmm')}.csv`.replace(/[\s/\\:*?"<>|]+/g, '-'), mimeType: 'text/csv' }
+  return {
+    name: `${boatName} ${dayjs(startAt).format('YYYY-MM-DD HHmm')}.csv`.replace(/[\s/\\:*?"<>|]+/g, '-'),
+    mimeType: 'text/csv'
+  }
 }
 
 async function saveFromDevice (context, trip, file) {
@@ -31,7 +34,8 @@ async function downloadFromServer ({ device, getState, server }, trip, file) {
   if (error) return { error }
   const url = `${selectServerUrl(getState())}/trips/${trip.id}/export.csv`
   const headers = { Authorization: `Bearer ${selectAccessToken(getState())}` }
-  return device.files.download({ ...file, url, headers }).then(() => ({}), failure => ({ error: failure.status ? failure : UNREACHABLE }))
+  return device.files.download({ ...file, url, headers })
+    .then(() => ({}), failure => ({ error: failure.status ? failure : UNREACHABLE }))
 }
 
 /**

@@ -45,7 +45,9 @@ export function BoatDetails ({ boat }) {
       <Divider />
       <Row icon='map-outline' title='Show on the map' isLink onPress={showOnMap} />
       <Row icon='notebook-outline' title='Trips' isLink onPress={showTrips} />
-      {isOwner && <Row icon='pencil-outline' title='Edit boat' detail='Name, length and MMSI' onPress={() => setIsEditing(true)} />}
+      {isOwner && (
+        <Row icon='pencil-outline' title='Edit boat' detail='Name, length and MMSI' onPress={() => setIsEditing(true)} />
+      )}
       {isOwner && (
         <Row icon='content-copy' title='Copy the boat’s ID' detail='For a tracker on board' onPress={copyId}>
           <Text selectable variant='bodySmall' style={{ fontFamily: faces.mono }}>{boat.id}</Text>

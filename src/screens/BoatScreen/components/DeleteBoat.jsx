@@ -33,7 +33,9 @@ export function DeleteBoat ({ boat, onDeleted }) {
           onConfirm={confirm}
           onDismiss={() => setIsAsking(false)}
         >
-          {isRecording && <Banner tone='caution' title='Recording is on' message='Deleting the boat also ends this trip.' />}
+          {isRecording && (
+            <Banner tone='caution' title='Recording is on' message='Deleting the boat also ends this trip.' />
+          )}
         </ConfirmDialog>
       )}
     </Section>

@@ -4,6 +4,8 @@ import { createBoat, updateBoat } from '../../../store/apis/boats.js'
 import { toNumber } from '../../../tools/checkRule.js'
 import { Field, FormDialog } from '../../../ui/index.js'
 
+const toBoat = ({ name, length, mmsi }) => ({ name: name.trim(), lengthM: toNumber(length), mmsi: mmsi || null })
+
 /** Edits `boat`, or without one creates a boat, which becomes the active one. */
 export function BoatDialog ({ boat, onDismiss }) {
   const [save] = useMutation(boat ? updateBoat : createBoat)
@@ -13,13 +15,28 @@ export function BoatDialog ({ boat, onDismiss }) {
       title={boat ? 'Edit boat' : 'New boat'}
       submitLabel={boat ? 'Save' : 'Create'}
       defaultValues={{ name: boat?.name ?? '', length: String(boat?.lengthM ?? ''), mmsi: boat?.mmsi ?? '' }}
-      onSubmit={({ name, length, mmsi }) => save({ id: boat?.id, name: name.trim(), lengthM: toNumber(length), mmsi: mmsi || null })}
+      onSubmit={values => save({ id: boat?.id, ...toBoat(values) })}
       onDismiss={onDismiss}
     >
       {({ control, submit }) => (
         <>
-          <Field control={control} name='name' label='Name' kind='name' rule={RULES.boatName} autoFocus={!boat} onSubmitEditing={submit} />
-          <Field control={control} name='length' label='Length in metres' kind='decimal' rule={RULES.lengthM} onSubmitEditing={submit} />
+          <Field
+            control={control}
+            name='name'
+            label='Name'
+            kind='name'
+            rule={RULES.boatName}
+            autoFocus={!boat}
+            onSubmitEditing={submit}
+          />
+          <Field
+            control={control}
+            name='length'
+            label='Length in metres'
+            kind='decimal'
+            rule={RULES.lengthM}
+            onSubmitEditing={submit}
+          />
           <Field
             control={control}
             name='mmsi'

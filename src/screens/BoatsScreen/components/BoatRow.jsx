@@ -12,6 +12,7 @@ export function BoatRow ({ boat }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const isActive = useSelector(selectActiveBoat)?.id === boat.id
+  const activate = () => dispatch(setActiveBoat(boat.id))
   const facts = [boat.lengthM && `${boat.lengthM} m`, boat.role === 'owner' ? 'Crew and links' : `Skipper ${boat.ownerName}`]
 
   return (
@@ -22,7 +23,7 @@ export function BoatRow ({ boat }) {
       detail={facts.filter(Boolean).join(' · ')}
       actions={isActive
         ? <Tag tone='info' icon='check' label='Active' style={styles.tag} />
-        : <Button kind='text' label='Switch' accessibilityLabel={`Switch to ${boat.name}`} onPress={() => dispatch(setActiveBoat(boat.id))} />}
+        : <Button kind='text' label='Switch' accessibilityLabel={`Switch to ${boat.name}`} onPress={activate} />}
       onPress={() => navigation.navigate('Boat', { boatId: boat.id })}
     />
   )

@@ -5,12 +5,17 @@ import { selectTheme, selectUnits, setPreferences } from '../../../store/setting
 import { ChoiceRow, Section } from '../../../ui/index.js'
 
 const THEME_OPTIONS = [
-  { value: 'auto', label: 'Automatic day and night', detail: 'By the sun at the boat. Without a position, as this device is set.' },
+  {
+    value: 'auto',
+    label: 'Automatic day and night',
+    detail: 'By the sun at the boat. Without a position, as this device is set.'
+  },
   { value: 'light', label: 'Light', detail: 'For sunlight.' },
   { value: 'dark', label: 'Dark', detail: 'Dim, to spare your night vision.' }
 ]
 
-const UNIT_OPTIONS = Object.entries(UNITS).map(([value, { label, speed, distance }]) => ({ value, label, detail: `${speed}, ${distance}` }))
+const UNIT_OPTIONS = Object.entries(UNITS)
+  .map(([value, { label, speed, distance }]) => ({ value, label, detail: `${speed}, ${distance}` }))
 
 export function DisplaySection () {
   const dispatch = useDispatch()

@@ -30,7 +30,13 @@ export function RecordingSection () {
         isLink
         onPress={() => navigation.navigate('Guide')}
       />
-      <Row icon='cloud-upload-outline' title='Uploads' detail={useSelector(selectUploadSummary)} isLink onPress={() => navigation.navigate('Uploads')} />
+      <Row
+        icon='cloud-upload-outline'
+        title='Uploads'
+        detail={useSelector(selectUploadSummary)}
+        isLink
+        onPress={() => navigation.navigate('Uploads')}
+      />
     </Section>
   )
 }

@@ -20,7 +20,9 @@ function SignOutDialog ({ onDismiss }) {
       onConfirm={() => dispatch(signOut())}
       onDismiss={onDismiss}
     >
-      {isRecording && <Banner tone='caution' icon='record-circle-outline' title='Recording is on' message='Signing out ends the trip.' />}
+      {isRecording && (
+        <Banner tone='caution' icon='record-circle-outline' title='Recording is on' message='Signing out ends the trip.' />
+      )}
       {unsent > 0 && (
         <Banner
           tone='caution'

@@ -17,7 +17,9 @@ export function ExpiredBanner () {
 
   const sentences = [
     isRecording && 'Recording goes on.',
-    waiting > 0 ? `This device keeps ${formatCount(waiting, 'point')} until you sign in again.` : 'Nothing is lost. Sign in again to go on.'
+    waiting > 0
+      ? `This device keeps ${formatCount(waiting, 'point')} until you sign in again.`
+      : 'Nothing is lost. Sign in again to go on.'
   ]
 
   return (

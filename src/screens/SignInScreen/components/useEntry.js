@@ -32,7 +32,8 @@ export function useEntry ({ isNew, server, inviteToken }) {
   async function enter ({ email, password, displayName }) {
     if (!fixedServer && !await isOurServer()) return setError('address', { message: NO_SERVER }, { shouldFocus: true })
     const credentials = { serverUrl, email: email.trim(), password }
-    const { error } = await dispatch(isNew ? signUp({ ...credentials, displayName: displayName.trim(), inviteToken }) : signIn(credentials))
+    const newcomer = { displayName: displayName.trim(), inviteToken }
+    const { error } = await dispatch(isNew ? signUp({ ...credentials, ...newcomer }) : signIn(credentials))
     if (error) setError('root', { message: describeError(error) })
   }
 

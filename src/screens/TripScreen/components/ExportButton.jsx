@@ -16,7 +16,7 @@ export function ExportButton ({ trip, ...button }) {
     const { error, missingCount } = await dispatch(exportTrip(trip))
     setIsBusy(false)
     if (error) notify(`Not exported. ${describeError(error)}`)
-    if (missingCount) notify(`The file lacks ${formatCount(missingCount, 'point')} that had been uploaded and could not be fetched back.`)
+    if (missingCount) notify(`The file lacks ${formatCount(missingCount, 'point')} that only the server has.`)
   }
 
   return <Button icon='tray-arrow-down' label='Export CSV' isBusy={isBusy} onPress={save} {...button} />

@@ -28,7 +28,9 @@ export function TripDetail ({ trip: listed, boat, onDeleted }) {
       <ScrollView style={styles.log} contentContainerStyle={{ paddingBottom: bottom }}>
         <Stack isPadded gap={1.5}>
           <Stack isRow gap={1}>
-            {isWide && <Text role='heading' aria-level={2} variant='titleLarge' style={styles.date}>{formatTripDate(trip)}</Text>}
+            {isWide && (
+              <Text role='heading' aria-level={2} variant='titleLarge' style={styles.date}>{formatTripDate(trip)}</Text>
+            )}
             <Text variant='bodyMedium' style={styles.quiet}>{facts.filter(Boolean).join(' · ')}</Text>
             <TripTags trip={trip} />
           </Stack>
@@ -41,7 +43,9 @@ export function TripDetail ({ trip: listed, boat, onDeleted }) {
             {boat?.role === 'owner' && !trip.isOnDevice && <DeleteTripButton trip={trip} onDeleted={onDeleted} />}
           </Stack>
           {boat?.role === 'viewer' && (
-            <Text variant='bodySmall' style={styles.quiet}>Only {boat.ownerName}, the owner, can share or delete this trip.</Text>
+            <Text variant='bodySmall' style={styles.quiet}>
+              Only {boat.ownerName}, the owner, can share or delete this trip.
+            </Text>
           )}
         </Stack>
       </ScrollView>

@@ -13,7 +13,12 @@ export function TripFigures ({ trip }) {
 
   return (
     <View style={styles.grid}>
-      <Figure label='Distance' value={distanceFigure(trip.distanceNm, units)} unit={UNITS[units].distance} style={styles.cell} />
+      <Figure
+        label='Distance'
+        value={distanceFigure(trip.distanceNm, units)}
+        unit={UNITS[units].distance}
+        style={styles.cell}
+      />
       <Figure label='Duration' value={formatDuration(trip.durationMs)} style={styles.cell} />
       <Figure label='Average speed' {...speed(trip.averageKn)} style={styles.cell} />
       <Figure label='Top speed' {...speed(trip.maxSogKn)} style={styles.cell} />

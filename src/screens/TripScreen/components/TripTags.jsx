@@ -1,14 +1,20 @@
 import { formatCount } from '../../../../lib/format.js'
 import { Stack, Tag } from '../../../ui/index.js'
 
+// A running trip nearly always has a few points on their way, which is not worth a tag.
+const POINTS_UNDER_WAY = 5
+
 /** What sets a trip apart from one that is finished and safely on the server. */
 export function TripTags ({ trip: { state, mode, waiting, refused }, style }) {
   const isOpen = state === 'recording'
   const tags = [
     isOpen && { tone: 'ok', icon: 'record-circle-outline', label: 'Recording' },
     mode === 'race' && { icon: 'flag-checkered', label: 'Race' },
-    // A running trip nearly always has a point on its way.
-    waiting > (isOpen ? 5 : 0) && { tone: 'caution', icon: 'cloud-upload-outline', label: `${formatCount(waiting, 'point')} waiting` },
+    waiting > (isOpen ? POINTS_UNDER_WAY : 0) && {
+      tone: 'caution',
+      icon: 'cloud-upload-outline',
+      label: `${formatCount(waiting, 'point')} waiting`
+    },
     refused > 0 && { tone: 'caution', icon: 'cloud-alert-outline', label: `${formatCount(refused, 'point')} refused` }
   ].filter(Boolean)
 

@@ -13,7 +13,9 @@ export function MonthHeading ({ month, count, distanceNm }) {
   return (
     <View style={styles.heading}>
       <Text role='heading' aria-level={2} variant='labelSmall' style={styles.month}>{month}</Text>
-      <Text variant='bodySmall' style={styles.total}>{formatCount(count, 'trip')} · {formatDistance(distanceNm, units)}</Text>
+      <Text variant='bodySmall' style={styles.total}>
+        {formatCount(count, 'trip')} · {formatDistance(distanceNm, units)}
+      </Text>
     </View>
   )
 }

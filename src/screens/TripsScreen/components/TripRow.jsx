@@ -22,7 +22,12 @@ export const TripRow = memo(function TripRow ({ trip: listed, isSelected, onOpen
   const label = [formatTripDate(trip), `${distance} ${unit}`, duration, !trip.endAt && 'recording'].filter(Boolean).join(', ')
 
   return (
-    <TouchableRipple role='button' aria-label={label} style={[styles.row, isSelected && styles.selected]} onPress={() => onOpen(trip.id)}>
+    <TouchableRipple
+      role='button'
+      aria-label={label}
+      style={[styles.row, isSelected && styles.selected]}
+      onPress={() => onOpen(trip.id)}
+    >
       <>
         <View style={styles.day}>
           <Text variant='labelSmall' style={styles.quiet}>{start.format('ddd')}</Text>
