@@ -29,6 +29,7 @@ const STEPS = { location: askLocation, notifications: () => Notification.request
 export const readiness = {
   check: async () => ({
     location: await checkLocation(),
+    isPlainHttp: !window.isSecureContext,
     isPrecise: null,
     isLocationOn: null,
     hasNotifications: canNotify() ? Notification.permission === 'granted' : null,

@@ -16,5 +16,5 @@ test('over plain HTTP, without Web Locks or location, the portal opens and refus
 
   await button(page, 'Record').click()
   await button(page, 'Start recording').click()
-  await expect(page.getByText('Recording needs permission to use your location.')).toBeVisible()
+  await expect(page.getByText('A browser tells its location only to pages opened over HTTPS.')).toBeVisible()
 })

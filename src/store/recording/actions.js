@@ -13,6 +13,7 @@ import { endNoted, planChanged, windingUp } from './slice.js'
 const WIND_UP_MS = 60 * SECOND_MS
 
 const NO_LOCATION = { code: 'location_denied', message: 'Recording needs permission to use your location.' }
+const NO_HTTPS = { code: 'plain_http', message: 'A browser tells its location only to pages opened over HTTPS.' }
 
 // Trips go by the fixes' time, as their points do, even where the device's clock is wrong.
 function fixTimeNow (state, device) {
@@ -66,13 +67,12 @@ export const changeRecording = changes => (dispatch, getState, { persistence }) 
  * Starts a trip, asking for permissions first if need be. `takeOver` ends another device's trip on the same boat.
  * A trip of this boat that another tab is recording moves to this tab. Resolves to `{error}`, absent on success.
  */
-export const startRecording = ({ boatId, mode, restartsWhenMoving = false, takeOver }) => async (dispatch, getState, { device }) => {
+export const startRecording = ({ boatId, mode, restartsWhenMoving = false, takeOver }) => async (dispatch, getState) => {
   await dispatch(checkReadiness())
+  if (selectReadiness(getState())?.isPlainHttp) return { error: NO_HTTPS }
   if (selectReadiness(getState()) && !selectCanLocate(getState())) {
     await dispatch(requestReadiness('location'))
-    // A browser may grant it for one visit, and go on reporting that it has not been asked.
-    const mayYetAsk = device.platform === 'web' && selectReadiness(getState()).location === 'unasked'
-    if (!selectCanLocate(getState()) && !mayYetAsk) return { error: NO_LOCATION }
+    if (!selectCanLocate(getState())) return { error: NO_LOCATION }
   }
 
   await dispatch(takeLead())
