@@ -6,7 +6,7 @@ const ROUND = { 'line-cap': 'round', 'line-join': 'round' }
 const trackWidth = extraPx => ['interpolate', ['linear'], ['zoom'], 4, 2.5 + extraPx, 12, 3.6 + extraPx, 17, 5 + extraPx]
 
 /** For trackShape.js. A plain track is a thin line of one colour, for boats in the background. */
-export function trackLayers (colors, isPlain) {
+export function trackLayers (colors, { isPlain, isTail }) {
   const ramp = colors.speeds.flatMap((color, i) => [i / (colors.speeds.length - 1), color])
   const bySpeed = ['case', isKind('speed'), ['interpolate', ['linear'], ['get', 'pace'], ...ramp], ['to-color', colors.gap]]
   const sailed = (id, layout, paint) => ({ id, type: 'line', filter: ['!', isKind('gap')], layout, paint })
@@ -20,7 +20,8 @@ export function trackLayers (colors, isPlain) {
   if (isPlain) return [gap, sailed('sailed', ROUND, { 'line-color': colors.otherBoat, 'line-width': 2 })]
   return [
     gap,
-    sailed('casing', { 'line-join': 'round' }, { 'line-color': colors.trackCasing, 'line-width': trackWidth(1.8) }),
+    // A round end on the tail's casing would show as a dark arc on the line before it.
+    sailed('casing', isTail ? { 'line-join': 'round' } : ROUND, { 'line-color': colors.trackCasing, 'line-width': trackWidth(1.8) }),
     sailed('sailed', ROUND, { 'line-color': bySpeed, 'line-width': trackWidth(0) })
   ]
 }

@@ -11,7 +11,8 @@ const VALIDATORS = {
 }
 
 function overlays (colors) {
-  return [trackLayers(colors, false), trackLayers(colors, true), boatLayers(colors.ownBoat, colors), endLayers(colors)]
+  const tracks = [{}, { isTail: true }, { isPlain: true }].map(kind => trackLayers(colors, kind))
+  return [...tracks, boatLayers(colors.ownBoat, colors), endLayers(colors)]
     .flatMap((layers, i) => layers.map(layer => ({ ...layer, id: `${i}-${layer.id}`, source: 'overlay' })))
 }
 

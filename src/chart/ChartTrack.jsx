@@ -23,7 +23,10 @@ export function ChartTrack ({ id, line, head, isPlain, onView }) {
   const colors = useChartColors()
   const { settled, tail } = line
   const topKn = scaleTopKn(line)
-  const layers = useMemo(() => trackLayers(colors, isPlain), [colors, isPlain])
+  const [layers, tailLayers] = useMemo(
+    () => [false, true].map(isTail => trackLayers(colors, { isPlain, isTail })),
+    [colors, isPlain]
+  )
   const settledShape = useMemo(() => trackShape(settled, topKn), [settled, topKn])
   const tailShape = useMemo(() => trackShape(tailOf(settled, tail, head), topKn), [settled, tail, head, topKn])
 
@@ -33,7 +36,7 @@ export function ChartTrack ({ id, line, head, isPlain, onView }) {
   return (
     <>
       <ChartSource id={`track-${id}`} data={settledShape} layers={layers} level={level} />
-      <ChartSource id={`tail-${id}`} data={tailShape} layers={layers} level={level} />
+      <ChartSource id={`tail-${id}`} data={tailShape} layers={tailLayers} level={level} />
     </>
   )
 }

@@ -48,6 +48,8 @@ export function watchMap (map, emit) {
   map.on('mousedown', startPress)
   map.on('touchstart', startPress)
   map.on('movestart', cancelPress)
+  // Or the browser follows a long touch with the mouse events of a click.
+  map.on('touchend', ({ originalEvent }) => wasLongPress && originalEvent.cancelable && originalEvent.preventDefault())
   map.on('click', ({ lngLat }) => wasLongPress || emit('onPress', toPosition(lngLat)))
 
   // On the window, because a drag can end outside the map.
