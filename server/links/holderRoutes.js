@@ -55,5 +55,10 @@ export function holderRoutes (app, viewOf) {
     return reply.type('application/json').send(await track.listPoints(toRange(query)))
   })
 
-  serveLinkPage(app, 's', async token => previewOf(await (await openView(token)).status()))
+  serveLinkPage(app, 's', async token => {
+    const view = await openView(token)
+    // A long track is read while the page's scripts load. A failure is met again when the page asks for it.
+    view.openTrack().catch(() => {})
+    return previewOf(await view.status())
+  })
 }

@@ -1,10 +1,12 @@
+import { useMemo } from 'react'
+
 import { presenceOf } from '../../lib/presence.js'
 import { ChartBoat } from './ChartBoat.jsx'
 import { ChartButton } from './ChartButton.jsx'
 import { FitCamera } from './ChartCamera.jsx'
 import { ChartTrack } from './ChartTrack.jsx'
 import { ChartView } from './ChartView.jsx'
-import { EarlierTrack, useWholeLine } from './EarlierTrack.jsx'
+import { EarlierTracks, useEarlierLines } from './EarlierTracks.jsx'
 import { SpeedLegend } from './SpeedLegend.jsx'
 import { TrackEnds } from './TrackEnds.jsx'
 import { TrackNotice } from './TrackNotice.jsx'
@@ -13,7 +15,7 @@ import { useLineBounds } from './useLineBounds.js'
 import { useTrack } from './useTrack.js'
 
 // A trip that has only just begun would otherwise fill the screen with a harbour that the chart does not have.
-const OPEN_TRIP_ZOOM = 12
+const OPEN_TRIP_ZOOM = 11
 
 /**
  * One boat and its track so far, from a BoatStatus as the store keeps it. `nowMs` is the server's clock.
@@ -23,7 +25,9 @@ export function LiveChart ({ status, nowMs, shareToken, ...chart }) {
   const { trip, trips = [], position, boatName } = status
   const earlier = trips.filter(({ id }) => id !== trip?.id)
   const track = useTrack(trip, shareToken)
-  const bounds = useLineBounds(useWholeLine(track.line, earlier, shareToken), position)
+  const earlierLines = useEarlierLines(earlier, shareToken)
+  const settled = useMemo(() => [track.line.settled, ...earlierLines].reverse().flat(), [track.line.settled, earlierLines])
+  const bounds = useLineBounds({ settled, tail: track.line.tail }, position)
   const { mode, setMode, onGesture } = useCameraMode('all')
   const { isCurrent, fixAgeMs } = presenceOf(status, nowMs)
   const isOpen = trip?.state === 'recording'
@@ -44,7 +48,7 @@ export function LiveChart ({ status, nowMs, shareToken, ...chart }) {
       {...chart}
     >
       {bounds && mode === 'all' && <FitCamera bounds={bounds} maxZoom={isOpen ? OPEN_TRIP_ZOOM : undefined} />}
-      {earlier.map(each => <EarlierTrack key={each.id} trip={each} shareToken={shareToken} />)}
+      {earlier.length > 0 && <EarlierTracks trips={earlier} shareToken={shareToken} />}
       <ChartTrack id='live' line={track.line} head={isOpen ? position : null} onView={track.onView} />
       <TrackEnds id='live' line={track.line} hasEnd={!position} />
       {position && (

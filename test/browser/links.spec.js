@@ -48,6 +48,7 @@ test('a trip is shared with a note, and its link is copied again and shown as a 
 test('a link tells lying still from stopping, and goes on to the next trip', async ({ page, server, skipper, boat }) => {
   const trip = await underWay(server, skipper, boat)
   const { url } = await share(server, skipper, trip, { followNextTrips: true, expiresAt: toIso(Date.now() + DAY_MS) })
+  const trackPixels = await watchDrawnTrack(page)
   await page.goto(url)
   await expect(page.getByText('Live', { exact: true })).toBeVisible()
 
@@ -63,6 +64,8 @@ test('a link tells lying still from stopping, and goes on to the next trip', asy
   const next = await server.startTrip(skipper, boat, { mode: 'normal' })
   await server.upload(skipper, next, sail(2, { startAt: Date.now(), stepMs: 30_000, lat: 54.6 }))
   await expect(figure(page, 'Distance, 2 trips 6.05 nm')).toBeVisible()
+  await page.reload()
+  await expect.poll(trackPixels, 'the first trip is drawn too').toBeGreaterThan(300)
 })
 
 test('a viewer who goes offline is told that the trouble is theirs, and catches up', async ({ page, server, skipper, boat, watchdog }) => {
