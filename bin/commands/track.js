@@ -1,6 +1,7 @@
 import { InvalidArgumentError, Option } from 'commander'
 
 import { MODES } from '../../lib/track/point.js'
+import { parseHostPort } from '../options.js'
 
 function parseSpeed (text) {
   if (text === 'max') return Infinity
@@ -26,9 +27,14 @@ export function track (program) {
     .requiredOption('--boat <id>', 'the boat\'s id', parseBoatId)
     .addOption(new Option('--mode <mode>', 'a point each minute, or each second').choices(Object.keys(MODES)).default('normal'))
     .option('--data <dir>', 'where points wait until the server has them', './data')
-    .requiredOption('--replay <file>', 'an NMEA log or a GPX track, whose times are the clock')
+    .addOption(new Option('--nmea <host:port>', 'the boat\'s NMEA 0183 gateway').argParser(parseHostPort)
+      .conflicts(['replay', 'speed', 'shiftToNow']))
+    .option('--replay <file>', 'an NMEA log or a GPX track, whose times are the clock')
     .option('--speed <n|max>', 'how many times faster than real time', parseSpeed, 1)
     .option('--shift-to-now', 'move the file\'s times to the present')
     .addHelpText('after', '\nThe password comes from BTR_PASSWORD or a prompt.')
-    .action(async options => (await import('../track/run.js')).track(options))
+    .action(async options => {
+      if (!options.nmea && !options.replay) throw new Error('Give --nmea HOST:PORT or --replay FILE.')
+      await (await import('../track/run.js')).track(options)
+    })
 }

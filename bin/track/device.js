@@ -12,7 +12,7 @@ async function http ({ method, url, headers, body, timeoutMs }) {
 }
 
 /** A computer aboard, as the store sees it: always awake, with no screen, battery or permissions. */
-export function createNodeDevice ({ storage, location, now, say }) {
+export function createNodeDevice ({ storage, location, nmea, now, say }) {
   return {
     platform: 'node',
     name: hostname(),
@@ -22,6 +22,7 @@ export function createNodeDevice ({ storage, location, now, say }) {
     storage,
     http,
     location,
+    nmea,
     tabs,
     network: { watch: neverChanges },
     screen: { isVisible: () => false, watch: neverChanges },

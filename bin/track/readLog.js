@@ -1,9 +1,34 @@
 import { createReadStream } from 'node:fs'
 
 import { createGpxReader } from '../../lib/gpx/read.js'
+import { createLineSplitter } from '../../lib/nmea/lines.js'
 import { createNmeaReader } from '../../lib/nmea/reader.js'
 
-/** The dated fixes of an NMEA log or a GPX file, in the file's order. */
+// Positions are replayed apart from the rest, because their times are the clock and may be shifted.
+const POSITION = /\$\w\w(RMC|GLL),/
+
+function createNmeaLogReader (onFix) {
+  let sentences = ''
+  const reader = createNmeaReader(reading => {
+    if (reading.kind !== 'fix') return
+    onFix({ ...reading, sentences })
+    sentences = ''
+  })
+  const lines = createLineSplitter((text, start, end) => {
+    const line = `${text.slice(start, end)}\n`
+    if (!POSITION.test(line)) sentences += line
+    reader.write(line)
+  }, () => {})
+
+  function end () {
+    lines.end()
+    reader.end()
+  }
+
+  return { write: lines.write, end }
+}
+
+/** The dated fixes of an NMEA log or a GPX file, in the file's order. A log's have the `sentences` before them. */
 export async function readLog (file) {
   const fixes = []
   let undated = 0
@@ -12,7 +37,7 @@ export async function readLog (file) {
   for await (const text of createReadStream(file, 'utf8')) {
     reader ??= text.trimStart().startsWith('<')
       ? createGpxReader(point => point.t === null ? undated++ : fixes.push(point))
-      : createNmeaReader(reading => reading.kind === 'fix' && fixes.push(reading), { now: Date.now })
+      : createNmeaLogReader(fix => fixes.push(fix))
     reader.write(text)
   }
   reader?.end()

@@ -9,7 +9,7 @@ function clockTimes (fixes) {
 }
 
 /**
- * Plays fixes as a location source, at `speed` times their own pace, and is the clock while it does.
+ * Plays fixes as a location source and an NmeaSource, at `speed` times their own pace, and is the clock while it does.
  * Shifted to now, a paced replay begins at the present, and one at full speed ends there.
  */
 export function createReplay (fixes, { speed, shiftToNow }) {
@@ -17,6 +17,7 @@ export function createReplay (fixes, { speed, shiftToNow }) {
   const shiftMs = shiftToNow ? Date.now() - times.at(speed === Infinity ? -1 : 0) : 0
   let index = 0
   let onFix = null
+  let gateway = null
 
   return {
     now: () => times[Math.min(index, times.length - 1)] + shiftMs,
@@ -25,6 +26,15 @@ export function createReplay (fixes, { speed, shiftToNow }) {
       watch (handler) {
         onFix = handler
         return () => { onFix = null }
+      }
+    },
+
+    nmea: {
+      address: { host: 'replay' },
+      connect (address, handlers) {
+        gateway = handlers
+        gateway.onOpen()
+        return () => { gateway = null }
       }
     },
 
@@ -43,7 +53,9 @@ export function createReplay (fixes, { speed, shiftToNow }) {
         if (waitMs >= 1) await sleep(waitMs)
         else if (next % MAX_BATCH_POINTS === 0) await yieldTurn()
         index = next
-        onFix?.({ ...fixes[index], t: fixes[index].t + shiftMs })
+        const { sentences, ...fix } = fixes[index]
+        if (sentences) gateway?.onText(sentences)
+        onFix?.({ ...fix, t: fix.t + shiftMs })
       }
     }
   }

@@ -2,21 +2,25 @@ import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { formatCount, formatDistance } from '../../lib/format.js'
-import { SECOND_MS } from '../../lib/time.js'
+import { HOUR_MS, SECOND_MS } from '../../lib/time.js'
 import { createAppStore } from '../../src/store/index.js'
 import { lastPointOf } from '../../src/store/queue/head.js'
-import { retryUpload, selectLocalTrips } from '../../src/store/queue/index.js'
+import { retryUpload, selectLocalTrips, selectWaitingCount } from '../../src/store/queue/index.js'
 import { tripClosed } from '../../src/store/queue/slice.js'
+import { endRecording } from '../../src/store/recording/actions.js'
 import { selectPlan, selectRecordingStatus, selectRecordingTrip, startRecording, stopRecording } from '../../src/store/recording/index.js'
 import { RECORDER_SERVICES } from '../../src/store/services.js'
 import { selectIsSignedIn } from '../../src/store/session/index.js'
 import { createNodeDevice } from './device.js'
+import { createLiveInput, reportGateway } from './live.js'
 import { readLog } from './readLog.js'
 import { createReplay } from './replay.js'
 import { enterAsOwner } from './signIn.js'
 import { openStorage } from './storage.js'
 
 const GRACE_MS = 5 * SECOND_MS
+/** After a longer break, the boat was laid up rather than the computer restarted. */
+const RESUME_WITHIN_MS = 6 * HOUR_MS
 
 const say = text => console.error(text)
 
@@ -31,15 +35,33 @@ function startReports ({ getState, listen, watch }) {
 }
 
 const selectIsSettled = state => !selectIsSignedIn(state) || selectLocalTrips(state).every(trip => trip.refused > 0 && trip.waiting === 0)
-const settle = timeoutMs => (dispatch, getState, { until }) => until(selectIsSettled, timeoutMs)
+const waitFor = (selector, timeoutMs) => (dispatch, getState, { until }) => until(selector, timeoutMs)
+const settle = timeoutMs => waitFor(selectIsSettled, timeoutMs)
 
-async function record ({ dispatch, getState }, replay, { boat: boatId, mode }) {
-  const unfinished = selectRecordingTrip(getState())
-  if (unfinished && !replay.resumes(unfinished, lastPointOf(getState().queue.heads[unfinished.id])?.t)) await dispatch(stopRecording())
+const lastTimeOf = (state, trip) => lastPointOf(state.queue.heads[trip.id])?.t
+
+const firstSignal = () => new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve))
+
+async function begin ({ dispatch, getState }, { boat: boatId, mode }) {
   for (const { id, refused } of selectLocalTrips(getState())) if (refused > 0) dispatch(retryUpload(id))
   await dispatch(startRecording({ boatId, mode, restartsWhenMoving: true }))
+}
 
-  const interrupted = new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve))
+function checkAllUploaded (state) {
+  const left = selectLocalTrips(state)
+  if (left.length === 0) return
+  const count = formatCount(left.reduce((sum, trip) => sum + trip.waiting + trip.refused, 0), 'point')
+  throw new Error(`${count} not uploaded, and kept for the next run. ${left.find(trip => trip.refusalMessage)?.refusalMessage ?? ''}`.trim())
+}
+
+async function recordReplay (store, replay, options) {
+  const { dispatch, getState } = store
+  await enterAsOwner(store, options)
+  const unfinished = selectRecordingTrip(getState())
+  if (unfinished && !replay.resumes(unfinished, lastTimeOf(getState(), unfinished))) await dispatch(stopRecording())
+  await begin(store, options)
+
+  const interrupted = firstSignal()
   let isInterrupted = false
   interrupted.then(() => { isInterrupted = true })
 
@@ -48,25 +70,38 @@ async function record ({ dispatch, getState }, replay, { boat: boatId, mode }) {
   await dispatch(stopRecording())
   await Promise.race([dispatch(settle()), interrupted.then(() => dispatch(settle(GRACE_MS)))])
 
-  const left = selectLocalTrips(getState())
-  if (left.length > 0) {
-    const count = formatCount(left.reduce((sum, trip) => sum + trip.waiting + trip.refused, 0), 'point')
-    throw new Error(`${count} not uploaded, and kept for the next run. ${left.find(trip => trip.refusalMessage)?.refusalMessage ?? ''}`.trim())
-  }
+  checkAllUploaded(getState())
   if (wasCutShort) throw new Error('The replay stopped before the end of the file.')
 }
 
-/** Runs the app's recorder and uploader on a log file. */
+/** Runs until a signal. Ctrl-C ends the trip. SIGTERM, as at a shutdown, leaves it open for the next run. */
+async function recordLive (store, options) {
+  const { dispatch, getState } = store
+  const unfinished = selectRecordingTrip(getState())
+  const leftAt = unfinished && (lastTimeOf(getState(), unfinished) ?? unfinished.startAt)
+  if (unfinished && Date.now() - leftAt > RESUME_WITHIN_MS) await dispatch(endRecording('manual', leftAt))
+  await enterAsOwner(store, options)
+  const signalled = firstSignal()
+  await begin(store, options)
+
+  const signal = await Promise.race([signalled, dispatch(waitFor(state => !selectPlan(state)))])
+  if (signal === 'SIGTERM') return dispatch(waitFor(state => selectWaitingCount(state) === 0, GRACE_MS))
+  await dispatch(stopRecording())
+  await dispatch(settle(GRACE_MS))
+  checkAllUploaded(getState())
+  if (!signal) throw new Error('The recording was ended from another device.')
+}
+
+/** Runs the app's recorder and uploader on a boat's gateway, or on a log file. */
 export async function track (options) {
-  const replay = createReplay(await readLog(options.replay), options)
+  const input = options.nmea ? createLiveInput(options.nmea) : createReplay(await readLog(options.replay), options)
   mkdirSync(options.data, { recursive: true, mode: 0o700 })
   const storage = openStorage(join(options.data, `track-${options.boat}.sqlite`))
-  const device = createNodeDevice({ storage, location: replay.location, now: replay.now, say })
-  const app = createAppStore(device, [...RECORDER_SERVICES, startReports])
+  const reports = options.nmea ? [startReports, reportGateway(options.nmea, say)] : [startReports]
+  const app = createAppStore(createNodeDevice({ ...input, storage, say }), [...RECORDER_SERVICES, ...reports])
   try {
     await app.ready
-    await enterAsOwner(app.store, options)
-    await record(app.store, replay, options)
+    await (options.nmea ? recordLive(app.store, options) : recordReplay(app.store, input, options))
   } finally {
     await app.dispose()
     storage.close()

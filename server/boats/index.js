@@ -2,11 +2,17 @@ import fastifyPlugin from 'fastify-plugin'
 
 import { RULES } from '../../lib/rules.js'
 import { ApiError } from '../http/errors.js'
-import { NO_CONTENT, NUMBER, TEXT, list, object, oneOf, orNull } from '../http/schemas.js'
+import { COUNT, NO_CONTENT, NUMBER, TEXT, list, object, oneOf, orNull } from '../http/schemas.js'
 import { LIMITS } from '../limits.js'
 import { deleteBoat, insertBoat, listBoats, requireMember, requireOwner } from './queries.js'
 
-const FIELDS = { name: RULES.boatName, lengthM: orNull(RULES.lengthM), mmsi: orNull(RULES.mmsi) }
+const FIELDS = {
+  name: RULES.boatName,
+  lengthM: orNull(RULES.lengthM),
+  mmsi: orNull(RULES.mmsi),
+  gatewayHost: orNull(RULES.gatewayHost),
+  gatewayPort: orNull(RULES.gatewayPort)
+}
 
 export const BOAT = object({
   id: TEXT,
@@ -15,10 +21,13 @@ export const BOAT = object({
   role: oneOf(['owner', 'viewer']),
   name: TEXT,
   lengthM: orNull(NUMBER),
-  mmsi: orNull(TEXT)
+  mmsi: orNull(TEXT),
+  gatewayHost: orNull(TEXT),
+  gatewayPort: orNull(COUNT)
 })
 
-const fieldsOf = ({ name, lengthM, mmsi }) => ({ name: name?.trim(), lengthM, mmsi })
+const fieldsOf = ({ name, lengthM, mmsi, gatewayHost, gatewayPort }) =>
+  ({ name: name?.trim(), lengthM, mmsi, gatewayHost, gatewayPort })
 
 async function refuseTooMany (db, ownerId) {
   const { count } = await db.selectFrom('boats').select(row => row.fn.countAll().as('count'))

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto'
 
 import { missingError, rememberDeleted } from '../db/deletedIds.js'
-import { locked } from '../db/kysely.js'
 import { notFound, readOnly } from '../http/errors.js'
+import { lockBoat } from '../points/contacts.js'
 
 /** Selects the Boats that a user may see. */
 export function boatsOf (db, userId) {
   return db.selectFrom('boatMembers')
     .innerJoin('boats', 'boats.id', 'boatMembers.boatId')
     .innerJoin('users', 'users.id', 'boats.ownerId')
-    .select(['boats.id', 'ownerId', 'users.displayName as ownerName', 'role', 'name', 'lengthM', 'mmsi'])
+    .select(['boats.id', 'ownerId', 'users.displayName as ownerName', 'role', 'name', 'lengthM', 'mmsi', 'gatewayHost', 'gatewayPort'])
     .where('boatMembers.userId', '=', userId)
 }
 
@@ -31,9 +31,9 @@ export async function requireOwner (db, userId, boatId) {
   return boat
 }
 
-export async function insertBoat (trx, ownerId, { name, lengthM, mmsi }, now) {
+export async function insertBoat (trx, ownerId, fields, now) {
   const boatId = randomUUID()
-  await trx.insertInto('boats').values({ id: boatId, ownerId, name, lengthM, mmsi, createdAt: now }).execute()
+  await trx.insertInto('boats').values({ ...fields, id: boatId, ownerId, createdAt: now }).execute()
   await trx.insertInto('boatMembers').values({ boatId, userId: ownerId, role: 'owner', createdAt: now }).execute()
   await trx.insertInto('boatContacts').values({ boatId }).execute()
   return boatId
@@ -42,11 +42,8 @@ export async function insertBoat (trx, ownerId, { name, lengthM, mmsi }, now) {
 /** Deletes a boat with all that belongs to it, and announces that. */
 export async function deleteBoat ({ db, clock, events }, { id, ownerId }) {
   const members = await db.transaction().execute(async trx => {
-    const boat = trx.selectFrom('boats').where('id', '=', id)
-    await locked(trx, boat.select('id')).execute()
-    // Uploads lock this row first, so taking it now cannot deadlock with them.
-    await trx.deleteFrom('boatContacts').where('boatId', '=', id).execute()
-    await rememberDeleted(trx, boat, ownerId, clock.now())
+    await lockBoat(trx, id)
+    await rememberDeleted(trx, trx.selectFrom('boats').where('id', '=', id), ownerId, clock.now())
     await rememberDeleted(trx, trx.selectFrom('trips').where('boatId', '=', id), ownerId, clock.now())
     const members = await trx.deleteFrom('boatMembers').where('boatId', '=', id).returning('userId').execute()
     await trx.deleteFrom('boats').where('id', '=', id).execute()

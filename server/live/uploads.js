@@ -5,8 +5,10 @@ const NOTICE_MS = SECOND_MS
 
 function toPositions ({ boatId, tripId, distanceNm, batteryPercent, stationarySince }, points, isAhead) {
   const entries = points.map(({ t, lat, lon, sogKn, cogDeg }) => ({ boatId, tripId, t: toIso(t), lat, lon, sogKn, cogDeg }))
+  const { twsKn, twaDeg, depthM } = points.at(-1)
   Object.assign(
     entries.at(-1),
+    Object.fromEntries(Object.entries({ twsKn, twaDeg, depthM }).filter(([, value]) => value != null)),
     { distanceNm: Math.round(distanceNm * 1e4) / 1e4 },
     batteryPercent !== null && { batteryPercent },
     stationarySince !== null && { stationarySince: toIso(stationarySince) },

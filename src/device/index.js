@@ -6,6 +6,7 @@ import { identity } from './identity'
 import { newId } from './ids.js'
 import { location } from './location'
 import { network } from './network'
+import { nmea } from './nmea'
 import { notifications, service } from './notifications'
 import { createLocalPush } from './push.js'
 import { readiness } from './readiness'
@@ -24,6 +25,7 @@ export const device = {
   network,
   screen,
   location,
+  nmea,
   service,
   notifications,
   readiness,

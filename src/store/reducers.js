@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit'
 
 import { copiesSlice } from './apis/offlineCopies.js'
 import { serverApi } from './apis/serverApi.js'
+import { gatewaySlice } from './gateway/slice.js'
 import { launchSlice } from './launch/index.js'
 import { liveSlice } from './live/slice.js'
 import { positionSlice } from './position/slice.js'
@@ -26,6 +27,7 @@ export function createReducer ({ persist }) {
     recording: persist('recording', recordingSlice.reducer, { fields: ['plan', 'lastEnd'], belongsToLeader: true }),
     queue: persist('queue', queueSlice.reducer, { fields: ['trips'], belongsToLeader: true }),
     live: persist('live', liveSlice.reducer, { fields: ['account', 'offsetMs', 'hasAlerts', 'savedStatuses'] }),
+    gateway: persist('gateway', gatewaySlice.reducer, { fields: ['addresses'] }),
     tracks: tracksSlice.reducer,
     copies: copiesSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer

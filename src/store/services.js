@@ -1,6 +1,8 @@
 import { startAlerts } from './alerts/index.js'
 import { startBoatList } from './apis/boatList.js'
 import { startCacheUpkeep } from './apis/cacheUpkeep.js'
+import { startGatewayAddressSync } from './gateway/addressSync.js'
+import { startGatewayFeed } from './gateway/feed.js'
 import { startHints } from './launch/hints.js'
 import { startAccountFeed } from './live/accountFeed.js'
 import { startLinkFeed } from './live/linkFeed.js'
@@ -26,6 +28,7 @@ export const RECORDER_SERVICES = [
   startNotices,
   startBackgroundService,
   startLocationWatch,
+  startGatewayFeed,
   startLeadership
 ]
 
@@ -34,6 +37,7 @@ export const APP_SERVICES = [
   startCacheUpkeep,
   startBoatList,
   startPreferenceSync,
+  startGatewayAddressSync,
   startAlerts,
   startAccountFeed,
   startLinkFeed,

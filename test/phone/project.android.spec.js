@@ -47,6 +47,6 @@ describe('the Android project', () => {
   })
 
   test('is built from patched libraries', () => {
-    expect(build).toMatchObject({ holdsWakeLock: true, marksUnknownSpeed: true })
+    expect(build).toMatchObject({ holdsWakeLock: true, marksUnknownSpeed: true, bindsProcessToWifi: false, endsUnknownSockets: true })
   })
 })

@@ -6,6 +6,20 @@ export function withChecksum (body) {
   return `${body}*${sum.toString(16).toUpperCase().padStart(2, '0')}\r\n`
 }
 
+function toNmeaAngle (deg, width, hemispheres) {
+  const minutes = Math.round(Math.abs(deg) * 60 * 1e5) / 1e5
+  const figure = Math.floor(minutes / 60) * 100 + minutes % 60
+  return `${figure.toFixed(5).padStart(width + 8, '0')},${hemispheres[deg < 0 ? 1 : 0]}`
+}
+
+/** A valid RMC sentence for a fix. */
+export function rmc ({ t, lat, lon, sogKn, cogDeg }) {
+  const [, year, month, day, time] = /^\d\d(\d\d)-(\d\d)-(\d\d)T(.{11})/.exec(new Date(t).toISOString())
+  const position = `${toNmeaAngle(lat, 2, 'NS')},${toNmeaAngle(lon, 3, 'EW')}`
+  const motion = [sogKn, cogDeg].map(value => value?.toFixed(1))
+  return withChecksum(`$GPRMC,${time.replaceAll(':', '')},A,${position},${motion},${day}${month}${year},,,A`)
+}
+
 /** A single-sentence AIS message from its fields, each `[value, bits]`. */
 export function aisSentence (fields, address = 'AIVDM') {
   const bits = fields.map(([value, width]) => (Math.round(value) >>> 0).toString(2).padStart(32, '0').slice(-width)).join('')

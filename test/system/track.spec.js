@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
+import { startGateway } from '../support/gateway.js'
+import { rmc, withChecksum } from '../support/nmea.js'
 import { sail, startServer } from '../support/server.js'
 import { startTrack } from '../support/trackProcess.js'
 
@@ -63,4 +65,42 @@ test('each mistake is named, and makes no trip', async () => {
   await expectRefusal(file, await server.signUp(), /has no boat with the id/)
   await expectRefusal(file, await server.addViewer(boat), /Only its owner/)
   expect(await trips()).toEqual([])
+})
+
+describe('with instruments', () => {
+  const INSTRUMENTS = withChecksum('$WIMWV,300.0,T,12.0,N,A') + withChecksum('$SDDPT,5.0,0.5') + withChecksum('$SDDBT,,f,5.0,M,,F')
+  const READINGS = { twsKn: 12, twaDeg: -60, depthM: 5.5 }
+  const toLog = points => points.map(point => INSTRUMENTS + rmc({ ...point, t: Date.parse(point.t) })).join('')
+  const points = async () => server.api(skipper, 'GET', `/trips/${(await trips())[0].id}/points`)
+
+  test('a replayed NMEA log keeps its wind and depth', async () => {
+    await replay(writeLog(toLog(sail(30, { startAt: START }))), ['--speed', 'max', '--shift-to-now']).exited
+    expect(await points()).toMatchObject(Array(30).fill(READINGS))
+  })
+
+  test('a gateway is recorded through a lost connection and a shutdown, in one trip that Ctrl-C ends', async () => {
+    const gateway = await startGateway()
+    const passage = sail(15, { startAt: Date.now() })
+    const listen = () => startTrack({ server, as: skipper, boat, args: ['--data', folder, '--mode', 'race', '--nmea', gateway.hostPort] })
+    async function sailTo (count) {
+      await gateway.connected()
+      gateway.send(toLog(passage.slice(count - 5, count)))
+      while ((await trips())[0]?.pointCount !== count) await sleep(20)
+      gateway.drop()
+    }
+
+    const first = listen()
+    await sailTo(5)
+    await sailTo(10)
+    expect(await first.stop('SIGTERM')).toMatchObject({ code: 0, stderr: expect.stringMatching(/No gateway.*\nConnected/) })
+    expect(await trips()).toMatchObject([{ state: 'recording' }])
+
+    gateway.drop()
+    const second = listen()
+    await sailTo(15)
+    expect(await second.stop('SIGINT')).toMatchObject({ code: 0 })
+    await gateway.close()
+    expect(await trips()).toMatchObject([{ state: 'closed' }])
+    expect(await points()).toMatchObject(Array(15).fill(READINGS))
+  })
 })

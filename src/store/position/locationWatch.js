@@ -1,5 +1,7 @@
-import { createFixFilter } from '../../../lib/fixes/filter.js'
+import { createFixChooser } from '../../../lib/fixes/chooser.js'
+import { instrumentsAt } from '../../../lib/instruments.js'
 import { SECOND_MS } from '../../../lib/time.js'
+import { gatewayHeard } from '../gateway/slice.js'
 import { selectIsVisible } from '../launch/index.js'
 import { selectReadiness } from '../readiness/selectors.js'
 import { selectIsOnDuty } from '../recording/selectors.js'
@@ -16,18 +18,26 @@ const selectPermission = state => `${selectReadiness(state)?.location} ${selectR
 
 /** The app's one location watch. Whatever needs fixes listens for `fixReceived`. */
 export function startLocationWatch ({ device, dispatch, getState, listen, watch }) {
-  const filter = createFixFilter()
+  const chooser = createFixChooser({ hasOwnReceiver: !!device.location })
   let stop = null
 
-  function onFix (raw) {
-    for (const fix of filter(raw, device.now())) dispatch(fixReceived(fix))
+  function take (choose, raw) {
+    const { twsKn, twaDeg, depthM } = instrumentsAt(getState().gateway.latest, device.now(), raw.sogKn)
+    for (const fix of choose({ twsKn, twaDeg, depthM, ...raw }, device.now())) dispatch(fixReceived(fix))
     dispatch(tickIfDue())
   }
+
+  const onFix = raw => take(chooser.own, raw)
+
+  listen(gatewayHeard, ({ payload: { readings } }) => {
+    if (!selectIsLocationNeeded(getState())) return
+    for (const reading of readings) if (reading.kind === 'fix') take(chooser.gateway, reading)
+  })
 
   function rewatch () {
     stop?.()
     stop = selectIsLocationNeeded(getState())
-      ? device.location.watch(onFix, ({ code }) => dispatch(locationFailed(code)))
+      ? device.location?.watch(onFix, ({ code }) => dispatch(locationFailed(code)))
       : null
   }
 

@@ -11,6 +11,7 @@ export const FILES = {
   plist: 'ios/BoatTracker/Info.plist',
   iosLocation: `${GEOLOCATION}/ios/RNCGeolocation.mm`,
   androidLocation: `${GEOLOCATION}/android/src/main/java/com/reactnativecommunity/geolocation/BaseLocationManager.java`,
+  tcpSocket: 'node_modules/react-native-tcp-socket/android/src/main/java/com/asterinet/react/tcpsocket/TcpSocketModule.java',
   service: 'node_modules/@notifee/react-native/android/src/main/java/io/invertase/notifee/NotifeeEventSubscriber.java'
 }
 
@@ -59,6 +60,8 @@ export function readBuild (edits = {}) {
     stopsWithTask: service?.stopWithTask === 'true',
     holdsWakeLock: permissions.includes('WAKE_LOCK') && /PARTIAL_WAKE_LOCK[^]*\.acquire\(\)/.test(code('service')),
     marksUnknownSpeed: code('androidLocation').includes('location.hasSpeed()'),
+    bindsProcessToWifi: code('tcpSocket').includes('bindProcessToNetwork('),
+    endsUnknownSockets: code('tcpSocket').includes('TcpSocket socket = socketMap.remove(cId)'),
     hasBackgroundMode: Boolean(info.UIBackgroundModes?.includes('location')),
     enablesBackground,
     pausesWhenStill: !code('iosLocation').includes('pausesLocationUpdatesAutomatically = NO')

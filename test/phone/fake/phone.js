@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '../../../lib/time.js'
 import { AppProcess } from './appProcess.js'
 import { readBuild } from './build.js'
 import { Clock } from './clock.js'
+import { Gateway } from './gateway.js'
 import { Gps } from './gps.js'
 import { Radio } from './radio.js'
 import { Tray } from './tray.js'
@@ -46,6 +47,7 @@ export class Phone {
     // In the past, so that days of sailing do not run ahead of the real server's clock.
     this.clock = new Clock(Math.round((Date.now() - 4 * DAY_MS) / MINUTE_MS) * MINUTE_MS)
     this.gps = new Gps(this.clock)
+    this.gateway = new Gateway(this.clock)
     this.radio = new Radio(this.clock)
     this.tray = new Tray(this)
   }

@@ -6,6 +6,8 @@ export class Radio {
   mode = 'online'
   /** While this says yes to a request, the server gets it but its reply is lost. */
   losesReply = () => false
+  /** Android: whether the whole process has been tied to the boat's Wi-Fi, which has no internet. */
+  isBoundToWifi = false
   requests = []
   listeners = new Set()
 
@@ -22,7 +24,7 @@ export class Radio {
   attempt (request) {
     this.requests.push(request)
     if (this.mode === 'airplane' || new URL(request.url).hostname !== '127.0.0.1') return 'fails'
-    return this.mode === 'online' ? 'passes' : 'hangs'
+    return this.mode === 'online' && !this.isBoundToWifi ? 'passes' : 'hangs'
   }
 
   /** `onDone` gets `{status, headers, text}` or `{error, isTimeout}`. Without a timeout it may never be called. */

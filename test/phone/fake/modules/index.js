@@ -5,9 +5,10 @@ import { notifee } from './notifee.js'
 import { permissions } from './permissions.js'
 import { storage } from './storage.js'
 import { system } from './system.js'
+import { tcpSocket } from './tcpSocket.js'
 
 /**
  * Each is `(phone, app) => ({ NativeModuleName: members })`, called once per process. A library with native code
  * gets a file here. What has to outlive the process belongs on the phone.
  */
-export const NATIVE_MODULES = [files, geolocation, networking, notifee, permissions, storage, system]
+export const NATIVE_MODULES = [files, geolocation, networking, notifee, permissions, storage, system, tcpSocket]

@@ -1,0 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectActiveBoat, selectBoats } from '../apis/boats.js'
+import { selectPlan } from '../recording/selectors.js'
+
+/** The boat whose instruments and AIS this device shows: the one that it records, or else the active one. */
+export const selectGatewayBoat = state =>
+  selectBoats(state)?.find(({ id }) => id === selectPlan(state)?.boatId) ?? selectActiveBoat(state)
+
+/** `{host, port}` or null. A crew member's phone connects only to an address that was entered on it. */
+export const selectGatewayAddress = createSelector(
+  [selectGatewayBoat, state => state.gateway.addresses],
+  (boat, addresses) => {
+    const setting = addresses[boat?.id] ?? (boat?.role === 'owner' ? boat : {})
+    return setting.gatewayHost && setting.gatewayPort ? { host: setting.gatewayHost, port: setting.gatewayPort } : null
+  }
+)
+
+export const selectGateway = state => state.gateway

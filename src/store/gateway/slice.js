@@ -1,0 +1,29 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { withReading } from '../../../lib/instruments.js'
+
+const UNHEARD = { heardAt: null, latest: {}, droppedLines: 0 }
+
+export const gatewaySlice = createSlice({
+  name: 'gateway',
+  // `addresses` holds, by boat, what was entered on this device and is not the boat's own setting, or not yet.
+  initialState: { addresses: {}, connection: { state: 'off' }, ...UNHEARD },
+  reducers: {
+    /** `{boatId, gatewayHost, gatewayPort}`, the last two null for no gateway. It needs no server. */
+    setGateway (state, { payload: { boatId, gatewayHost, gatewayPort } }) { state.addresses[boatId] = { gatewayHost, gatewayPort } },
+    addressSettled (state, { payload: boatId }) { delete state.addresses[boatId] },
+
+    /** `{state, reason?}`: unsupported, off, connecting, open or failed. */
+    connectionChanged (state, { payload: connection }) {
+      Object.assign(state, { connection }, ['off', 'connecting'].includes(connection.state) && UNHEARD)
+    },
+
+    /** Intact sentences have come. `readings` are theirs, as lib/nmea/reader.js gives them. */
+    gatewayHeard (state, { payload: { at, readings, droppedLines } }) {
+      const latest = readings.reduce((held, reading) => reading.kind === 'ais' ? held : withReading(held, reading, at), state.latest)
+      Object.assign(state, { heardAt: at, latest, droppedLines })
+    }
+  }
+})
+
+export const { setGateway, addressSettled, connectionChanged, gatewayHeard } = gatewaySlice.actions
