@@ -1,4 +1,5 @@
 import { accounts } from './accounts/index.js'
+import { ais } from './ais/index.js'
 import { alerts } from './alerts/index.js'
 import { boats } from './boats/index.js'
 import { chart } from './chart/index.js'
@@ -31,6 +32,7 @@ const DOMAINS = [
   passwords,
   crew,
   links,
+  ais,
   live,
   alerts
 ]

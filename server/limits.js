@@ -8,10 +8,12 @@ export const LIMITS = {
   passwordChecksPerAddressPerMinute: 300,
   waitingPasswordChecks: 200,
   wrongPasswords: { perAccountAndAddress: 10, perAccount: 100, windowMs: 15 * MINUTE_MS },
+  waitingUploads: 50_000,
   waitingPoints: 500_000,
   waitingJobs: 500,
   boatsPerAccount: 1000,
   pointsPerRead: { usual: 5000, most: 20_000 },
+  aisTargetsPerRead: 2000,
   accessTokenMs: HOUR_MS,
   idleSessionMs: 400 * DAY_MS
 }

@@ -1,6 +1,6 @@
 import { Option } from 'commander'
 
-import { dataOption, parsePort, parseTime, serverConfig } from '../options.js'
+import { dataOption, parseHostPort, parsePort, parseTime, serverConfig } from '../options.js'
 
 const GRACE_MS = 10_000
 
@@ -45,6 +45,8 @@ export function serve (program) {
     .option('--now <time>', 'start the clock at this time', parseTime)
     .addOption(new Option('--trust-proxy <addresses>', 'the proxies whose X-Forwarded-For counts, separated by commas')
       .default('loopback').env('BTR_TRUST_PROXY'))
+    .addOption(new Option('--ais-feeds <host:port,...>', 'NMEA streams to take AIS from, separated by commas')
+      .argParser((text, earlier = []) => [...earlier, ...text.split(',').filter(Boolean).map(parseHostPort)]).env('BTR_AIS_FEEDS'))
     .option('--close-sign-up', 'let only invited people create an account')
     .addOption(new Option('--log-level <level>', 'what to log on stderr')
       .choices(['debug', 'info', 'warn', 'error', 'silent']).default('info').env('BTR_LOG_LEVEL'))

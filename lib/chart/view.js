@@ -54,6 +54,9 @@ export function boundsContain ([west, south, east, north], [innerWest, innerSout
   return innerSouth >= south && innerNorth <= north && (east - west >= 360 || innerEast + shiftDeg <= east)
 }
 
+export const boundsHold = ([west, south, east, north], { lat, lon }) =>
+  lat >= south && lat <= north && (lon < west ? lon + 360 : lon) <= east
+
 /** The centre and zoom that show all of `bounds` in an area of that many pixels. */
 export function fitBounds ([west, south, east, north], { width, height }, maxZoom) {
   const [top, bottom] = [latToY(north), latToY(south)]
