@@ -4,13 +4,16 @@ import { whereAnyChosen } from '../alerts/choices.js'
 import { Groups } from './groups.js'
 import { readStatuses } from './status.js'
 
-async function readGrant (db, userId, onlyBoatId) {
-  const rows = await db.selectFrom('boatMembers').where('boatMembers.userId', '=', userId).orderBy('boatMembers.boatId')
+function readMemberships (db, userId) {
+  return db.selectFrom('boatMembers').where('boatMembers.userId', '=', userId).orderBy('boatMembers.boatId')
     .leftJoin('alertChoices', join => join.on(whereAnyChosen)
       .onRef('alertChoices.boatId', '=', 'boatMembers.boatId').onRef('alertChoices.userId', '=', 'boatMembers.userId'))
     .select(['boatMembers.boatId', 'alertChoices.boatId as alertingId'])
     .execute()
-  const seen = rows.filter(({ boatId }) => !onlyBoatId || boatId === onlyBoatId)
+}
+
+function toGrant (memberships, onlyBoatId) {
+  const seen = memberships.filter(({ boatId }) => !onlyBoatId || boatId === onlyBoatId)
   return { boatIds: seen.map(row => row.boatId), hasAlerts: seen.some(row => row.alertingId !== null) }
 }
 
@@ -45,19 +48,23 @@ export function serveAccounts (app, feeds, fail) {
   }
 
   // The viewer gets nothing until the answer is in, and an answer that a change may have overtaken is not used.
-  async function check (seat) {
-    const { viewer, hello, session } = seat
+  async function check (seat, reading = readMemberships(db, seat.session.userId)) {
+    const { viewer, hello } = seat
     const turn = ++seat.checks
     viewer.hold()
     try {
-      const [grant] = await Promise.all([readGrant(db, session.userId, hello.boatId), sessions.authenticate(hello.accessToken)])
-      if (turn === seat.checks && viewer.isOpen) apply(seat, grant)
+      const [memberships] = await Promise.all([reading, sessions.authenticate(hello.accessToken)])
+      if (turn === seat.checks && viewer.isOpen) apply(seat, toGrant(memberships, hello.boatId))
     } catch (error) {
       refuse(viewer, error)
     }
   }
 
-  const checkUser = userId => byUser.of(userId).forEach(check)
+  function checkUser (userId) {
+    let reading
+    for (const seat of byUser.of(userId)) check(seat, reading ??= readMemberships(db, userId))
+  }
+
   const seatsWith = (userId, boatId) => [...byUser.of(userId)].filter(seat => seat.grant?.boatIds.includes(boatId))
 
   events.on('access', ({ boatId, userId }) => {

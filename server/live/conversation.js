@@ -31,8 +31,7 @@ export function converse (webSocket, viewer, { admit, clock, limits }) {
 
   function beat () {
     heardCount = 0
-    viewer.ping()
-    tellTime()
+    viewer.ping(toIso(clock.now()))
   }
 
   async function greet (data) {

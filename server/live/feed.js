@@ -95,7 +95,7 @@ export class Feed {
       for (const viewer of this.#viewers) viewer.send(packet)
     }
     const spentMs = performance.now() - startMs
-    if (spentMs >= REST.fromMs && this.#jobs.length === 0) await sleep(Math.min(REST.mostMs, REST.factor * spentMs))
+    if (spentMs >= REST.fromMs) await sleep(Math.min(REST.mostMs, REST.factor * spentMs))
   }
 
   // One read serves all who came meanwhile, which is everyone after a restart.

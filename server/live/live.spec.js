@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../lib/time.js'
+import { HOUR_MS, MINUTE_MS, toIso } from '../../lib/time.js'
 import { openLive } from '../../test/support/liveSocket.js'
 import { sail, startServer } from '../../test/support/server.js'
 
@@ -115,6 +115,47 @@ describe('what a viewer is told', () => {
       expect(times.filter(t => t > first)).toEqual(points.slice(0, 21).map(({ t }) => t).filter(t => t > first))
       expect(times.every(t => t >= first)).toBe(true)
     }
+  })
+})
+
+describe('the holders of a link', () => {
+  const share = async options => (await server.api(skipper, 'POST', `/trips/${trip.id}/share`, options)).token
+  const hold = shareToken => watch({}, { shareToken })
+
+  test('hear of the boat under an alias, and of nothing else', async () => {
+    const live = await hold(await share({}))
+    await server.addViewer(boat).then(crew => revoke(crew, boat))
+    await server.upload(skipper, trip, [points[0]])
+    const [{ boatId, tripId }] = (await reach(live, points[0])).positions
+    expect(live.messages[1].boats).toMatchObject([{ boatId, trip: { id: tripId } }])
+    expect(JSON.stringify(live.messages)).not.toMatch(new RegExp(`${boat.id}|${trip.id}|"type":"boats"`))
+  })
+
+  test('get no position once it is revoked, while another link goes on', async () => {
+    const [token, other] = [await share({}), await share({ expiresAt: toIso(server.clock.now() + HOUR_MS) })]
+    const [first, second, staying] = [await hold(token), await hold(token), await hold(other)]
+    await server.api(skipper, 'DELETE', `/shares/${token}`)
+    await server.upload(skipper, trip, [points[0]])
+    await reach(staying, points[0])
+    for (const live of [first, second, await openLive(server.url, { shareToken: token })]) {
+      expect([await live.closed, ofType(live, 'positions')]).toEqual([4404, []])
+    }
+  })
+
+  test('are closed when it expires, when its trip is deleted, and when its revocation races their greeting', async () => {
+    const expiring = await hold(await share({ expiresAt: toIso(server.clock.now() + 10 * MINUTE_MS) }))
+    server.clock.advance(10 * MINUTE_MS)
+    expect(await expiring.closed).toBe(4404)
+
+    for (let i = 0; i < 10; i++) {
+      const shareToken = await share({})
+      const [racing] = await Promise.all([openLive(server.url, { shareToken }), server.api(skipper, 'DELETE', `/shares/${shareToken}`)])
+      expect(await racing.closed).toBe(4404)
+    }
+
+    const orphaned = await hold(await share({}))
+    await server.api(skipper, 'DELETE', `/trips/${trip.id}`)
+    expect(await orphaned.closed).toBe(4404)
   })
 })
 

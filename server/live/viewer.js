@@ -68,11 +68,14 @@ export class Viewer {
   }
 
   /** One unanswered ping stops the flow, since the kernel would buffer megabytes of old positions. Two end it. */
-  ping () {
+  ping (now) {
     if (this.#unansweredPings >= 2) return this.#webSocket.terminate()
     if (this.#unansweredPings === 1) this.#backlog ??= new Backlog()
     this.#unansweredPings++
+    this.#stream.cork()
     this.#webSocket.ping()
+    this.tellTime(now)
+    this.#stream.uncork()
   }
 
   close (code, reason) {

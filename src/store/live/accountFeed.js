@@ -5,6 +5,7 @@ import { serverApi } from '../apis/serverApi.js'
 import { selectIsVisible } from '../launch/index.js'
 import { selectAccessToken, selectAccount, selectIsSignedIn, selectServerUrl } from '../session/selectors.js'
 import { followFeed } from './feed.js'
+import { selectLiveConnection } from './selectors.js'
 import { accountChanged, alertsChosen, connectionChanged } from './slice.js'
 
 const selectIsWatching = state => selectIsSignedIn(state) && selectIsVisible(state)
@@ -38,6 +39,16 @@ export function startAccountFeed (context) {
     if (message.type === 'alert') dispatch(alertReceived(message))
   }
 
+  // Tokens run out, and access ends with the last boat in view. Both are routine, and the next socket works.
+  async function onLost (code, accessToken) {
+    const isRoutine = code === CLOSE.tokenRefused || code === CLOSE.noAccess
+    if (selectIsWatching(getState())) setConnection(isRoutine ? 'connecting' : 'unreachable')
+    if (code !== CLOSE.tokenRefused) return isRoutine
+    const { error } = await server.refresh(accessToken)
+    if (error && selectLiveConnection(getState()) === 'connecting') setConnection('unreachable')
+    return !error
+  }
+
   watch(selectAccount, account => dispatch(accountChanged(account)))
   watch(selectIsWatching, isWatching => setConnection(isWatching ? 'connecting' : 'off'))
 
@@ -52,12 +63,7 @@ export function startAccountFeed (context) {
         return { accessToken, alertsOnly }
       },
       onMessage,
-      async onLost (code) {
-        // Access ends with the last boat in view, and the next socket waits for a new one.
-        const isCured = code === CLOSE.noAccess || (code === CLOSE.tokenRefused && !(await server.refresh(accessToken)).error)
-        if (selectIsWatching(getState())) setConnection(isCured ? 'connecting' : 'unreachable')
-        return isCured
-      }
+      onLost: code => onLost(code, accessToken)
     }
   })
 }
