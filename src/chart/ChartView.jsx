@@ -23,7 +23,7 @@ const ZOOM_STEP_MS = 200
  * - `onPress` and `onLongPress` get `{ lat, lon }`, and `onGesture` gets 'pan' or 'zoom' when the user moves the chart.
  * - `serverUrl` is where the tiles come from, if not from the account's server.
  */
-export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_MARGINS, style, onGesture, children, ...presses }) {
+export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_MARGINS, style, onGesture, onPress, children, ...presses }) {
   const { scheme } = useTheme()
   const colors = useChartColors()
   const styles = useStyles(stylesFor)
@@ -31,6 +31,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
   const mapStyle = useMemo(() => chartStyle(tileServerUrl, scheme), [tileServerUrl, scheme])
   const surface = useRef(null)
   const [gate] = useState(() => createCameraGate(stop => surface.current?.moveTo(stop)))
+  const [pressHandlers] = useState(() => new Set())
   const [size, setSize] = useState(null)
   const [footerHeight, setFooterHeight] = useState(0)
   const [view, reportView] = useView()
@@ -45,7 +46,12 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
     () => size && { width: size.width - inset.left - inset.right, height: size.height - inset.bottom },
     [size, inset]
   )
-  const chart = useMemo(() => ({ view, room, moveTo: stop => gate.moveTo({ ...stop, inset }) }), [view, room, gate, inset])
+  const chart = useMemo(
+    () => ({ view, room, pressHandlers, moveTo: stop => gate.moveTo({ ...stop, inset }) }),
+    [view, room, pressHandlers, gate, inset]
+  )
+
+  const handlePress = position => [...pressHandlers].some(handler => handler(position)) || onPress?.(position)
 
   function handleGesture (kind) {
     gate.gesture()
@@ -72,6 +78,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
             onCamera={reportView}
             onGesture={handleGesture}
             onTouch={gate.touch}
+            onPress={handlePress}
             {...presses}
           >
             {children}

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react'
+import { createContext, useContext, useEffect, useEffectEvent } from 'react'
 
 import { CHART_PALETTES } from '../../lib/chart/palette.js'
 import { useTheme } from '../styles/index.js'
@@ -10,5 +10,17 @@ export const ChartContext = createContext(null)
  * second at most and null at first; `room` is the size in pixels that the controls leave free.
  */
 export const useChart = () => useContext(ChartContext)
+
+/** Inside a ChartView: `handler` gets each press as `{ lat, lon }`, and returns true to keep it from the others. */
+export function useChartPress (handler) {
+  const { pressHandlers } = useChart()
+  const handle = useEffectEvent(handler)
+
+  useEffect(() => {
+    const listener = position => handle(position)
+    pressHandlers.add(listener)
+    return () => { pressHandlers.delete(listener) }
+  }, [pressHandlers])
+}
 
 export const useChartColors = () => CHART_PALETTES[useTheme().scheme]

@@ -1,7 +1,7 @@
 export { ChartBoat } from './ChartBoat.jsx'
 export { ChartButton } from './ChartButton.jsx'
 export { FitCamera, FollowCamera } from './ChartCamera.jsx'
-export { useChart, useChartColors } from './chartContext.js'
+export { useChart, useChartColors, useChartPress } from './chartContext.js'
 export { ChartTrack } from './ChartTrack.jsx'
 export { ChartView } from './ChartView.jsx'
 export { LiveChart } from './LiveChart.jsx'

@@ -7,6 +7,7 @@ import { tracks } from './tracks.jsx'
  *
  * - `Layers`, a child of ChartView;
  * - `Buttons`, down the chart's right edge, in the order of this list;
+ * - `Banners`, above the chart, and also where there is no map;
  * - `Legend`, beside the scale.
  *
  * Each gets `camera`, as useCameraMode gives it, and selects its own data.

@@ -61,6 +61,7 @@ export default function MapScreen () {
       {isFull && <FullScreen onLeave={leaveFullScreen} />}
       <TopBar isFull={isFull} onChooseBoat={showBoat} />
       <StatusLine />
+      {overlays('Banners')}
       <Warnings isUrgentOnly={isFull} />
       <ChartView
         buttons={<>{overlays('Buttons')}{fullScreenButton}</>}
