@@ -5,6 +5,8 @@ import { program } from 'commander'
 
 import { backup } from './commands/backup.js'
 import { decode } from './commands/decode.js'
+import { importFiles } from './commands/import.js'
+import { imports } from './commands/imports.js'
 import { moveToPostgres } from './commands/moveToPostgres.js'
 import { resetPassword } from './commands/resetPassword.js'
 import { restore } from './commands/restore.js'
@@ -14,6 +16,8 @@ import { track } from './commands/track.js'
 // Each adds its command to the program, and imports what is slow to load only when it runs.
 const COMMANDS = [
   serve,
+  importFiles,
+  imports,
   decode,
   track,
   resetPassword,

@@ -8,6 +8,7 @@ import { crew } from './crew/index.js'
 import { database } from './db/index.js'
 import { createEvents } from './events.js'
 import { createHttpServer, http } from './http/index.js'
+import { imports } from './imports/index.js'
 import { links } from './links/index.js'
 import { live } from './live/index.js'
 import { mail } from './mail/index.js'
@@ -23,6 +24,7 @@ const DOMAINS = [
   workers,
   http,
   chart,
+  imports,
   accounts,
   boats,
   trips,

@@ -1,25 +1,40 @@
+import {
+  byZoom, CHART_FONT, CHART_SOURCE, contourLayers, depthLayers, featureLayers, fromTiles, markLayers, SYMBOL_FONT, zoneLayers
+} from './detailLayers.js'
 import { CHART_PALETTES } from './palette.js'
+import { creditsOf, OVERVIEW_NOTICE } from './sources.js'
 
 /** Closer views enlarge the tiles of this zoom, which already hold all the detail there is. */
-export const MAX_TILE_ZOOM = 10
-export const CHART_FONT = 'Noto Sans Regular'
-export const CHART_SOURCE = 'chart'
-export const CHART_NOTICE = 'Overview only, not for navigation'
-export const CHART_CREDITS = '© OpenStreetMap contributors, GeoNames'
+export const MAX_TILE_ZOOM = 14
+export const CHART_FONTS = [CHART_FONT, SYMBOL_FONT]
+export { CHART_FONT, CHART_SOURCE, SYMBOL_FONT }
 
 /** Where overlays go, from the bottom up. Each is an invisible layer, and an overlay is put just below its own. */
 export const LEVELS = { areas: 'level-areas', lines: 'level-lines', marks: 'level-marks', boats: 'level-boats' }
 
-const byZoom = (...stops) => ['interpolate', ['linear'], ['zoom'], ...stops]
-const fromTiles = (id, type, sourceLayer, rest) => ({ id, type, source: CHART_SOURCE, 'source-layer': sourceLayer, ...rest })
 const level = id => ({ id, type: 'background', layout: { visibility: 'none' } })
 const ROUND = { 'line-join': 'round' }
+
+const inland = (name, color, colors) => [
+  fromTiles(`${name}-shore`, 'line', name, {
+    minzoom: 4,
+    layout: ROUND,
+    paint: { 'line-color': colors.coast, 'line-width': byZoom(4, 0.4, 8, 1.4, 13, 2.4) }
+  }),
+  fromTiles(name, 'fill', name, { paint: { 'fill-color': color } })
+]
 
 function baseLayers (colors) {
   return [
     // Water comes from the tiles too, so a missing tile shows as grey, never as open sea.
     { id: 'missing', type: 'background', paint: { 'background-color': colors.missing } },
     fromTiles('water', 'fill', 'water', { paint: { 'fill-color': colors.water, 'fill-antialias': false } }),
+    // Both outlines of the land lie under it, which hides their inner half and its cuts. Depths cover this one.
+    fromTiles('shore', 'line', 'land', {
+      layout: ROUND,
+      paint: { 'line-color': colors.shore, 'line-width': byZoom(2, 3, 8, 14, 13, 30), 'line-blur': byZoom(2, 2, 8, 7, 13, 14) }
+    }),
+    ...depthLayers(colors),
     fromTiles('graticule', 'line', 'graticule', { paint: { 'line-color': colors.graticule, 'line-width': 0.6 } }),
     fromTiles('graticule-name', 'symbol', 'graticule', {
       minzoom: 4,
@@ -33,23 +48,17 @@ function baseLayers (colors) {
       },
       paint: { 'text-color': colors.graticuleName }
     }),
-    // Both outlines lie under the land, which hides their inner half and the cut along 180°.
-    fromTiles('shore', 'line', 'land', {
-      layout: ROUND,
-      paint: { 'line-color': colors.shore, 'line-width': byZoom(2, 3, 8, 14, 13, 30), 'line-blur': byZoom(2, 2, 8, 7, 13, 14) }
-    }),
+    ...contourLayers(colors),
     fromTiles('coast', 'line', 'land', {
       layout: ROUND,
       paint: { 'line-color': colors.coast, 'line-width': byZoom(2, 1.2, 8, 2.4, 13, 3.2) }
     }),
     fromTiles('land', 'fill', 'land', { paint: { 'fill-color': colors.land } }),
-    fromTiles('lake', 'fill', 'lake', { paint: { 'fill-color': colors.lake } }),
-    fromTiles('lake-shore', 'line', 'lake', {
-      minzoom: 4,
-      layout: ROUND,
-      paint: { 'line-color': colors.coast, 'line-width': byZoom(4, 0.2, 8, 0.7, 13, 1.2) }
-    }),
+    ...inland('lake', colors.lake, colors),
+    ...inland('island', colors.land, colors),
+    ...zoneLayers(colors),
     level(LEVELS.areas),
+    ...featureLayers(colors),
     fromTiles('place', 'symbol', 'place', {
       layout: {
         'text-field': ['get', 'name'],
@@ -61,6 +70,7 @@ function baseLayers (colors) {
       },
       paint: { 'text-color': colors.label, 'text-halo-color': colors.labelHalo, 'text-halo-width': 1.2 }
     }),
+    ...markLayers(colors),
     level(LEVELS.lines),
     level(LEVELS.marks),
     level(LEVELS.boats)
@@ -70,20 +80,24 @@ function baseLayers (colors) {
 /**
  * The chart's style, valid for both Mapbox and MapLibre. The app builds it for itself, so that boat and
  * track draw while the server is out of reach. Both themes have the same layers and differ only in paint.
+ * `hidden` names the toggles that are off, and `sources` are the imports to credit.
  */
-export function chartStyle (serverUrl, theme) {
+export function chartStyle (serverUrl, theme, { hidden = [], sources = [] } = {}) {
+  const toggled = layer => layer.metadata
+    ? { ...layer, layout: { ...layer.layout, visibility: hidden.includes(layer.metadata.toggle) ? 'none' : 'visible' } }
+    : layer
   return {
     version: 8,
-    name: `Boat Tracker overview (${theme})`,
+    name: `Boat Tracker chart (${theme})`,
     glyphs: `${serverUrl}/chart/glyphs/{fontstack}/{range}.pbf`,
     sources: {
       [CHART_SOURCE]: {
         type: 'vector',
         tiles: [`${serverUrl}/chart/tiles/{z}/{x}/{y}.pbf`],
         maxzoom: MAX_TILE_ZOOM,
-        attribution: `${CHART_NOTICE}. ${CHART_CREDITS}`
+        attribution: `${sources.length > 0 ? 'Not for navigation' : OVERVIEW_NOTICE}. ${creditsOf(sources)}`
       }
     },
-    layers: baseLayers(CHART_PALETTES[theme])
+    layers: baseLayers(CHART_PALETTES[theme]).map(toggled)
   }
 }

@@ -104,7 +104,7 @@ test.each(['0-255', '1024-1279', '65280-65535'])('glyphs %s are served', async r
 })
 
 test.each([
-  ['/chart/tiles/11/0/0.pbf', 400, /zoom 0 to 10/],
+  ['/chart/tiles/15/0/0.pbf', 400, /zoom 0 to 14/],
   ['/chart/tiles/3/-1/0.pbf', 400, /^x /],
   ['/chart/tiles/3/8/0.pbf', 404, /no such tile/],
   ['/chart/style.json?theme=sepia', 400, /light, dark/],

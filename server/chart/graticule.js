@@ -1,7 +1,7 @@
 import { latToY, lonToX, yToLat } from '../../lib/chart/view.js'
 
 // Minutes of arc between the lines, by zoom.
-const SPACINGS_MIN = [1800, 1800, 1200, 600, 300, 120, 60, 60, 30, 10, 5]
+const SPACINGS_MIN = [1800, 1800, 1200, 600, 300, 120, 60, 60, 30, 10, 5, 5, 2, 1, 1]
 
 function multiples (stepDeg, fromDeg, toDeg) {
   const first = Math.ceil(fromDeg / stepDeg)

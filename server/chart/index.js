@@ -4,10 +4,13 @@ import { dirname, join } from 'node:path'
 import { promisify } from 'node:util'
 import { gunzip } from 'node:zlib'
 
+import fastifyPlugin from 'fastify-plugin'
+
 import { CHART_PALETTES } from '../../lib/chart/palette.js'
-import { CHART_FONT, chartStyle, MAX_TILE_ZOOM } from '../../lib/chart/style.js'
+import { CHART_FONT, CHART_FONTS, chartStyle, MAX_TILE_ZOOM, SYMBOL_FONT } from '../../lib/chart/style.js'
 import { notFound } from '../http/errors.js'
 import { object, oneOf } from '../http/schemas.js'
+import { createCatalog } from './catalog.js'
 import { createTiles } from './tiles.js'
 
 const FONT_DIR = join(dirname(createRequire(import.meta.url).resolve('tileserver-gl-styles/package.json')), 'fonts', CHART_FONT)
@@ -17,14 +20,23 @@ const INDEX = { type: 'integer', minimum: 0 }
 const ZOOM = { ...INDEX, maximum: MAX_TILE_ZOOM, description: `Tiles go from zoom 0 to ${MAX_TILE_ZOOM}.` }
 const RANGE = { type: 'string', pattern: '^[0-9]{1,5}-[0-9]{1,5}$', description: 'Use a range of 256 characters, such as 0-255.' }
 
-// The chart changes only with the server's version. A stale copy is better than a grey one.
-const CACHING = 'public, max-age=604800, stale-while-revalidate=31536000, stale-if-error=31536000'
+// A stale copy is better than a grey one.
+const CACHING = 'public, max-age=3600, stale-while-revalidate=31536000, stale-if-error=31536000'
 
 const open = (summary, schema) => ({ config: { access: 'anyone' }, schema: { summary, ...schema } })
 
-/** The overview chart. It holds nothing private, and a trip link needs it, so it asks for no account. */
-export async function chart (app) {
-  const tiles = createTiles()
+const toSource = ({ about: { kind, bounds, coastBounds, minZoom, scale, credit, counts } }) =>
+  ({ kind, bounds, coastBounds, minZoom, scale, credit, hasZones: counts.zone > 0 })
+
+/**
+ * The chart. It holds nothing private, and a trip link needs it, so it asks for no account.
+ * `app.chart.tile({ z, x, y })` is as in tiles.js, and `app.chart.catalog()` as in catalog.js.
+ */
+export const chart = fastifyPlugin(async app => {
+  const catalog = createCatalog(app.config, app.log)
+  const tiles = createTiles(catalog)
+  let symbolFont = null
+  app.decorate('chart', { tile: tiles.get, catalog })
   app.addHook('onClose', tiles.close)
 
   app.get(
@@ -32,31 +44,40 @@ export async function chart (app) {
     open('The chart\'s style, for Mapbox or MapLibre', {
       querystring: object({ theme: { ...oneOf(Object.keys(CHART_PALETTES)), default: 'light' } })
     }),
-    async ({ query }) => chartStyle(app.publicUrl(), query.theme)
+    async ({ query }) => chartStyle(app.publicUrl(), query.theme, { sources: (await catalog()).charts.map(toSource) })
   )
+
+  app.get('/chart/sources.json', open('What is imported into the chart, and where'), async () => {
+    const { revision, charts } = await catalog()
+    return { revision, sources: charts.map(toSource) }
+  })
 
   app.get(
     '/chart/tiles/:z/:x/:y.pbf',
-    open('A vector tile of the overview chart', { params: object({ z: ZOOM, x: INDEX, y: INDEX }) }),
+    open('A vector tile of the chart', { params: object({ z: ZOOM, x: INDEX, y: INDEX }) }),
     async ({ params, headers }, reply) => {
       if (Math.max(params.x, params.y) >= 2 ** params.z) throw notFound('tile')
-      const tile = await tiles.get(params)
-      reply.type('application/vnd.mapbox-vector-tile').headers({ 'cache-control': CACHING, vary: 'accept-encoding' })
-      if (!headers['accept-encoding']?.includes('gzip')) return promisify(gunzip)(tile)
+      const { body, etag } = await tiles.get(params)
+      reply.type('application/vnd.mapbox-vector-tile').headers({ 'cache-control': CACHING, vary: 'accept-encoding', etag })
+      if (headers['if-none-match']?.includes(etag)) return reply.code(304).send()
+      if (!headers['accept-encoding']?.includes('gzip')) return promisify(gunzip)(body)
       reply.header('content-encoding', 'gzip')
-      return tile
+      return body
     }
   )
 
   app.get(
     '/chart/glyphs/:font/:range.pbf',
-    open('Glyphs for the chart\'s labels', { params: object({ font: oneOf([CHART_FONT]), range: RANGE }) }),
-    async ({ params: { range } }, reply) => {
+    open('Glyphs for the chart\'s labels and symbols', { params: object({ font: oneOf(CHART_FONTS), range: RANGE }) }),
+    async ({ params: { font, range } }, reply) => {
       const [first, last] = range.split('-').map(Number)
-      if (first % GLYPHS_PER_FILE !== 0 || last !== first + GLYPHS_PER_FILE - 1 || last > 0xffff) throw notFound('range of glyphs')
-      const glyphs = await readFile(join(FONT_DIR, `${first}-${last}.pbf`))
+      const lastGlyph = font === SYMBOL_FONT ? 0xff : 0xffff
+      if (first % GLYPHS_PER_FILE !== 0 || last !== first + GLYPHS_PER_FILE - 1 || last > lastGlyph) throw notFound('range of glyphs')
+      const glyphs = font === SYMBOL_FONT
+        ? symbolFont ??= Buffer.from(await app.workers.run(new URL('./symbols/font.js', import.meta.url)))
+        : await readFile(join(FONT_DIR, `${first}-${last}.pbf`))
       reply.type('application/x-protobuf').header('cache-control', CACHING)
       return glyphs
     }
   )
-}
+})

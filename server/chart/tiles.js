@@ -1,23 +1,25 @@
 import { LRUCache } from 'lru-cache'
 import { Piscina } from 'piscina'
 
+import { hasDepths, showsIn } from '../../lib/chart/sources.js'
 import { MINUTE_MS } from '../../lib/time.js'
 import { busy } from '../http/errors.js'
+import { boundsOfTile } from './tile/frame.js'
 
 const MAX_WAITING_TILES = 1000
 const CACHE_BYTES = 32 * 1024 * 1024
 // The worker holds the whole coastline, so a server that nobody looks at lets it go.
 const WORKER_IDLE_MS = 15 * MINUTE_MS
 
-/** Gzipped tiles, made on demand. Nothing is loaded until the first is asked for. */
-export function createTiles () {
+/** Gzipped tiles as `{ body, etag }`, made on demand. Nothing is loaded until the first is asked for. */
+export function createTiles (currentCatalog) {
   let pool = null
   const cache = new LRUCache({
     maxSize: CACHE_BYTES,
     // The key and the bookkeeping outweigh a tile of open sea.
-    sizeCalculation: tile => tile.length + 256,
+    sizeCalculation: ({ body }) => body.length + 256,
     ignoreFetchAbort: true,
-    async fetchMethod (_key, _stale, { context: tile }) {
+    async fetchMethod (_key, _stale, { context: { tile, charts, revision } }) {
       pool ??= new Piscina({
         filename: new URL('./tileWorker.js', import.meta.url).href,
         minThreads: 0,
@@ -25,12 +27,22 @@ export function createTiles () {
         idleTimeout: WORKER_IDLE_MS
       })
       if (pool.queueSize >= MAX_WAITING_TILES) throw busy()
-      return Buffer.from(await pool.run(tile))
+      const bounds = boundsOfTile(tile)
+      const { body, etag } = await pool.run({
+        tile,
+        revision,
+        charts: charts.filter(({ about }) => showsIn(about, bounds, tile.z)),
+        hasDepths: charts.some(({ about }) => hasDepths(about))
+      })
+      return { body: Buffer.from(body), etag }
     }
   })
 
   return {
-    get: ({ z, x, y }) => cache.fetch(`${z}/${x}/${y}`, { context: { z, x, y } }),
+    async get ({ z, x, y }) {
+      const { charts, revision } = await currentCatalog()
+      return cache.fetch(`${revision}/${z}/${x}/${y}`, { context: { tile: { z, x, y }, charts, revision } })
+    },
     close: async () => pool?.destroy()
   }
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { CHART_CREDITS, CHART_NOTICE } from '../../lib/chart/style.js'
+import { describeView } from '../../lib/chart/sources.js'
 import { useStyles, useTheme } from '../styles/index.js'
 import { Text } from '../ui/index.js'
 import { ChartButton } from './ChartButton.jsx'
@@ -8,7 +8,7 @@ import { useChart, useChartColors } from './chartContext.js'
 import { ScaleBar } from './ScaleBar.jsx'
 
 /** What lies over every chart: buttons down the right edge, and scale, legends and credits along the bottom. */
-export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFooterHeight }) {
+export function ChartControls ({ buttons, legends, footer, margins, sources, onZoom, onFooterHeight }) {
   const { view } = useChart()
   const { ink, paper } = useChartColors()
   const { sizeClass } = useTheme()
@@ -32,7 +32,7 @@ export function ChartControls ({ buttons, legends, footer, margins, onZoom, onFo
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
         <View style={[styles.credits, { paddingBottom: margins.bottom }, !!view && { backgroundColor: `${paper}F2` }]}>
-          {!!view && <Text {...credit}>{CHART_NOTICE} · {CHART_CREDITS}</Text>}
+          {!!view && <Text {...credit}>{describeView(sources, view)}</Text>}
         </View>
       </View>
     </View>

@@ -2,14 +2,14 @@ import { useEffect, useMemo, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { chartStyle } from '../../lib/chart/style.js'
 import { selectServerUrl } from '../store/session/index.js'
-import { useStyles, useTheme } from '../styles/index.js'
+import { useStyles } from '../styles/index.js'
 import { createCameraGate } from './cameraGate.js'
 import { ChartContext, useChartColors } from './chartContext.js'
 import { ChartControls } from './ChartControls.jsx'
 import { ZOOM_RANGE } from './surface/limits.js'
 import { MapSurface } from './surface/MapSurface'
+import { useChartStyle } from './useChartStyle.js'
 import { useView } from './useView.js'
 
 const NO_MARGINS = { right: 0, bottom: 0, left: 0 }
@@ -24,11 +24,10 @@ const ZOOM_STEP_MS = 200
  * - `serverUrl` is where the tiles come from, if not from the account's server.
  */
 export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_MARGINS, style, onGesture, onPress, children, ...presses }) {
-  const { scheme } = useTheme()
   const colors = useChartColors()
   const styles = useStyles(stylesFor)
   const tileServerUrl = useSelector(state => serverUrl ?? selectServerUrl(state))
-  const mapStyle = useMemo(() => chartStyle(tileServerUrl, scheme), [tileServerUrl, scheme])
+  const { mapStyle, revision, sources } = useChartStyle(tileServerUrl)
   const surface = useRef(null)
   const [gate] = useState(() => createCameraGate(stop => surface.current?.moveTo(stop)))
   const [pressHandlers] = useState(() => new Set())
@@ -74,6 +73,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
             key={tileServerUrl}
             ref={surface}
             mapStyle={mapStyle}
+            revision={revision}
             inset={inset}
             onCamera={reportView}
             onGesture={handleGesture}
@@ -84,7 +84,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
             {children}
           </MapSurface>
         )}
-        <ChartControls {...{ buttons, legends, footer, margins }} onZoom={zoomBy} onFooterHeight={setFooterHeight} />
+        <ChartControls {...{ buttons, legends, footer, margins, sources }} onZoom={zoomBy} onFooterHeight={setFooterHeight} />
       </View>
     </ChartContext>
   )

@@ -1,4 +1,6 @@
+import { ais } from './ais.jsx'
 import { boats } from './boats.jsx'
+import { chartLayers } from './chartLayers.jsx'
 import { overview } from './overview.jsx'
 import { tracks } from './tracks.jsx'
 
@@ -8,14 +10,17 @@ import { tracks } from './tracks.jsx'
  * - `Layers`, a child of ChartView;
  * - `Buttons`, down the chart's right edge, in the order of this list;
  * - `Banners`, above the chart, and also where there is no map;
+ * - `Toggles`, in the Layers sheet: a Section, usually of LayerToggle rows;
  * - `Legend`, beside the scale.
  *
  * Each gets `camera`, as useCameraMode gives it, and selects its own data.
  */
 const EXTENSIONS = [
+  chartLayers,
   boats,
   overview,
-  tracks
+  tracks,
+  ais
 ]
 
 export const extensionsWith = part => EXTENSIONS.filter(extension => extension[part])

@@ -1,9 +1,11 @@
 import { combineReducers } from '@reduxjs/toolkit'
 
+import { aisSlice } from './ais/slice.js'
 import { copiesSlice } from './apis/offlineCopies.js'
 import { serverApi } from './apis/serverApi.js'
 import { gatewaySlice } from './gateway/slice.js'
 import { launchSlice } from './launch/index.js'
+import { layersSlice } from './layers/index.js'
 import { liveSlice } from './live/slice.js'
 import { positionSlice } from './position/slice.js'
 import { queueSlice } from './queue/slice.js'
@@ -28,6 +30,8 @@ export function createReducer ({ persist }) {
     queue: persist('queue', queueSlice.reducer, { fields: ['trips'], belongsToLeader: true }),
     live: persist('live', liveSlice.reducer, { fields: ['account', 'offsetMs', 'hasAlerts', 'savedStatuses'] }),
     gateway: persist('gateway', gatewaySlice.reducer, { fields: ['addresses'] }),
+    ais: persist('ais', aisSlice.reducer, { fields: ['isAlarmOn'] }),
+    layers: persist('layers', layersSlice.reducer, { fields: ['choices', 'imports'] }),
     tracks: tracksSlice.reducer,
     copies: copiesSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer

@@ -3,11 +3,18 @@ import 'maplibre-gl/dist/maplibre-gl.css'
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url'
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
 
+import { CHART_SOURCE } from '../../../lib/chart/style.js'
 import { WORLD_VIEW, ZOOM_RANGE } from './limits.js'
 import { MapContext } from './mapContext.web.js'
 import { retryFailedTiles, watchMap } from './mapEvents.web.js'
 
 setWorkerUrl(workerUrl)
+
+// The revision in a tile's address gets an import past the browser's cache.
+function atRevision (style, revision) {
+  const source = style.sources[CHART_SOURCE]
+  return revision ? { ...style, sources: { [CHART_SOURCE]: { ...source, tiles: [`${source.tiles[0]}?v=${revision}`] } } } : style
+}
 
 function createMap (container, style) {
   const map = new MapLibre({
@@ -32,11 +39,11 @@ function move (map, { center, inset, durationMs, ...rest }) {
   else map.jumpTo(camera)
 }
 
-export default function MapLibreSurface ({ ref, mapStyle, children, ...handlers }) {
+export default function MapLibreSurface ({ ref, mapStyle, revision, children, ...handlers }) {
   const container = useRef(null)
   const mapRef = useRef(null)
   const [loaded, setLoaded] = useState(null)
-  const [firstStyle] = useState(mapStyle)
+  const [firstStyle] = useState(() => atRevision(mapStyle, revision))
   const emit = useEffectEvent((name, value) => handlers[name]?.(value))
 
   useEffect(() => {
@@ -53,10 +60,17 @@ export default function MapLibreSurface ({ ref, mapStyle, children, ...handlers 
 
   // Setting a whole new style would drop the overlays.
   useEffect(() => {
-    for (const { id, paint = {} } of loaded ? mapStyle.layers : []) {
+    for (const { id, layout, paint = {} } of loaded ? mapStyle.layers : []) {
       for (const [name, value] of Object.entries(paint)) loaded.map.setPaintProperty(id, name, value)
+      if (layout?.visibility) loaded.map.setLayoutProperty(id, 'visibility', layout.visibility)
     }
   }, [loaded, mapStyle])
+
+  const [tileUrl] = atRevision(mapStyle, revision).sources[CHART_SOURCE].tiles
+  useEffect(() => {
+    const source = loaded?.map.getSource(CHART_SOURCE)
+    if (source && source.serialize().tiles[0] !== tileUrl) source.setTiles([tileUrl])
+  }, [loaded, tileUrl])
 
   useImperativeHandle(ref, () => ({ moveTo: stop => move(mapRef.current, stop) }), [])
 

@@ -14,6 +14,7 @@ import { setActiveBoat } from '../../store/settings/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Footer } from './components/Footer.jsx'
 import { FullScreen } from './components/FullScreen'
+import { LayersButton } from './components/LayersButton.jsx'
 import { StatusLine } from './components/StatusLine.jsx'
 import { TopBar } from './components/TopBar.jsx'
 import { Warnings } from './components/Warnings.jsx'
@@ -64,7 +65,7 @@ export default function MapScreen () {
       {overlays('Banners')}
       <Warnings isUrgentOnly={isFull} />
       <ChartView
-        buttons={<>{overlays('Buttons')}{fullScreenButton}</>}
+        buttons={<>{overlays('Buttons')}<LayersButton>{overlays('Toggles')}</LayersButton>{fullScreenButton}</>}
         legends={overlays('Legend')}
         footer={!isFull && <Footer onChooseBoat={showBoat} onRecord={() => camera.setMode('boat')} />}
         margins={insets}

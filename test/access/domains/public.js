@@ -13,6 +13,7 @@ export const rules = {
   'GET /health/reachable': open,
   'GET /server': open,
   'GET /chart/style.json': open,
+  'GET /chart/sources.json': open,
   'GET /chart/tiles/:z/:x/:y.pbf': { ...open, params: () => ({ z: 0, x: 0, y: 0 }) },
   'GET /chart/glyphs/:font/:range.pbf': { ...open, params: () => ({ font: CHART_FONT, range: '0-255' }) }
 }

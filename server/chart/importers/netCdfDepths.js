@@ -1,0 +1,43 @@
+import { isNetCdf, openNetCdf } from '../../imports/netCdf.js'
+import { Refusal } from '../../imports/refusal.js'
+import { writeChart } from '../store/write.js'
+import { addDepthGrid, MAX_GRID_BYTES } from './depthGrid.js'
+
+const VARIABLES = ['elevation', 'z', 'Band1', 'altitude', 'topo', 'depth']
+
+function axisOf (netCdf, name, pattern) {
+  const values = pattern.test(name) && netCdf.variable(name)?.read()
+  if (!(values?.length > 1)) throw new Refusal('Its grid does not have rows of latitude and columns of longitude.')
+  const step = (values.at(-1) - values[0]) / (values.length - 1)
+  if (!values.every((value, i) => Math.abs(value - values[0] - i * step) <= Math.abs(step) / 4)) {
+    throw new Refusal(`Its values of "${name}" are not evenly spaced.`)
+  }
+  return [values[0], step]
+}
+
+function readGrid (netCdf, fileName) {
+  const name = VARIABLES.find(name => netCdf.variable(name)?.shape.length === 2)
+  if (!name) throw new Refusal(`It is NetCDF, but has no grid of depths under any of the names ${VARIABLES.join(', ')}.`)
+  const { shape: [rows, cols], dimensions, attributes, read } = netCdf.variable(name)
+  const [lat, latStep] = axisOf(netCdf, dimensions[0], /^(y|lat)/i)
+  const [lon, lonStep] = axisOf(netCdf, dimensions[1], /^(x|lon)/i)
+  const { _FillValue: fill, missing_value: missing, scale_factor: factor = 1, add_offset: offset = 0, units } = attributes
+  if (units && !/^m(et(er|re)s?)?\b/i.test(units)) throw new Refusal(`Its heights are in "${units}", not in metres.`)
+  const sign = (attributes.positive ?? (name === 'depth' ? 'down' : 'up')) === 'down' ? 1 : -1
+  return {
+    grid: { lon, lat, lonStep, latStep, cols, rows },
+    readRows: read,
+    toDepthM: value => value === fill || value === missing ? NaN : sign * (value * factor + offset),
+    description: [fileName, ...Object.values(netCdf.attributes)].join(' ')
+  }
+}
+
+export const netCdfDepths = {
+  title: 'NetCDF depth grid',
+  maxBytes: MAX_GRID_BYTES,
+  recognises: isNetCdf,
+  async run (file, { dataDir, progress }) {
+    const source = readGrid(await openNetCdf(file), file.name)
+    return writeChart(dataDir, file.name, writer => addDepthGrid(writer, source, progress))
+  }
+}

@@ -1,0 +1,64 @@
+import Database from 'better-sqlite3'
+import { LRUCache } from 'lru-cache'
+
+import { BLOCK_SIZE, FORMAT_VERSION, unpackBlock, unpackParts } from './format.js'
+
+const CACHED_BLOCKS = 64
+const SHAPES = `
+  select layer, type, properties, parts from boxes cross join shapes using (id)
+  where east >= ? and north >= ? and west <= ? and south <= ? and min_zoom <= ? order by id
+`
+
+const open = path => new Database(path, { readonly: true, fileMustExist: true })
+const aboutIn = db => JSON.parse(db.prepare('select json from about').pluck().get())
+
+/** `{ about }`, or `{ fault }`. */
+export function readAbout (path) {
+  let db
+  try {
+    db = open(path)
+    const version = db.pragma('user_version', { simple: true })
+    return version > FORMAT_VERSION ? { fault: 'A newer version of the server stored it.' } : { about: aboutIn(db) }
+  } catch (error) {
+    return { fault: `It cannot be read (${error.message}). Import it again.` }
+  } finally {
+    db?.close()
+  }
+}
+
+/** An import, at full resolution. It blocks while it reads, so use it on a worker. README.md has the layers. */
+export function openChart (path) {
+  const db = open(path)
+  const about = aboutIn(db)
+  const getShapes = db.prepare(SHAPES)
+  const getBlock = db.prepare('select depths from blocks where level = ? and col = ? and row = ?').pluck()
+  const blocks = new LRUCache({
+    max: CACHED_BLOCKS,
+    memoMethod (_key, _stale, { context }) {
+      const bytes = getBlock.get(context)
+      return bytes ? unpackBlock(bytes) : []
+    }
+  })
+  let last = { at: [] }
+
+  return {
+    about,
+
+    /** The `{ layer, type, properties, parts }` that may touch `bounds`. With a `zoom`, only those that show at it. */
+    shapes: (bounds, zoom = Infinity) => getShapes.all(bounds, zoom)
+      .map(({ properties, parts, ...shape }) => ({ ...shape, properties: JSON.parse(properties), parts: unpackParts(parts) })),
+
+    /** The depth in a cell of the grid: negative on land, and NaN where unknown. Each `level` halves the grid. */
+    depthM (col, row, level = 0) {
+      if (col < 0 || row < 0) return NaN
+      const [blockCol, blockRow] = [Math.floor(col / BLOCK_SIZE), Math.floor(row / BLOCK_SIZE)]
+      if (last.at[0] !== level || last.at[1] !== blockCol || last.at[2] !== blockRow) {
+        const at = [level, blockCol, blockRow]
+        last = { at, depths: blocks.memo(at.join(), { context: at }) }
+      }
+      return last.depths[row % BLOCK_SIZE * BLOCK_SIZE + col % BLOCK_SIZE] ?? NaN
+    },
+
+    close: () => db.close()
+  }
+}

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto'
+import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+
+import Database from 'better-sqlite3'
+
+import { describeBounds } from '../../../lib/chart/sources.js'
+import { DAY_MS } from '../../../lib/time.js'
+import { chartsDirIn, FORMAT_VERSION, packBlock, packParts, SCHEMA, STEPS_PER_DEG, SUFFIX, unpackBlock } from './format.js'
+
+const DRAFT_SUFFIX = '.draft'
+// Marks crowd the chart from further out, and would make its tiles large.
+const FIRST_POINT_ZOOM = 9
+const MAX_ZOOM = 24
+
+// What an import left behind when it was killed.
+function removeOldDrafts (dir) {
+  for (const path of readdirSync(dir).filter(name => name.endsWith(DRAFT_SUFFIX)).map(name => join(dir, name))) {
+    if (statSync(path, { throwIfNoEntry: false })?.mtimeMs < Date.now() - DAY_MS) rmSync(path, { force: true })
+  }
+}
+
+function boxOf (parts) {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity]
+  for (const part of parts) {
+    for (let i = 0; i < part.length; i += 2) {
+      west = Math.min(west, part[i])
+      east = Math.max(east, part[i])
+      south = Math.min(south, part[i + 1])
+      north = Math.max(north, part[i + 1])
+    }
+  }
+  return [west, south, east, north].map(steps => steps / STEPS_PER_DEG)
+}
+
+// The zoom at which a shape is a pixel across, capped so that the least rock shows with the marks.
+const firstZoomOf = ([west, south, east, north]) =>
+  Math.min(FIRST_POINT_ZOOM, Math.log2(360 / 512 / Math.max(east - west, north - south)))
+
+function createWriter (db) {
+  const addShape = db.prepare('insert into shapes (layer, type, properties, parts) values (?, ?, ?, ?)')
+  const addBox = db.prepare('insert into boxes values (?, ?, ?, ?, ?, ?, ?)')
+  const addBlock = db.prepare('insert into blocks values (?, ?, ?, ?)')
+  const getBlock = db.prepare('select depths from blocks where level = ? and col = ? and row = ?').pluck()
+  const counts = {}
+  const bounds = [Infinity, Infinity, -Infinity, -Infinity]
+
+  function add (layer, type, parts, properties = {}) {
+    const box = boxOf(parts)
+    const { lastInsertRowid: id } = addShape.run(layer, type, JSON.stringify(properties), packParts(parts))
+    addBox.run(id, box[0], box[2], box[1], box[3], firstZoomOf(box), MAX_ZOOM)
+    box.forEach((deg, side) => { bounds[side] = (side < 2 ? Math.min : Math.max)(bounds[side], deg) })
+    counts[layer] = (counts[layer] ?? 0) + 1
+  }
+
+  return {
+    /** Shapes so far, by layer, and their bounds. */
+    counts,
+    bounds,
+    add,
+    addBlock: (level, col, row, depths) => addBlock.run(level, col, row, packBlock(depths)),
+    block (level, col, row) {
+      const bytes = getBlock.get(level, col, row)
+      return bytes && unpackBlock(bytes)
+    }
+  }
+}
+
+function flush (path) {
+  const fd = openSync(path, 'r+')
+  fsyncSync(fd)
+  closeSync(fd)
+}
+
+/**
+ * Stores what `fill(writer)` adds under `name`, in one step, in place of any import of that name. `fill` resolves
+ * to the import's `about` (see README.md). Resolves to the lines of a summary.
+ */
+export async function writeChart (dataDir, name, fill) {
+  const dir = chartsDirIn(dataDir)
+  mkdirSync(dir, { recursive: true, mode: 0o700 })
+  removeOldDrafts(dir)
+  const [draft, target] = [join(dir, randomUUID() + DRAFT_SUFFIX), join(dir, name + SUFFIX)]
+  const db = new Database(draft)
+  try {
+    db.exec(`pragma journal_mode = memory; pragma synchronous = off; pragma user_version = ${FORMAT_VERSION}; begin; ${SCHEMA}`)
+    const writer = createWriter(db)
+    const about = { bounds: writer.bounds, counts: writer.counts, ...await fill(writer), importedAt: new Date().toISOString() }
+    db.prepare('insert into about values (?)').run(JSON.stringify(about))
+    db.exec('commit').close()
+    flush(draft)
+    const isReplacement = existsSync(target)
+    renameSync(draft, target)
+    return [about.summary, describeBounds(about.bounds), ...isReplacement ? ['It replaces the earlier import of this name.'] : []]
+  } finally {
+    db.close()
+    rmSync(draft, { force: true })
+  }
+}

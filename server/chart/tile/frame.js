@@ -1,0 +1,75 @@
+// A tile's own plane. Features in it are as vt-pbf takes them, `{ type, geometry, tags }`, with points as [x, y].
+import { clipPolygon, clipPolyline } from 'lineclip'
+
+import { latToY, lonToX, yToLat } from '../../../lib/chart/view.js'
+import { STEPS_PER_DEG } from '../store/format.js'
+
+export const EXTENT = 4096
+// Wide enough to keep the shore's glow along a polygon's cut edge out of the tile.
+export const BUFFER = 128
+export const [POINT, LINE, POLYGON] = [1, 2, 3]
+const BOX = [-BUFFER, -BUFFER, EXTENT + BUFFER, EXTENT + BUFFER]
+// About half a pixel.
+const TOLERANCE = 5
+
+export const square = (from, to) => [[from, from], [to, from], [to, to], [from, to], [from, from]]
+
+export const areaOf = ring => ring.reduce((sum, [x, y], i) => sum + (ring.at(i - 1)[0] * y - x * ring.at(i - 1)[1]) / 2, 0)
+
+export const lonAt = ({ z, x }, across) => (x + across / EXTENT) / 2 ** z * 360 - 180
+export const latAt = ({ z, y }, down) => yToLat((y + down / EXTENT) / 2 ** z)
+
+/** With the buffer. */
+export const boundsOfTile = tile => [lonAt(tile, BOX[0]), latAt(tile, BOX[3]), lonAt(tile, BOX[2]), latAt(tile, BOX[1])]
+
+const round = points => points.map(([x, y]) => [Math.round(x), Math.round(y)])
+
+/** Rings in the tile's plane, the outline first, as a polygon's geometry: cut to the tile, and wound as tiles want. */
+export function toPolygon (rings) {
+  const geometry = []
+  for (const [i, whole] of rings.entries()) {
+    const ring = round(clipPolygon(whole, BOX))
+    const area = areaOf(ring)
+    if (area === 0 && i === 0) break
+    if (area === 0) continue
+    if (String(ring[0]) !== String(ring.at(-1))) ring.push(ring[0])
+    geometry.push((area > 0) === (i === 0) ? ring : ring.reverse())
+  }
+  return geometry
+}
+
+export const toLines = points => clipPolyline(points, BOX).map(round)
+
+/** Gives `toFeature(shape)`, for the store's shapes. A feature's geometry is empty if nothing of it is in the tile. */
+export function createProjection (tile, isFullDetail) {
+  const size = 2 ** tile.z * EXTENT
+  const [west, south, east, north] = boundsOfTile(tile).map(deg => deg * STEPS_PER_DEG)
+  const lonSlack = isFullDetail ? 0 : (east - west) / EXTENT * TOLERANCE
+  const latSlack = isFullDetail ? 0 : (north - south) / EXTENT * TOLERANCE
+  const sidesOf = (lon, lat) => (lon < west) | (lon > east) << 1 | (lat < south) << 2 | (lat > north) << 3
+  const toPoint = (lon, lat) => [lonToX(lon / STEPS_PER_DEG) * size - tile.x * EXTENT, latToY(lat / STEPS_PER_DEG) * size - tile.y * EXTENT]
+
+  // Projecting is the dear part, so what can't be seen goes first: detail under a pixel, and runs beyond one side.
+  function project (part) {
+    const points = [toPoint(part[0], part[1])]
+    for (let i = 2, kept = 0; i < part.length; i += 2) {
+      const [lon, lat] = [part[i], part[i + 1]]
+      if (i + 2 < part.length) {
+        if (sidesOf(part[kept], part[kept + 1]) & sidesOf(lon, lat) & sidesOf(part[i + 2], part[i + 3])) continue
+        // Land that was cut along a whole degree must still meet its other half.
+        const isOnCut = lon % STEPS_PER_DEG === 0 || lat % STEPS_PER_DEG === 0
+        if (!isOnCut && Math.abs(lon - part[kept]) < lonSlack && Math.abs(lat - part[kept + 1]) < latSlack) continue
+      }
+      points.push(toPoint(lon, lat))
+      kept = i
+    }
+    return points
+  }
+
+  return function toFeature ({ type, parts, properties: tags }) {
+    if (type === 'Polygon') return { type: POLYGON, geometry: toPolygon(parts.map(project)), tags }
+    if (type === 'LineString') return { type: LINE, geometry: toLines(project(parts[0])), tags }
+    // The maps draw a symbol from the tile that it stands in.
+    return { type: POINT, geometry: round(project(parts[0])).filter(point => point.every(at => at >= 0 && at < EXTENT)), tags }
+  }
+}

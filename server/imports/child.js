@@ -1,0 +1,56 @@
+// The process that imports one file. See importFile.js.
+import { accessSync, constants, statSync } from 'node:fs'
+import { basename } from 'node:path'
+
+import { formatNumber } from '../../lib/format.js'
+import { IMPORTERS } from './importers.js'
+import { readBytes } from './readBytes.js'
+import { Refusal } from './refusal.js'
+
+const HEAD_BYTES = 4096
+const PACKED = ['PK\x03\x04', '\x1f\x8b', 'BZh']
+
+function describeFile (path) {
+  const stats = statSync(path, { throwIfNoEntry: false })
+  if (!stats) throw new Refusal('There is no such file.')
+  if (!stats.isFile()) throw new Refusal('It is not a file. Name the files in a folder, not the folder.')
+  if (stats.size === 0) throw new Refusal('It is empty.')
+  accessSync(path, constants.R_OK)
+  const head = readBytes(path, 0, Math.min(stats.size, HEAD_BYTES)).toString('latin1')
+  return { path, name: basename(path), size: stats.size, head }
+}
+
+async function importerOf (file) {
+  for (const importer of IMPORTERS) if (await importer.recognises(file)) return importer
+  if (PACKED.some(magic => file.head.startsWith(magic))) throw new Refusal('It is an archive. Unpack it first.')
+  throw new Refusal(`It is none of these: ${IMPORTERS.map(({ title }) => title).join(', ')}.`)
+}
+
+let sentPercent = -1
+function progress (share) {
+  const percent = Math.floor(share * 100)
+  if (percent > sentPercent) process.send({ percent: sentPercent = percent })
+}
+
+async function run ({ path, ...options }) {
+  const file = describeFile(path)
+  const { title, maxBytes, run } = await importerOf(file)
+  if (file.size > maxBytes) throw new Refusal(`It is over ${formatNumber(maxBytes / 2 ** 20)} MB, the limit for this format (${title}).`)
+  progress(0)
+  return { title, lines: await run(file, { ...options, progress }) }
+}
+
+function finish (outcome) {
+  process.send(outcome, () => process.exit())
+}
+
+function fail (error) {
+  if (error instanceof Refusal) return finish({ cause: error.message })
+  const detail = String(error?.message ?? error).trim()
+  // The system's own errors, such as a full disk, are no fault of the file.
+  const isSystem = error?.syscall || String(error?.code).startsWith('SQLITE')
+  finish({ cause: isSystem ? `It could not be read or stored (${detail}).` : `It is damaged or cut short (${detail}).` })
+}
+
+process.on('disconnect', () => process.exit(1))
+run(JSON.parse(process.argv[2])).then(summary => finish({ summary }), fail)
