@@ -5,12 +5,14 @@ import { parseArgs } from 'node:util'
 import { buildApp } from '../../server/app.js'
 import { makeConfig } from '../../server/config.js'
 import { addPassage } from './passage.js'
+import { startShipFeed } from './ships.js'
 
 // Each takes `{app, skipper, call, signUp}` and resolves to a line to print.
 const PARTS = [addPassage]
 
 const { values } = parseArgs({ options: { port: { type: 'string', default: '8080' } } })
-const app = await buildApp({ ...makeConfig({ memory: true, port: Number(values.port), logLevel: 'warn' }, {}), isDemo: true })
+const options = { memory: true, port: Number(values.port), logLevel: 'warn', aisFeeds: [await startShipFeed()] }
+const app = await buildApp({ ...makeConfig(options, {}), isDemo: true })
 await app.listen({ host: app.config.host, port: app.config.port })
 const serverUrl = app.localUrl()
 

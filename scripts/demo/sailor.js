@@ -9,6 +9,7 @@ import { signIn } from '../../src/store/session/index.js'
 
 const ROUNDING_M = 60
 const TURN_DEG_PER_S = 6
+const WIND_FROM_DEG = 270
 
 /** A made-up boat's fixes, one a second, as it sails round and round `marks`. */
 function * sailRound (marks, t, cruisingKn) {
@@ -21,7 +22,8 @@ function * sailRound (marks, t, cruisingKn) {
     cogDeg = (cogDeg + Math.max(-TURN_DEG_PER_S, Math.min(TURN_DEG_PER_S, offDeg)) + 360) % 360
     const sogKn = cruisingKn * (1 + 0.25 * Math.sin(second / 310 + next) + 0.04 * Math.sin(second / 11))
     at = destination(at, cogDeg, sogKn / KN_PER_MPS)
-    yield { t, ...at, sogKn, cogDeg, accuracyM: 4 }
+    const wind = { twsKn: 13 + 2 * Math.sin(second / 45), twaDeg: (WIND_FROM_DEG - cogDeg + 540) % 360 - 180 }
+    yield { t, ...at, sogKn, cogDeg, accuracyM: 4, ...wind, depthM: 19 + 8 * Math.sin(second / 400) }
   }
 }
 

@@ -1,3 +1,4 @@
+import { startTraffic } from './ais/traffic.js'
 import { startAlerts } from './alerts/index.js'
 import { startBoatList } from './apis/boatList.js'
 import { startCacheUpkeep } from './apis/cacheUpkeep.js'
@@ -39,6 +40,7 @@ export const APP_SERVICES = [
   startPreferenceSync,
   startGatewayAddressSync,
   startAlerts,
+  startTraffic,
   startAccountFeed,
   startLinkFeed,
   startTrackLoader,

@@ -36,6 +36,15 @@ export function aisPosition ({ mmsi, lat, lon, sogKn, cogDeg }, address) {
   ], address)
 }
 
+/** An extended class B report, which has the name, type and length too. */
+export function aisShip ({ mmsi, name, shipType = 70, lengthM = 120, lat, lon, sogKn, cogDeg }) {
+  const letters = [...name.padEnd(20, '@')].map(letter => [letter.charCodeAt(0) % 64, 6])
+  return aisSentence([
+    [19, 6], [0, 2], [Number(mmsi), 30], [0, 8], [sogKn * 10, 10], [0, 1], [lon * 600_000, 28], [lat * 600_000, 27],
+    [cogDeg * 10, 12], [511, 9], [0, 10], ...letters, [shipType, 8], [lengthM - 2, 9], [2, 9], [2, 6], [2, 6], [0, 11]
+  ])
+}
+
 /** Reads a whole stream, given as one text or as its pieces. */
 export function readNmea (chunks, options) {
   const readings = []

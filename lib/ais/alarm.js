@@ -1,0 +1,64 @@
+import { MINUTE_MS, SECOND_MS } from '../time.js'
+
+export const LEVEL = { none: 0, caution: 1, danger: 2, imminent: 3 }
+
+const IMMINENT_MIN = 3
+const REPEAT_MS = { [LEVEL.caution]: 60 * SECOND_MS, [LEVEL.danger]: 20 * SECOND_MS, [LEVEL.imminent]: 0 }
+/** The traffic is judged about once a second, a little early or late. */
+const EARLY_MS = 500
+/** A CPA wavers with every wave. A level is over only once the target has stayed below it for this long. */
+const LEVEL_LASTS_MS = 2 * MINUTE_MS
+
+export const levelOf = ({ danger, tcpaMin }) => danger === 'danger' && tcpaMin < IMMINENT_MIN ? LEVEL.imminent : LEVEL[danger]
+
+/** Sorts the gravest and soonest first, and then the nearest. */
+export function byUrgency (a, b) {
+  const level = levelOf(a)
+  return levelOf(b) - level || (level > LEVEL.none ? a.tcpaMin - b.tcpaMin : a.rangeNm - b.rangeNm)
+}
+
+/** A level for each MMSI, which sinks once its target has long been below it. */
+function createMarks () {
+  const marks = new Map()
+  return {
+    of: mmsi => marks.get(mmsi)?.level ?? LEVEL.none,
+    raise (mmsi, level, nowMs) {
+      if (!(marks.get(mmsi)?.level >= level)) marks.set(mmsi, { level, heldAt: nowMs })
+    },
+    sink (levels, nowMs) {
+      for (const [mmsi, mark] of marks) {
+        const level = levels.get(mmsi) ?? LEVEL.none
+        if (level >= mark.level) mark.heldAt = nowMs
+        else if (Math.abs(nowMs - mark.heldAt) >= LEVEL_LASTS_MS) Object.assign(mark, { level, heldAt: nowMs })
+        if (mark.level === LEVEL.none) marks.delete(mmsi)
+      }
+    }
+  }
+}
+
+/** Decides when the collision alarm sounds. It has no timer: `judge` is called with each new look at the traffic. */
+export function createCollisionAlarm () {
+  const silenced = createMarks()
+  const announced = createMarks()
+  let soundedAt = -Infinity
+
+  return {
+    /** Leaves other targets, and higher levels of this one, to sound. */
+    silence: silenced.raise,
+
+    /** `threats` are the targets that are not silenced, gravest first. `isDue` says to sound now, for the first. */
+    judge (targets, nowMs) {
+      const all = targets.filter(({ danger }) => danger !== 'none')
+      const levels = new Map(all.map(target => [target.mmsi, levelOf(target)]))
+      silenced.sink(levels, nowMs)
+      announced.sink(levels, nowMs)
+
+      const threats = all.filter(({ mmsi }) => levels.get(mmsi) > silenced.of(mmsi)).sort(byUrgency)
+      const isNews = threats.some(({ mmsi }) => levels.get(mmsi) > announced.of(mmsi))
+      const isDue = threats.length > 0 && (isNews || Math.abs(nowMs - soundedAt) >= REPEAT_MS[levelOf(threats[0])] - EARLY_MS)
+      if (isDue) soundedAt = nowMs
+      for (const { mmsi } of threats) announced.raise(mmsi, levels.get(mmsi), nowMs)
+      return { threats, isDue }
+    }
+  }
+}

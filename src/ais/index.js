@@ -1,0 +1,8 @@
+export { AlarmRow } from './AlarmRow.jsx'
+export { CollisionBanner } from './CollisionBanner.jsx'
+export { DangerBar } from './DangerBar.jsx'
+export { LevelTag } from './LevelTag.jsx'
+export { SourceKey } from './SourceKey.jsx'
+export { SourceRow } from './SourceRow.jsx'
+export { TargetSheet } from './TargetSheet.jsx'
+export { useTraffic } from './useTraffic.js'

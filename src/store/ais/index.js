@@ -1,0 +1,3 @@
+export * from './selectors.js'
+export { pickTarget, silenceThreats, viewChanged, wantTraffic } from './slice.js'
+export { switchCollisionAlarm } from './actions.js'

@@ -1,0 +1,37 @@
+import { isFresh } from '../../../lib/instruments.js'
+import { presenceOf } from '../../../lib/presence.js'
+import { MINUTE_MS } from '../../../lib/time.js'
+import { selectBoatIdAboard } from '../fleet/index.js'
+import { selectGateway, selectGatewayBoat } from '../gateway/selectors.js'
+import { selectBoatStatus, selectServerOffsetMs } from '../live/selectors.js'
+import { selectFix } from '../position/selectors.js'
+
+const isRecent = (at, nowMs) => at != null && Math.abs(nowMs - at) < MINUTE_MS
+
+export const selectIsAboard = state => !!selectGatewayBoat(state) && selectBoatIdAboard(state) === selectGatewayBoat(state).id
+
+function fromDevice (state, nowMs) {
+  const fix = selectFix(state)
+  return isRecent(fix?.receivedAt, nowMs) ? { ...fix.point, t: fix.receivedAt } : null
+}
+
+function fromGateway (state, nowMs) {
+  const { fix } = selectGateway(state).latest
+  return isFresh(fix?.at, nowMs) && fix.sogKn !== null ? { ...fix, t: fix.at } : null
+}
+
+function fromServer (state, nowMs) {
+  const status = selectBoatStatus(state, selectGatewayBoat(state)?.id)
+  const { isCurrent, fixAgeMs } = presenceOf(status, nowMs + selectServerOffsetMs(state))
+  return isCurrent ? { ...status.position, t: nowMs - fixAgeMs, isFromServer: true } : null
+}
+
+/**
+ * Where the boat is and how it moves, with `t` on the device's clock, or null if nothing current says so.
+ * A device ashore never takes its own place for the boat's. A phone that hears the gateway is not ashore.
+ */
+export function selectOwnMotion (state, nowMs) {
+  const own = selectIsAboard(state) && fromDevice(state, nowMs)
+  const isInRange = isRecent(selectGateway(state).heardAt, nowMs)
+  return own || fromGateway(state, nowMs) || (isInRange && fromDevice(state, nowMs)) || fromServer(state, nowMs)
+}

@@ -1,0 +1,3 @@
+export { selectInstruments } from './instruments.js'
+export * from './selectors.js'
+export { setGateway } from './slice.js'
