@@ -36,9 +36,14 @@ export async function openSqlite (file) {
   const reader = file === IN_MEMORY ? null : await startThread(file, false)
   const takeTurn = createTurns()
 
+  // The thread works in order, so a message that stands alone needs its turn only to be sent.
   async function write (message) {
     const endTurn = await takeTurn()
-    return writer.call(message).finally(endTurn)
+    try {
+      return writer.call(message)
+    } finally {
+      endTurn()
+    }
   }
 
   const db = createKysely('sqlite', {

@@ -10,9 +10,11 @@ const { file, isWriter } = workerData
 
 const sqlite = new Database(file, { timeout: 10_000 })
 if (isWriter) {
-  sqlite.pragma('auto_vacuum = INCREMENTAL')
+  sqlite.pragma('auto_vacuum = FULL')
   sqlite.pragma('journal_mode = WAL')
   sqlite.pragma('synchronous = FULL')
+  // Otherwise each many-row statement writes its undo log to a temporary file.
+  sqlite.pragma('temp_store = MEMORY')
   sqlite.pragma('wal_autocheckpoint = 8000')
   sqlite.pragma(`journal_size_limit = ${64 * 2 ** 20}`)
 } else {
@@ -54,8 +56,14 @@ async function transact ({ task, input }) {
   }
 }
 
-answerCalls(parentPort, message => {
+function answer (message) {
   if (message.sql) return executeQuery(message)
   if (message.task) return transact(message)
   if (message.close) sqlite.close()
+}
+
+let previous = Promise.resolve()
+answerCalls(parentPort, message => {
+  const answerInTurn = () => answer(message)
+  return (previous = previous.then(answerInTurn, answerInTurn))
 })

@@ -1,5 +1,6 @@
 // What was last heard from each boat. Times are in ms.
 import { MINUTE_MS } from '../../lib/time.js'
+import { locked } from '../db/kysely.js'
 import { packPoint, unpack } from './packing.js'
 
 const IDS_PER_QUERY = 5000
@@ -19,6 +20,11 @@ export async function readContacts (db, boatIds) {
     for (const row of rows) contacts.set(row.boatId, toContact(row))
   }
   return contacts
+}
+
+/** Makes writes to one boat's trips take turns, also across processes. Resolves to false if the boat is gone. */
+export async function lockBoat (trx, boatId) {
+  return !!await locked(trx, trx.selectFrom('boatContacts').select('boatId').where('boatId', '=', boatId)).executeTakeFirst()
 }
 
 /** Applies an upload, whose newest point is `newest`, to `contact`. Returns whether that is the boat's position now. */

@@ -18,7 +18,7 @@ export function flatten (lists, pointCount) {
   return flat
 }
 
-/** Gives `count` points from index `first`, rounded as they are stored and in time order. */
+/** Gives `count` points from index `first`, rounded as they are stored, in time order and one per time. */
 export function unflatten (flat, first, count) {
   const points = []
   for (let at = first * WIDTH; points.length < count;) {
@@ -26,5 +26,5 @@ export function unflatten (flat, first, count) {
     for (const { name } of READINGS) fix[name] = flat[at++]
     points.push(toPoint(fix))
   }
-  return points.sort((a, b) => a.t - b.t)
+  return points.sort((a, b) => a.t - b.t).filter((point, i) => point.t !== points[i - 1]?.t)
 }

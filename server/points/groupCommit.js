@@ -1,58 +1,73 @@
 import { busy, gone } from '../http/errors.js'
 import { LIMITS } from '../limits.js'
 import { flatten } from './flat.js'
+import { createRepacking } from './repacking.js'
 
 const STORE_UPLOADS = new URL('./storeUploads.js', import.meta.url)
 
-// These keep one commit short, and its statements within the databases' limits on parameters.
+// The largest group. These keep one commit short, and its statements within the databases' limits on parameters.
 const GROUP_UPLOADS = 1000
 const GROUP_POINTS = 10_000
+const ENOUGH_UPLOADS = 250
 
 /**
- * Uploads that arrive while one commit waits for the disk share the next one. A lone upload waits for nothing.
+ * Uploads that arrive while one commit waits for the disk share the next one, and a lone upload waits for nothing.
+ * Under load a second group queues at the database, so that it has work while this thread answers the first.
  * `store(upload, points)` resolves, once the points are durable, to the trip's `endReason`.
  */
-export function createGroupCommit ({ transact, events }) {
+export function createGroupCommit ({ transact, events, log }) {
+  const repacking = createRepacking({ transact, log })
   const waiting = []
+  const underWay = new Set()
   let waitingPoints = 0
-  let draining = null
-
-  function takeGroup () {
-    let pointCount = 0
-    let size = 0
-    while (size < waiting.length && size < GROUP_UPLOADS && pointCount < GROUP_POINTS) pointCount += waiting[size++].points.length
-    waitingPoints -= pointCount
-    return { group: waiting.splice(0, size), pointCount }
-  }
 
   function settle ({ upload, resolve, reject }, result) {
     if (!result) return reject(gone('trip'))
+    if (result.mayHaveSplit) repacking.schedule(result.event)
     events.emit(upload.isLiveOnly ? 'position' : 'points', result.event)
     resolve(result.endReason)
   }
 
-  async function drain () {
-    await new Promise(resolve => setImmediate(resolve))
-    while (waiting.length > 0) {
-      const { group, pointCount } = takeGroup()
-      try {
-        const flat = flatten(group.map(entry => entry.points), pointCount)
-        const results = await transact(STORE_UPLOADS, { uploads: group.map(entry => entry.upload), flat })
-        group.forEach((entry, i) => settle(entry, results[i]))
-      } catch (error) {
-        for (const { reject } of group) reject(error)
-      }
+  async function commitGroup () {
+    let pointCount = 0
+    let size = 0
+    while (size < waiting.length && size < GROUP_UPLOADS && pointCount < GROUP_POINTS) pointCount += waiting[size++].points.length
+    const group = waiting.splice(0, size)
+    waitingPoints -= pointCount
+    try {
+      const flat = flatten(group.map(entry => entry.points), pointCount)
+      const results = await transact(STORE_UPLOADS, { uploads: group.map(entry => entry.upload), flat })
+      group.forEach((entry, i) => settle(entry, results[i]))
+    } catch (error) {
+      for (const { reject } of group) reject(error)
     }
-    draining = null
+  }
+
+  function isDue () {
+    if (underWay.size === 0) return waiting.length > 0
+    return underWay.size === 1 && (waiting.length >= ENOUGH_UPLOADS || waitingPoints >= GROUP_POINTS)
+  }
+
+  function commitWhatIsDue () {
+    while (isDue()) {
+      const commit = commitGroup().then(() => {
+        underWay.delete(commit)
+        commitWhatIsDue()
+      })
+      underWay.add(commit)
+    }
   }
 
   return {
     store: (upload, points) => new Promise((resolve, reject) => {
-      if (waitingPoints + waiting.length >= LIMITS.waitingPoints) throw busy()
+      if (waitingPoints >= LIMITS.waitingPoints || waiting.length >= LIMITS.waitingUploads) throw busy()
       waiting.push({ upload, points, resolve, reject })
       waitingPoints += points.length
-      draining ??= drain()
+      commitWhatIsDue()
     }),
-    finish: async () => draining
+    async finish () {
+      while (underWay.size > 0) await Promise.all(underWay)
+      await repacking.flush()
+    }
   }
 }

@@ -1,27 +1,26 @@
-// Adds points to a track, whose newest points are `track.points` and whose older ones are sealed in chunks.
-import { trackNm } from '../../lib/track/distance.js'
-import { CHUNK_BYTES, packChunks, unpack } from './packing.js'
+// Adds points to a row of `tracks`, and keeps its totals exact. A track holds one point per time: the first to arrive.
+import { legNm, trackNm } from '../../lib/track/distance.js'
+import { CHUNK_BYTES, extendChunk, packChunks, unpack } from './packing.js'
 
-const CHUNKS_AFTER = 3
+function count (track, added, addedNm) {
+  track.pointCount += added.length
+  track.distanceNm = Math.max(0, track.distanceNm + addedNm)
+  for (const { sogKn } of added) if (sogKn !== null) track.maxSogKn = Math.max(track.maxSogKn ?? 0, sogKn)
+}
 
-/** Merges `incoming` into the run `stored`, both in time order, and counts what is new in the track's totals. */
-function mergeRun (track, stored, incoming, added) {
-  const merged = []
-  let i = 0
-  for (const point of incoming) {
-    while (i < stored.length && stored[i].t <= point.t) merged.push(stored[i++])
-    if (merged.at(-1)?.t === point.t) continue
-    merged.push(point)
-    added.push(point)
-    if (point.sogKn !== null) track.maxSogKn = Math.max(track.maxSogKn ?? 0, point.sogKn)
-  }
-  while (i < stored.length) merged.push(stored[i++])
+const setTail = (track, { lastPointAt, points }) => Object.assign(track, { lastPointAt, tail: points })
+const toRows = ({ tripId }, chunks) => chunks.map(chunk => ({ tripId, ...chunk }))
 
-  // Only the legs from the first new point's predecessor on can have changed.
-  const first = Math.max(0, stored.findLastIndex(point => point.t < incoming[0].t))
-  track.distanceNm = Math.max(0, track.distanceNm + trackNm(merged.slice(first)) - trackNm(stored.slice(first)))
-  track.pointCount += merged.length - stored.length
-  return merged
+export async function insertChunks (trx, rows) {
+  if (rows.length > 0) await trx.insertInto('trackChunks').values(rows).execute()
+}
+
+/** Adds points that are all newer than the track. Returns the chunks that filled up, for `insertChunks`. */
+export function append (track, points) {
+  const { previous, chunks } = track.tail ? extendChunk(track.tail, points) : { chunks: packChunks(points) }
+  count(track, points, (previous ? legNm(previous, points[0]) : 0) + trackNm(points))
+  setTail(track, chunks.pop())
+  return toRows(track, chunks)
 }
 
 // A full chunk beside a nearly empty one would split again at the next late point.
@@ -32,47 +31,39 @@ function packEvenly (points) {
   return even.length > full.length ? full : even
 }
 
-/** The chunks around time `t`: the last one wholly before it, and the next few. */
-async function chunksAround (trx, tripId, t) {
-  const chunks = trx.selectFrom('trackChunks').select(['lastPointAt', 'points']).where('tripId', '=', tripId)
-  const before = await chunks.where('lastPointAt', '<', t).orderBy('lastPointAt', 'desc').limit(1).execute()
-  const after = await chunks.where('lastPointAt', '>=', t).orderBy('lastPointAt').limit(CHUNKS_AFTER).execute()
-  return { chunks: [...before, ...after], reachesTail: after.length < CHUNKS_AFTER }
+/** The chunk in which time `t` belongs, if that is not the tail, and the point before that chunk, if there is one. */
+async function readAround (trx, tripId, t) {
+  const query = trx.selectFrom('trackChunks').select(['lastPointAt', 'points']).where('tripId', '=', tripId).limit(1)
+  const before = await query.where('lastPointAt', '<', t).orderBy('lastPointAt', 'desc').executeTakeFirst()
+  const chunk = await query.where('lastPointAt', '>=', t).orderBy('lastPointAt').executeTakeFirst()
+  return { chunk, lead: before ? unpack(before.points).slice(-1) : [] }
 }
 
-/** Merges the first of `incoming`, and those near it, into the sealed chunks. Returns the rest. */
-async function mergeSealed (trx, track, incoming, added) {
+/** Adds points, in time order, wherever they belong in a track that has some. Resolves to those that were new. */
+export async function insertLate (trx, track, points) {
   const { tripId } = track
-  const { chunks, reachesTail } = await chunksAround(trx, tripId, incoming[0].t)
-  let stored = []
-  for (const chunk of chunks) unpack(chunk.points, stored)
-  if (reachesTail) stored = stored.concat(track.points)
-  const near = reachesTail ? incoming : incoming.filter(point => point.t <= stored.at(-1).t)
-
-  const merged = mergeRun(track, stored, near, added)
-  if (merged.length > stored.length) {
-    if (chunks.length > 0) {
-      const keys = chunks.map(chunk => chunk.lastPointAt)
-      await trx.deleteFrom('trackChunks').where('tripId', '=', tripId).where('lastPointAt', 'in', keys).execute()
-    }
-    const packed = reachesTail ? packChunks(merged) : packEvenly(merged)
-    if (reachesTail) track.points = unpack(packed.pop().points)
-    if (packed.length > 0) await trx.insertInto('trackChunks').values(packed.map(chunk => ({ tripId, ...chunk }))).execute()
-  }
-  return incoming.slice(near.length)
-}
-
-/** Whether `incoming`, in time order, can be added without touching a sealed chunk. */
-export const fitsTail = (track, incoming) => track.points.length === track.pointCount || incoming[0].t >= track.points[0].t
-
-/** Both return the points that were new. A track holds one point per time, and the first to arrive stays. */
-export function addToTail (track, incoming, added = []) {
-  track.points = mergeRun(track, track.points, incoming, added)
-  return added
-}
-
-export async function addAnywhere (trx, track, incoming) {
   const added = []
-  while (incoming.length > 0 && !fitsTail(track, incoming)) incoming = await mergeSealed(trx, track, incoming, added)
-  return incoming.length > 0 ? addToTail(track, incoming, added) : added
+  while (points.length > 0) {
+    const { chunk, lead } = await readAround(trx, tripId, points[0].t)
+    const near = chunk ? points.filter(point => point.t <= chunk.lastPointAt) : points
+    points = points.slice(near.length)
+    const stored = unpack(chunk?.points ?? track.tail)
+    const times = new Set(stored.map(point => point.t))
+    const fresh = near.filter(point => !times.has(point.t))
+    if (fresh.length === 0) continue
+
+    const merged = [...stored, ...fresh].sort((a, b) => a.t - b.t)
+    count(track, fresh, trackNm([...lead, ...merged]) - trackNm([...lead, ...stored]))
+    added.push(...fresh)
+    const chunks = packEvenly(merged)
+    const last = chunks.pop()
+    if (chunk) {
+      await trx.updateTable('trackChunks').set({ points: last.points })
+        .where('tripId', '=', tripId).where('lastPointAt', '=', chunk.lastPointAt).execute()
+    } else {
+      setTail(track, last)
+    }
+    await insertChunks(trx, toRows(track, chunks))
+  }
+  return added
 }

@@ -7,101 +7,138 @@ export const CHUNK_BYTES = 920
 const MOST_BYTES_PER_POINT = 8 * (4 + READINGS.length)
 
 const toUnsigned = n => n < 0 ? -2 * n - 1 : 2 * n
-const toSigned = n => n % 2 === 1 ? -(n + 1) / 2 : n / 2
+const toSigned = n => n === (n | 0) ? n >>> 1 ^ -(n & 1) : n % 2 === 1 ? -(n + 1) / 2 : n / 2
 
-const scratch = new Uint8Array(CHUNK_BYTES + MOST_BYTES_PER_POINT)
-let length = 0
+/** A place in a chunk, with the point before it, from which the next one is predicted. */
+class Cursor {
+  at = 0
+  count = 0
+  t = 0
+  lat = 0
+  lon = 0
+  stepT = 0
+  stepLat = 0
+  stepLon = 0
+  mask = 0
+  readings = new Int32Array(READINGS.length)
 
-// Times need more than 32 bits, so the large steps avoid bit operators.
-function put (n) {
-  for (; n > 0x7fffffff; n = Math.floor(n / 128)) scratch[length++] = n % 128 + 128
-  for (; n > 127; n >>>= 7) scratch[length++] = n & 127 | 128
-  scratch[length++] = n
-}
-
-/** Packs points from `start` on until `maxBytes` are used. Returns the bytes and the index of the first one left. */
-function packRun (points, start, maxBytes) {
-  const readings = READINGS.map(() => 0)
-  let t = 0; let lat = 0; let lon = 0
-  let stepT = 0; let stepLat = 0; let stepLon = 0
-  let mask = 0
-  let end = start
-  length = 0
-  put(VERSION)
-  for (; end < points.length; end++) {
-    const point = points[end]
-    const lengthBefore = length
-    const nextLat = Math.round(point.lat * POSITION_SCALE)
-    const nextLon = Math.round(point.lon * POSITION_SCALE)
-    let nextMask = 0
-    for (let i = 0; i < READINGS.length; i++) if (point[READINGS[i].name] != null) nextMask |= 1 << i
-
-    put(2 * toUnsigned(point.t - t - stepT) + (nextMask === mask ? 0 : 1))
-    if (nextMask !== mask) put(mask = nextMask)
-    put(toUnsigned(nextLat - lat - stepLat))
-    put(toUnsigned(nextLon - lon - stepLon))
-    for (let i = 0; i < READINGS.length; i++) {
-      if (!(mask & 1 << i)) continue
-      const value = Math.round(point[READINGS[i].name] * READINGS[i].scale)
-      put(toUnsigned(value - readings[i]))
-      readings[i] = value
-    }
-
-    if (end > start) {
-      if (length > maxBytes) return { bytes: scratch.slice(0, lengthBefore), end }
-      stepT = point.t - t; stepLat = nextLat - lat; stepLon = nextLon - lon
-    }
-    t = point.t; lat = nextLat; lon = nextLon
+  constructor (bytes) {
+    this.bytes = bytes
   }
-  return { bytes: scratch.slice(0, length), end }
-}
 
-/** Cuts points, in time order, into chunks `{ lastPointAt, points: bytes }` of at most `maxBytes`. */
-export function packChunks (points, maxBytes = CHUNK_BYTES) {
-  const chunks = []
-  for (let start = 0; start < points.length;) {
-    const { bytes, end } = packRun(points, start, maxBytes)
-    chunks.push({ lastPointAt: points[end - 1].t, points: bytes })
-    start = end
-  }
-  return chunks
-}
-
-export const packPoint = point => packRun([point], 0, CHUNK_BYTES).bytes
-
-/** Appends a chunk's points to `points`. */
-export function unpack (bytes, points = []) {
-  let at = 0
-  function take () {
-    let n = 0
-    for (let weight = 1; at < bytes.length; weight *= 128) {
-      const byte = bytes[at++]
+  take () {
+    let n = this.bytes[this.at++]
+    if (n < 128) return n
+    n &= 127
+    for (let weight = 128; this.at < this.bytes.length; weight *= 128) {
+      const byte = this.bytes[this.at++]
       n += (byte & 127) * weight
       if (byte < 128) return n
     }
     throw new Error('A stored chunk of points is cut short.')
   }
 
-  const version = take()
-  if (version !== VERSION) throw new Error(`A stored chunk of points has the unknown format ${version}.`)
-  const readings = READINGS.map(() => 0)
-  let t = 0; let lat = 0; let lon = 0
-  let stepT = 0; let stepLat = 0; let stepLon = 0
-  let mask = 0
-  for (let isFirst = true; at < bytes.length; isFirst = false) {
-    const head = take()
-    if (head % 2 === 1) mask = take()
-    if (mask >> READINGS.length) throw new Error('A stored chunk of points has a reading that this version does not know.')
-    t += stepT += toSigned(Math.floor(head / 2))
-    lat += stepLat += toSigned(take())
-    lon += stepLon += toSigned(take())
-    if (isFirst) stepT = stepLat = stepLon = 0
-
-    const point = { t, lat: lat / POSITION_SCALE, lon: lon / POSITION_SCALE, sogKn: null, cogDeg: null }
-    for (let i = 0; i < READINGS.length; i++) {
-      if (mask & 1 << i) point[READINGS[i].name] = (readings[i] += toSigned(take())) / READINGS[i].scale
-    }
-    points.push(point)
+  // Times need more than 32 bits, so the large steps avoid bit operators.
+  put (n) {
+    for (; n > 0x7fffffff; n = Math.floor(n / 128)) this.bytes[this.at++] = n % 128 + 128
+    for (; n > 127; n >>>= 7) this.bytes[this.at++] = n & 127 | 128
+    this.bytes[this.at++] = n
   }
+
+  advance (offT, offLat, offLon) {
+    this.t += this.stepT += offT
+    this.lat += this.stepLat += offLat
+    this.lon += this.stepLon += offLon
+    if (this.count++ === 0) this.stepT = this.stepLat = this.stepLon = 0
+  }
+
+  read () {
+    const head = this.take()
+    if (head & 1) this.mask = this.take()
+    if (this.mask >> READINGS.length) throw new Error('A stored chunk of points has a reading that this version does not know.')
+    this.advance(toSigned(Math.floor(head / 2)), toSigned(this.take()), toSigned(this.take()))
+    for (let i = 0, rest = this.mask; rest > 0; i++, rest >>= 1) if (rest & 1) this.readings[i] += toSigned(this.take())
+  }
+
+  write (point) {
+    const offT = point.t - this.t - this.stepT
+    const offLat = Math.round(point.lat * POSITION_SCALE) - this.lat - this.stepLat
+    const offLon = Math.round(point.lon * POSITION_SCALE) - this.lon - this.stepLon
+    let mask = 0
+    for (let i = 0; i < READINGS.length; i++) if (point[READINGS[i].name] != null) mask |= 1 << i
+
+    this.put(2 * toUnsigned(offT) + (mask === this.mask ? 0 : 1))
+    if (mask !== this.mask) this.put(this.mask = mask)
+    this.put(toUnsigned(offLat))
+    this.put(toUnsigned(offLon))
+    this.advance(offT, offLat, offLon)
+    for (let i = 0; i < READINGS.length; i++) {
+      if (!(mask & 1 << i)) continue
+      const value = Math.round(point[READINGS[i].name] * READINGS[i].scale)
+      this.put(toUnsigned(value - this.readings[i]))
+      this.readings[i] = value
+    }
+  }
+
+  point () {
+    const point = { t: this.t, lat: this.lat / POSITION_SCALE, lon: this.lon / POSITION_SCALE, sogKn: null, cogDeg: null }
+    for (let i = 0; i < READINGS.length; i++) {
+      if (this.mask & 1 << i) point[READINGS[i].name] = this.readings[i] / READINGS[i].scale
+    }
+    return point
+  }
+}
+
+function readAll (bytes, points) {
+  const cursor = new Cursor(bytes)
+  const version = cursor.take()
+  if (version !== VERSION) throw new Error(`A stored chunk of points has the unknown format ${version}.`)
+  while (cursor.at < bytes.length) {
+    cursor.read()
+    points?.push(cursor.point())
+  }
+  return cursor
+}
+
+/** Appends a chunk's points to `points`. */
+export function unpack (bytes, points = []) {
+  readAll(bytes, points)
   return points
+}
+
+const scratch = new Uint8Array(CHUNK_BYTES + MOST_BYTES_PER_POINT)
+
+function startChunk () {
+  const cursor = new Cursor(scratch)
+  cursor.put(VERSION)
+  return cursor
+}
+
+function writeAll (cursor, points, maxBytes) {
+  const chunks = []
+  const seal = (lastPointAt, length) => chunks.push({ lastPointAt, points: scratch.slice(0, length) })
+  for (const point of points) {
+    const { t, at, count } = cursor
+    cursor.write(point)
+    if (cursor.at <= maxBytes || count === 0) continue
+    seal(t, at)
+    cursor = startChunk()
+    cursor.write(point)
+  }
+  seal(cursor.t, cursor.at)
+  return chunks
+}
+
+/** Cuts one or more points, in time order, into chunks `{ lastPointAt, points: bytes }` of at most `maxBytes`. */
+export const packChunks = (points, maxBytes = CHUNK_BYTES) => writeAll(startChunk(), points, maxBytes)
+
+export const packPoint = point => packChunks([point])[0].points
+
+/** The chunks that a chunk and some later points make, and the point that was last in it. It unpacks no others. */
+export function extendChunk (bytes, points) {
+  const cursor = readAll(bytes)
+  const previous = cursor.point()
+  scratch.set(bytes)
+  cursor.bytes = scratch
+  return { previous, chunks: writeAll(cursor, points, CHUNK_BYTES) }
 }

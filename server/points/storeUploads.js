@@ -1,47 +1,43 @@
-// The transaction of one group commit. It takes the same few statements however many uploads it holds.
+// The transaction of one group commit. Unless points come late, it takes five statements however many uploads it holds.
 import { locked } from '../db/kysely.js'
 import { hear, toContact } from './contacts.js'
 import { unflatten } from './flat.js'
-import { addAnywhere, addToTail, fitsTail } from './merge.js'
-import { packChunks, packPoint, unpack } from './packing.js'
+import { append, insertChunks, insertLate } from './merge.js'
+import { packPoint } from './packing.js'
 
 const ANNOUNCED_POINTS = 20
 
+// Reading the contacts takes the lock of `lockBoat` on all the boats, so that comes first.
 async function load (trx, tripIds) {
   const boatIds = trx.selectFrom('trips').select('boatId').where('id', 'in', tripIds)
-  const contactRows = await locked(trx, trx.selectFrom('boatContacts').selectAll().where('boatId', 'in', boatIds).orderBy('boatId')).execute()
-  const trackRows = await trx.selectFrom('tracks').innerJoin('trips', 'trips.id', 'tracks.tripId')
+  const contactQuery = trx.selectFrom('boatContacts').selectAll().where('boatId', 'in', boatIds).orderBy('boatId')
+  const contacts = await locked(trx, contactQuery).execute()
+  const tracks = await trx.selectFrom('tracks').innerJoin('trips', 'trips.id', 'tracks.tripId')
     .selectAll('tracks').select(['boatId', 'endReason']).where('tripId', 'in', tripIds).execute()
   return {
-    contacts: new Map(contactRows.map(row => [row.boatId, toContact(row)])),
-    tracks: new Map(trackRows.map(row => [row.tripId, { ...row, points: row.tail ? unpack(row.tail) : [], isChanged: false }]))
+    contacts: new Map(contacts.map(row => [row.boatId, toContact(row)])),
+    tracks: new Map(tracks.map(row => [row.tripId, row]))
   }
 }
 
-function upsert (trx, table, key, rows) {
+async function upsert (trx, table, key, rows) {
+  if (rows.length === 0) return
   const columns = Object.keys(rows[0]).filter(column => column !== key)
   const newValues = row => Object.fromEntries(columns.map(column => [column, row.ref(`excluded.${column}`)]))
-  return trx.insertInto(table).values(rows).onConflict(row => row.column(key).doUpdateSet(newValues)).execute()
+  await trx.insertInto(table).values(rows).onConflict(row => row.column(key).doUpdateSet(newValues)).execute()
 }
 
-async function save (trx, tracks, contacts) {
-  const sealed = []
-  const trackRows = tracks.map(({ tripId, pointCount, distanceNm, maxSogKn, points }) => {
-    const chunks = packChunks(points)
-    const { lastPointAt, points: tail } = chunks.pop()
-    for (const chunk of chunks) sealed.push({ tripId, ...chunk })
-    return { tripId, pointCount, distanceNm, maxSogKn, lastPointAt, tail }
-  })
-  const contactRows = contacts.map(contact => ({ ...contact, position: contact.position && packPoint(contact.position) }))
-  if (sealed.length > 0) await trx.insertInto('trackChunks').values(sealed).execute()
-  if (trackRows.length > 0) await upsert(trx, 'tracks', 'tripId', trackRows)
-  if (contactRows.length > 0) await upsert(trx, 'boatContacts', 'boatId', contactRows)
-}
+const toTrackRow = ({ tripId, pointCount, distanceNm, maxSogKn, lastPointAt, tail }) =>
+  ({ tripId, pointCount, distanceNm, maxSogKn, lastPointAt, tail })
+const toContactRow = contact => ({ ...contact, position: contact.position && packPoint(contact.position) })
 
-/** Resolves to one `{ endReason, event }` per upload, or null where its trip is gone. events.js describes `event`. */
+/** Resolves to `{ endReason, mayHaveSplit, event }` for each upload, or null where its trip is gone. */
 export default async function storeUploads (trx, { uploads, flat }) {
   const { tracks, contacts } = await load(trx, [...new Set(uploads.map(upload => upload.tripId))])
+  const changedTracks = new Set()
+  const fullChunks = []
   const results = []
+
   let first = 0
   for (const upload of uploads) {
     const points = unflatten(flat, first, upload.count)
@@ -53,33 +49,39 @@ export default async function storeUploads (trx, { uploads, flat }) {
       continue
     }
 
-    const seenUntil = Math.max(contact.position?.t ?? -Infinity, track.points.at(-1)?.t ?? -Infinity)
-    let added = []
-    if (!upload.isLiveOnly && points.length > 0) {
-      added = fitsTail(track, points) ? addToTail(track, points) : await addAnywhere(trx, track, points)
-      track.isChanged ||= added.length > 0
+    const knownUntil = Math.max(contact.position?.t ?? -Infinity, track.lastPointAt ?? -Infinity)
+    let added = upload.isLiveOnly ? [] : points
+    const isInserted = track.tail !== null && added[0]?.t <= track.lastPointAt
+    if (isInserted) {
+      await insertChunks(trx, fullChunks.splice(0))
+      added = await insertLate(trx, track, points)
+    } else if (added.length > 0) {
+      fullChunks.push(...append(track, points))
     }
-    const moves = hear(contact, upload, upload.isLiveOnly ? points[0] : added.at(-1) ?? points.at(-1))
-    results.push({
-      endReason: track.endReason,
-      event: {
-        boatId: track.boatId,
-        tripId: track.tripId,
-        position: moves ? contact.position : null,
-        points: added.slice(-ANNOUNCED_POINTS),
-        addedCount: added.length,
-        addedFrom: added[0]?.t ?? null,
-        isLate: added[0]?.t < seenUntil,
-        distanceNm: track.distanceNm,
-        pointCount: track.pointCount,
-        maxSogKn: track.maxSogKn,
-        lastPointAt: track.points.at(-1)?.t ?? null,
-        contactAt: contact.contactAt,
-        batteryPercent: contact.batteryPercent,
-        stationarySince: contact.stationarySince
-      }
-    })
+    if (added.length > 0) changedTracks.add(track)
+
+    const moves = hear(contact, upload, points.at(-1))
+    const event = {
+      boatId: track.boatId,
+      tripId: track.tripId,
+      position: moves ? contact.position : null,
+      points: added.slice(-ANNOUNCED_POINTS),
+      addedCount: added.length,
+      addedFrom: added[0]?.t ?? null,
+      isLate: added[0]?.t < knownUntil,
+      distanceNm: track.distanceNm,
+      pointCount: track.pointCount,
+      maxSogKn: track.maxSogKn,
+      lastPointAt: track.lastPointAt,
+      contactAt: contact.contactAt,
+      batteryPercent: contact.batteryPercent,
+      stationarySince: contact.stationarySince
+    }
+    results.push({ endReason: track.endReason, mayHaveSplit: isInserted && added.length > 0, event })
   }
-  await save(trx, [...tracks.values()].filter(track => track.isChanged), [...contacts.values()])
+
+  await insertChunks(trx, fullChunks)
+  await upsert(trx, 'tracks', 'tripId', [...changedTracks].map(toTrackRow))
+  await upsert(trx, 'boatContacts', 'boatId', [...contacts.values()].map(toContactRow))
   return results
 }

@@ -1,14 +1,7 @@
 import { findDeleted, rememberDeleted } from '../db/deletedIds.js'
-import { locked } from '../db/kysely.js'
 import { gone, notFound } from '../http/errors.js'
-import { forgetPosition } from '../points/contacts.js'
+import { forgetPosition, lockBoat } from '../points/contacts.js'
 import { findTrip } from './queries.js'
-
-// Uploads take the same lock first, so all writes to one boat's trips take turns, across processes too.
-async function lockBoat (trx, boatId) {
-  const row = await locked(trx, trx.selectFrom('boatContacts').select('boatId').where('boatId', '=', boatId)).executeTakeFirst()
-  if (!row) throw gone('boat')
-}
 
 function closeEarlierTrips (trx, { boatId, startAt }) {
   return trx.updateTable('trips').set({ endAt: startAt, endReason: 'takeover' })
@@ -41,7 +34,7 @@ async function announce ({ db, events }, tripId, change) {
 /** Creates a trip, or applies to it what a repeat may change: the mode of an open trip, and its end. */
 export async function putTrip (app, trip) {
   const changes = await app.db.transaction().execute(async trx => {
-    await lockBoat(trx, trip.boatId)
+    if (!await lockBoat(trx, trip.boatId)) throw gone('boat')
     const stored = await trx.selectFrom('trips').selectAll()
       .where('id', '=', trip.id).where('boatId', '=', trip.boatId).executeTakeFirst()
     return stored ? update(trx, stored, trip) : create(trx, trip, app.clock.now())
