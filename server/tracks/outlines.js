@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache'
 
 import { digestBytes } from './digest.js'
+import { mapInTurns } from './mapInTurns.js'
 import { pieceCuts } from './sections.js'
 
 const SCAN = new URL('./tasks/scan.js', import.meta.url)
 const CACHE_BYTES = 256 * 2 ** 20
 const POINT_BYTES = 150
-const PIECES_AT_ONCE = 4
 
 const sum = (list, valueOf) => list.reduce((total, item) => total + valueOf(item), 0)
 const countPoints = sections => sum(sections, ({ digest }) => digest.pointCount)
@@ -21,15 +21,10 @@ export function createOutlines (workers) {
   const outlines = new LRUCache({ maxSize: CACHE_BYTES, sizeCalculation: outlineBytes })
   const updates = new Map()
 
-  // In pieces, a few at a time: a long trip uses every worker, yet other jobs get their turn in between.
   async function scan (trip, from, pointCount) {
     const lastPointAt = Date.parse(trip.lastPointAt)
     const cuts = [from, ...pieceCuts(from ?? Date.parse(trip.startAt), lastPointAt, pointCount)]
-    const waiting = cuts.entries()
-    const pieces = []
-    await Promise.all(Array.from({ length: PIECES_AT_ONCE }, async () => {
-      for (const [i, from] of waiting) pieces[i] = await workers.run(SCAN, { tripId: trip.id, from, until: cuts[i + 1], lastPointAt })
-    }))
+    const pieces = await mapInTurns(cuts, (cut, i) => workers.run(SCAN, { tripId: trip.id, from: cut, until: cuts[i + 1], lastPointAt }))
     return { sections: pieces.flatMap(piece => piece.sections), start: pieces[0].start, end: pieces.at(-1).end }
   }
 

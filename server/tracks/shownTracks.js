@@ -4,6 +4,7 @@ import { hiddenCircles } from '../../lib/privacy.js'
 import { circleBounds, gapDeg, joinBounds } from './bounds.js'
 import { digestBytes } from './digest.js'
 import { chooseLevels } from './levels.js'
+import { mapInTurns } from './mapInTurns.js'
 import { createOutlines } from './outlines.js'
 
 const REDIGEST = new URL('./tasks/redigest.js', import.meta.url)
@@ -67,14 +68,13 @@ export function createShownTracks (workers) {
   // As the end of an open trip moves on, only the sections near it are read again.
   async function hideSections (tripId, sections, circles) {
     const areas = circles.map(circleBounds)
-    const shown = []
-    for (const { span, digest: whole } of sections) {
+    const shown = await mapInTurns(sections, async ({ span, digest: whole }) => {
       const near = circles.filter((_, i) => gapDeg(whole.reach, areas[i]) === 0)
       const redigest = async () => (await workers.run(REDIGEST, { tripId, spans: [span], circles }))[0]
       const digest = near.length === 0 ? whole : await hiddenDigests([tripId, span, whole.pointCount, near], redigest)
-      if (digest.pointCount > 0) shown.push({ span, digest })
-    }
-    return shown
+      return { span, digest }
+    })
+    return shown.filter(({ digest }) => digest.pointCount > 0)
   }
 
   async function draw (tripId, sections, circles, { from, to, bbox, maxVertices }) {
