@@ -3,19 +3,20 @@ import { deferScreen } from './deferScreen.jsx'
 // `access`: 'account' (the default) needs a sign-in, 'guest' is shown only without one, 'anyone' works either way.
 // `parent` is the screen that lies beneath when this one is opened by its address. Map lies beneath them all,
 // and `waitsForFocus` keeps it from loading a chart that nobody sees.
+// A screen with an `icon` is in the Map's menu, in this order.
 // Of the screens that are allowed, the first is home.
 export const SCREENS = [
   { name: 'Map', path: 'app', title: 'Map', waitsForFocus: true, load: () => import('../screens/MapScreen/MapScreen.jsx') },
   { name: 'SignIn', path: 'app/sign-in', title: 'Sign in', access: 'guest', load: () => import('../screens/SignInScreen/SignInScreen.jsx') },
-  { name: 'Boats', path: 'app/boats', title: 'Boats & sharing', load: () => import('../screens/BoatsScreen/BoatsScreen.jsx') },
-  { name: 'Boat', path: 'app/boats/:boatId', title: 'Boat', parent: 'Boats', load: () => import('../screens/BoatScreen/BoatScreen.jsx') },
-  { name: 'Trips', path: 'app/trips', title: 'Trips', load: () => import('../screens/TripsScreen/TripsScreen.jsx') },
+  { name: 'Trips', path: 'app/trips', title: 'Trips', icon: 'notebook-outline', load: () => import('../screens/TripsScreen/TripsScreen.jsx') },
   { name: 'Trip', path: 'app/trips/:tripId', title: 'Trip', parent: 'Trips', load: () => import('../screens/TripScreen/TripScreen.jsx') },
-  { name: 'Instruments', path: 'app/instruments', title: 'Instruments', load: () => import('../screens/InstrumentsScreen/InstrumentsScreen.jsx') },
-  { name: 'Traffic', path: 'app/traffic', title: 'AIS traffic', load: () => import('../screens/TrafficScreen/TrafficScreen.jsx') },
+  { name: 'Instruments', path: 'app/instruments', title: 'Instruments', icon: 'gauge', load: () => import('../screens/InstrumentsScreen/InstrumentsScreen.jsx') },
+  { name: 'Traffic', path: 'app/traffic', title: 'AIS traffic', icon: 'ferry', load: () => import('../screens/TrafficScreen/TrafficScreen.jsx') },
+  { name: 'Boats', path: 'app/boats', title: 'Boats & sharing', icon: 'account-group-outline', load: () => import('../screens/BoatsScreen/BoatsScreen.jsx') },
+  { name: 'Boat', path: 'app/boats/:boatId', title: 'Boat', parent: 'Boats', load: () => import('../screens/BoatScreen/BoatScreen.jsx') },
   { name: 'Uploads', path: 'app/uploads', title: 'Uploads', load: () => import('../screens/UploadsScreen/UploadsScreen.jsx') },
   { name: 'Guide', path: 'app/guide', title: 'Recording guide', load: () => import('../screens/GuideScreen/GuideScreen.jsx') },
-  { name: 'Settings', path: 'app/settings', title: 'Settings', load: () => import('../screens/SettingsScreen/SettingsScreen.jsx') },
+  { name: 'Settings', path: 'app/settings', title: 'Settings', icon: 'cog-outline', load: () => import('../screens/SettingsScreen/SettingsScreen.jsx') },
   { name: 'About', path: 'app/about', title: 'About', parent: 'Settings', load: () => import('../screens/AboutScreen/AboutScreen.jsx') },
   { name: 'Link', path: 's/:token', title: 'Shared trip', access: 'anyone', load: () => import('../screens/LinkScreen/LinkScreen.jsx') },
   { name: 'Invite', path: 'i/:token', title: 'Invitation', access: 'anyone', load: () => import('../screens/InviteScreen/InviteScreen.jsx') },

@@ -83,6 +83,7 @@ test('night turns the chart dark and keeps the boat, and full screen leaves only
   await signIn(page, skipper)
   await expect(hull(page)).toBeVisible()
 
+  await button(page, 'Menu').click()
   await button(page, 'Settings').click()
   await button(page, /^Theme/).click()
   await page.getByRole('radio', { name: /^Dark/ }).click()
@@ -91,11 +92,11 @@ test('night turns the chart dark and keeps the boat, and full screen leaves only
   await expect.poll(() => offCentrePx(page)).toBeLessThan(2)
 
   await button(page, 'Full screen').click()
-  await expect(button(page, 'Settings')).toBeHidden()
+  await expect(button(page, 'Menu')).toBeHidden()
   await expect(page.getByRole('group', { name: 'SOG 8.0 kn' })).toBeVisible()
   await expect.poll(() => page.evaluate(() => !!document.fullscreenElement)).toBe(true)
   await page.evaluate(() => document.exitFullscreen())
-  await expect(button(page, 'Settings')).toBeVisible()
+  await expect(button(page, 'Menu')).toBeVisible()
 })
 
 test('a viewer sees all their boats on one chart, with how each is doing, and cannot record', async ({ page, server, skipper, boat, watchdog }) => {

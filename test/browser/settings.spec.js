@@ -52,6 +52,7 @@ test('the guide says what a browser cannot do, and ticks off a permission', asyn
 
   await context.grantPermissions(['geolocation'])
   await button(page, 'Back').click()
+  await button(page, 'Menu').click()
   await button(page, 'Settings').click()
   await button(page, /^Recording guide/).click()
   await expect(step).toContainText('Done')

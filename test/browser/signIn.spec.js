@@ -41,6 +41,7 @@ test('after a wrong password the right one leads to the address that was asked f
   await button(page, 'Back').click()
   await expect(page).toHaveURL('/app/')
 
+  await button(page, 'Menu').click()
   await button(page, 'Settings').click()
   await expect(page).toHaveURL('/app/settings')
   await page.goBack()
@@ -53,6 +54,7 @@ test('the next account in the same browser reaches nothing of the last one', asy
   await signIn(page, skipper, '/app/trips')
   await expect(button(page, /14 Jun 2025/)).toBeVisible()
   await button(page, 'Back').click()
+  await button(page, 'Menu').click()
   await button(page, 'Settings').click()
   await button(page, 'Sign out').click()
   await button(page.getByRole('dialog'), 'Sign out').click()

@@ -1,36 +1,22 @@
-import { useNavigation } from '@react-navigation/native'
 import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useStyles, useTheme } from '../../../styles/index.js'
-import { Button, IconButton, Neatline } from '../../../ui/index.js'
+import { useStyles } from '../../../styles/index.js'
+import { Neatline } from '../../../ui/index.js'
 import { BoatSwitcher } from './BoatSwitcher.jsx'
 import { Figures } from './Figures.jsx'
+import { MainMenu } from './MainMenu.jsx'
 
-const DESTINATIONS = [
-  { screen: 'Trips', label: 'Trips', icon: 'notebook-outline' },
-  { screen: 'Boats', label: 'Boats & sharing', icon: 'account-group-outline' },
-  { screen: 'Settings', label: 'Settings', icon: 'cog-outline' }
-]
 const ONE_ROW_DP = 720
 const WORDS_DP = 1100
 
 /** The bezel: the boat, its figures, and the ways to the other screens. In full screen, only the figures. */
 export function TopBar ({ isFull, onChooseBoat }) {
-  const navigation = useNavigation()
-  const { colors } = useTheme()
   const styles = useStyles(stylesFor)
   const { top, left, right } = useSafeAreaInsets()
   const { width, fontScale } = useWindowDimensions()
   const isOneRow = width / fontScale >= ONE_ROW_DP
   const hasWords = width / fontScale >= WORDS_DP
-
-  const ways = DESTINATIONS.map(({ screen, ...way }) => {
-    const onPress = () => navigation.navigate(screen)
-    return hasWords
-      ? <Button key={screen} kind='text' textColor={colors.onBezel} onPress={onPress} {...way} />
-      : <IconButton key={screen} color={colors.onBezel} onPress={onPress} {...way} />
-  })
 
   return (
     <View style={[styles.bezel, { paddingTop: top }]}>
@@ -39,7 +25,7 @@ export function TopBar ({ isFull, onChooseBoat }) {
           <View style={styles.row}>
             <View style={styles.boat}><BoatSwitcher onChoose={onChooseBoat} /></View>
             {isOneRow && <Figures style={styles.inRow} />}
-            <View style={[styles.ways, hasWords && styles.waysInWords]}>{ways}</View>
+            <View style={[styles.ways, hasWords && styles.waysInWords]}><MainMenu hasWords={hasWords} /></View>
           </View>
         )}
         {(isFull || !isOneRow) && <Figures style={[styles.ownRow, isFull && styles.alone]} />}
@@ -54,7 +40,7 @@ const stylesFor = ({ colors, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space(0.5) },
   boat: { flex: 1, alignItems: 'flex-start' },
   ways: { flexDirection: 'row', justifyContent: 'flex-end' },
-  waysInWords: { flexGrow: 1, flexBasis: 0, minWidth: 400 },
+  waysInWords: { flexGrow: 1, flexBasis: 0 },
   inRow: { width: 380, paddingVertical: space(0.75) },
   ownRow: { width: '100%', maxWidth: 560, alignSelf: 'center', paddingBottom: space(0.5) },
   alone: { paddingTop: space(0.75) }
