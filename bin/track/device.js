@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { hostname } from 'node:os'
 
 import { tabs } from '../../src/device/tabs.js'
+import { createSound } from './sound.js'
 
 const neverChanges = () => () => {}
 const notNeeded = async () => {}
@@ -33,6 +34,7 @@ export function createNodeDevice ({ storage, location, nmea, now, say }) {
       cancel: notNeeded,
       onAction: neverChanges
     },
+    sound: createSound(),
     readiness: { check: async () => ({ location: 'always' }), request: notNeeded },
     battery: { read: async () => null }
   }

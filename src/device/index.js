@@ -12,6 +12,7 @@ import { createLocalPush } from './push.js'
 import { readiness } from './readiness'
 import { screen } from './screen.js'
 import { openSocket } from './socket.js'
+import { sound } from './sound'
 import { storage } from './storage.js'
 import { tabs } from './tabs'
 
@@ -28,6 +29,7 @@ export const device = {
   nmea,
   service,
   notifications,
+  sound,
   readiness,
   battery,
   tabs,

@@ -9,7 +9,7 @@ import { screen } from './screen.js'
 
 const IS_ANDROID = Platform.OS === 'android'
 const CHANNELS = [
-  { id: 'recording', name: 'Recording in progress', importance: AndroidImportance.LOW, badge: false },
+  { id: 'recording', name: 'Recording or keeping watch', importance: AndroidImportance.LOW, badge: false },
   { id: 'warnings', name: 'Warnings', importance: AndroidImportance.HIGH, sound: 'default' },
   { id: 'notices', name: 'Notices', importance: AndroidImportance.LOW }
 ]
@@ -98,8 +98,8 @@ const runService = () => new Promise(resolve => isServiceOn ? pendingRunners.pus
 // Android answers these two cases by crashing the app from inside the service, where no promise can reject.
 async function assertServiceMayStart () {
   const { location } = await permissions.checkLocation()
-  if (location === 'denied' || location === 'unasked') throw new Error('Recording needs the location permission')
-  if (location !== 'always' && !screen.isVisible()) throw new Error('Recording can only start while the app is open')
+  if (location === 'denied' || location === 'unasked') throw new Error('The service needs the location permission')
+  if (location !== 'always' && !screen.isVisible()) throw new Error('The service can only start while the app is open')
 }
 
 async function showService (notice) {

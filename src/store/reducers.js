@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit'
 import { aisSlice } from './ais/slice.js'
 import { copiesSlice } from './apis/offlineCopies.js'
 import { serverApi } from './apis/serverApi.js'
+import { dutySlice } from './duty/slice.js'
 import { gatewaySlice } from './gateway/slice.js'
 import { launchSlice } from './launch/index.js'
 import { layersSlice } from './layers/index.js'
@@ -13,6 +14,7 @@ import { readinessSlice } from './readiness/slice.js'
 import { recordingSlice } from './recording/slice.js'
 import { sessionSlice } from './session/slice.js'
 import { settingsSlice } from './settings/slice.js'
+import { soundSlice } from './sound/index.js'
 import { timeSlice } from './time/index.js'
 import { tracksSlice } from './tracks/slice.js'
 
@@ -21,6 +23,8 @@ export function createReducer ({ persist }) {
     launch: launchSlice.reducer,
     time: timeSlice.reducer,
     readiness: readinessSlice.reducer,
+    duty: dutySlice.reducer,
+    sound: soundSlice.reducer,
     session: persist('session', sessionSlice.reducer, { fields: ['serverUrl', 'user', 'tokens', 'revision'] }),
     settings: persist('settings', settingsSlice.reducer, {
       fields: ['preferences', 'isUnsent', 'activeBoatId', 'deviceId']

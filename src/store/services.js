@@ -2,6 +2,8 @@ import { startTraffic } from './ais/traffic.js'
 import { startAlerts } from './alerts/index.js'
 import { startBoatList } from './apis/boatList.js'
 import { startCacheUpkeep } from './apis/cacheUpkeep.js'
+import { startAlarmWarnings } from './duty/alarmWarnings.js'
+import { startBackgroundService } from './duty/backgroundService.js'
 import { startGatewayAddressSync } from './gateway/addressSync.js'
 import { startGatewayFeed } from './gateway/feed.js'
 import { startHints } from './launch/hints.js'
@@ -11,11 +13,12 @@ import { startLocationWatch } from './position/locationWatch.js'
 import { startLeadership } from './queue/leadership.js'
 import { startUploader } from './queue/uploader.js'
 import { startReadinessChecks } from './readiness/checks.js'
-import { startBackgroundService } from './recording/backgroundService.js'
+import { startRecordingDuty } from './recording/duty.js'
 import { startNotices } from './recording/notices.js'
 import { startOwnLine } from './recording/ownLine.js'
 import { startRecorder } from './recording/recorder.js'
 import { startPreferenceSync } from './settings/preferenceSync.js'
+import { startPlayer } from './sound/player.js'
 import { startClock } from './time/index.js'
 import { startTrackLoader } from './tracks/loader.js'
 
@@ -27,7 +30,10 @@ export const RECORDER_SERVICES = [
   startRecorder,
   startUploader,
   startNotices,
+  startRecordingDuty,
   startBackgroundService,
+  startAlarmWarnings,
+  startPlayer,
   startLocationWatch,
   startGatewayFeed,
   startLeadership

@@ -13,7 +13,13 @@ module.exports = platform => ({
   resolver: preset.resolver,
   testEnvironment: preset.testEnvironment,
   sandboxInjectedGlobals: ['Math'],
-  moduleNameMapper: { '^expo$|/App\\.jsx$': '<rootDir>/test/phone/fake/noScreens.js' },
-  transform: { '\\.(js|jsx|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  moduleNameMapper: {
+    '^expo$|/App\\.jsx$': '<rootDir>/test/phone/fake/noScreens.js',
+    '^expo-audio$': '<rootDir>/test/phone/fake/expoAudio.js'
+  },
+  transform: {
+    '\\.(js|jsx|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.wav$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
+  },
   transformIgnorePatterns: ['node_modules/(?!(@?react-native|@notifee|immer|@reduxjs))']
 })

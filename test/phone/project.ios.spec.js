@@ -7,8 +7,8 @@ import { readBuild, readProjectFile, ROOT } from './fake/build.js'
 const { info, ...build } = readBuild()
 
 describe('the iOS project', () => {
-  test('runs in the background for location only', () => {
-    expect(info.UIBackgroundModes).toEqual(['location'])
+  test('runs in the background for location and alarms', () => {
+    expect(info.UIBackgroundModes).toEqual(['audio', 'location'])
   })
 
   test('explains each thing that it asks for, and asks for no microphone', () => {

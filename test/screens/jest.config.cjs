@@ -14,13 +14,14 @@ module.exports = {
   resolver: preset.resolver,
   testEnvironment: preset.testEnvironment,
   setupFiles: [...preset.setupFiles, '@rnmapbox/maps/setup-jest', '<rootDir>/test/screens/support/views.js'],
+  moduleNameMapper: { '^expo-audio$': '<rootDir>/test/phone/fake/expoAudio.js' },
   transform: {
     '\\.(js|jsx|ts|tsx)$': ['babel-jest', {
       caller: { name: 'metro', bundler: 'metro', platform },
       // Screens are loaded by import(), which Jest's CommonJS runtime lacks.
       plugins: ['@babel/plugin-transform-dynamic-import']
     }],
-    '\\.(png|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
+    '\\.(png|ttf|wav)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
   },
   transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@rnmapbox|@shopify|@notifee|expo|immer|react-redux|react-error-boundary|@reduxjs))']
 }

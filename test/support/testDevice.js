@@ -51,7 +51,7 @@ export async function createTestApp ({
 } = {}) {
   const [fixes, network, screen, presses] = Array.from({ length: 4 }, createSignal)
   const base = createNodeDevice({ storage, now: () => clock.now, location: { watch: fixes.watch } })
-  const app = { storage, clock, boat, calls: [], notices: [], intercept: isOffline ? refuse : (call, send) => send(call) }
+  const app = { storage, clock, boat, calls: [], notices: [], sounds: [], intercept: isOffline ? refuse : (call, send) => send(call) }
 
   app.device = {
     ...base,
@@ -63,6 +63,15 @@ export async function createTestApp ({
     network: { watch: (url, onChange) => network.watch(onChange) },
     screen: { isVisible: () => isVisible, watch: screen.watch },
     notifications: { ...base.notifications, show: async notice => { app.notices.push(notice) }, onAction: presses.watch },
+    // A sound lasts until the test ends it, with `app.endSound()`.
+    sound: {
+      prepare: async () => true,
+      play: name => new Promise(resolve => {
+        app.sounds.push(name)
+        app.endSound = () => resolve(true)
+      }),
+      stop: () => app.endSound()
+    },
     push: { emit: async message => { app.notices.push(message) } },
     ...overrides
   }

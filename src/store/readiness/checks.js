@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../lib/time.js'
+import { selectIsOnDuty } from '../duty/selectors.js'
 import { selectIsVisible } from '../launch/index.js'
-import { selectIsOnDuty } from '../recording/selectors.js'
 import { atMostEvery, ticked } from '../time/index.js'
 import { checkReadiness } from './actions.js'
 

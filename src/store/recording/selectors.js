@@ -12,9 +12,6 @@ export const selectRecordingTrip = createSelector(
   (plan, trips) => trips.find(trip => trip.id === plan?.tripId) ?? null
 )
 
-/** Whether the app must keep running, and keep its location watch, with the screen off. */
-export const selectIsOnDuty = state => selectPlan(state) !== null || state.recording.isWindingUp
-
 export const selectStationarySince = state => state.recording.stationarySince
 
 /** `{reason, at, plan}` after a trip ended by itself, until the skipper has seen to it. */

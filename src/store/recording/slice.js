@@ -10,7 +10,6 @@ const initialState = {
   lastEnd: null,
   isWindingUp: false,
   stationarySince: null,
-  isServiceRefused: false,
   line: { tripId: null, settled: [] }
 }
 
@@ -22,11 +21,10 @@ export const recordingSlice = createSlice({
     endNoted (state, { payload }) { state.lastEnd = payload },
     windingUp (state, { payload }) { state.isWindingUp = payload },
     restChanged (state, { payload }) { state.stationarySince = payload },
-    serviceAnswered (state, { payload: isRunning }) { state.isServiceRefused = !isRunning },
     lineChanged (state, { payload }) { state.line = payload },
     closedByServer () {}
   },
   extraReducers: builder => builder.addCase(queueHandedOver, () => initialState)
 })
 
-export const { planChanged, endNoted, windingUp, restChanged, serviceAnswered, lineChanged, closedByServer } = recordingSlice.actions
+export const { planChanged, endNoted, windingUp, restChanged, lineChanged, closedByServer } = recordingSlice.actions

@@ -1,15 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { formatCount } from '../../../lib/format.js'
+import { selectHindrances, toWarning as warning } from '../duty/hindrances.js'
 import { selectIsStorageFull } from '../launch/index.js'
-import { selectIsLocationDenied, selectSilenceMs } from '../position/selectors.js'
+import { selectSilenceMs } from '../position/selectors.js'
 import { selectRefusedCount } from '../queue/selectors.js'
-import { selectBattery, selectReadiness, selectReadinessSteps } from '../readiness/selectors.js'
 import { selectIsSessionExpired } from '../session/selectors.js'
 import { selectLastEnd, selectPlan } from './selectors.js'
 import { NO_GPS_AFTER_MS } from './status.js'
-
-const LOW_BATTERY_PERCENTS = [5, 15]
 
 const STEP_WARNINGS = {
   locationOn: ['Location is switched off', 'Nothing is recorded until you switch it on.'],
@@ -20,7 +18,6 @@ const STEP_WARNINGS = {
   powerSaver: ['Battery saver is on', 'It can switch GPS off with the screen.'],
   notifications: ['Notifications are off', 'You will not hear it if recording stops.']
 }
-const STEPS_THAT_STOP_FIXES = ['locationOn', 'location', 'precise']
 
 function endWarning ({ reason, plan }) {
   if (reason === 'takeover') return ['Another device took over', 'This one has stopped recording.']
@@ -29,14 +26,9 @@ function endWarning ({ reason, plan }) {
   return ['Trip ended after 30 minutes stationary', next]
 }
 
-const warning = (id, [title, message], rest) => ({ id, title, message, ...rest })
-
-function * underWay (steps, isBrowser, isDenied, isServiceRefused, isSilent, batteryPercent, isExpired) {
-  // A browser that was asked for one visit only keeps reporting the permission as not given.
-  const undone = steps.filter(({ step, isDone }) => step === 'location' && isBrowser ? isDenied : !isDone && STEP_WARNINGS[step])
-  const cause = undone.find(({ step }) => STEPS_THAT_STOP_FIXES.includes(step))
-  if (cause) {
-    yield warning(cause.step, STEP_WARNINGS[cause.step], { remedy: 'guide', isAudible: true })
+function * underWay ({ blindStep, weakSteps, isBrowser, batteryPercent, isServiceRefused }, isSilent, isExpired) {
+  if (blindStep) {
+    yield warning(blindStep, STEP_WARNINGS[blindStep], { remedy: 'guide', isAudible: true })
   } else if (isSilent) {
     yield warning('noGps', ['No GPS', 'Nothing is being recorded. Give the device a view of the sky.'], { isAudible: true })
   }
@@ -48,31 +40,15 @@ function * underWay (steps, isBrowser, isDenied, isServiceRefused, isSilent, bat
   }
   if (isBrowser) {
     yield warning('always', ['Recording works only while this page is open', 'Keep it in front, with the screen on.'])
-    return
   }
-  if (isServiceRefused && !cause) {
+  if (isServiceRefused) {
     yield warning('service', ['Recording cannot run in the background', 'Open the app to start it again.'], { remedy: 'guide', isAudible: true })
   }
-  for (const { step } of undone) {
-    if (!STEPS_THAT_STOP_FIXES.includes(step)) yield warning(step, STEP_WARNINGS[step], { remedy: 'guide' })
-  }
-}
-
-function selectLowBatteryStep (state) {
-  const battery = selectBattery(state)
-  return battery && !battery.isCharging && LOW_BATTERY_PERCENTS.find(percent => battery.percent <= percent)
+  for (const step of weakSteps) if (STEP_WARNINGS[step]) yield warning(step, STEP_WARNINGS[step], { remedy: 'guide' })
 }
 
 const selectWarningsUnderWay = createSelector(
-  [
-    selectReadinessSteps,
-    state => selectReadiness(state)?.canRunInBackground === false,
-    selectIsLocationDenied,
-    state => state.recording.isServiceRefused,
-    state => selectSilenceMs(state) >= 2 * NO_GPS_AFTER_MS,
-    selectLowBatteryStep,
-    selectIsSessionExpired
-  ],
+  [selectHindrances, state => selectSilenceMs(state) >= 2 * NO_GPS_AFTER_MS, selectIsSessionExpired],
   (...inputs) => [...underWay(...inputs)]
 )
 

@@ -12,6 +12,9 @@ export const FILES = {
   iosLocation: `${GEOLOCATION}/ios/RNCGeolocation.mm`,
   androidLocation: `${GEOLOCATION}/android/src/main/java/com/reactnativecommunity/geolocation/BaseLocationManager.java`,
   tcpSocket: 'node_modules/react-native-tcp-socket/android/src/main/java/com/asterinet/react/tcpsocket/TcpSocketModule.java',
+  androidAudio: 'node_modules/expo-audio/android/src/main/java/expo/modules/audio/AudioPlayer.kt',
+  iosSpeech: 'node_modules/react-native-tts/ios/TextToSpeech/TextToSpeech.m',
+  package: 'package.json',
   service: 'node_modules/@notifee/react-native/android/src/main/java/io/invertase/notifee/NotifeeEventSubscriber.java'
 }
 
@@ -63,6 +66,11 @@ export function readBuild (edits = {}) {
     bindsProcessToWifi: code('tcpSocket').includes('bindProcessToNetwork('),
     endsUnknownSockets: code('tcpSocket').includes('TcpSocket socket = socketMap.remove(cId)'),
     hasBackgroundMode: Boolean(info.UIBackgroundModes?.includes('location')),
+    hasBackgroundAudio: Boolean(info.UIBackgroundModes?.includes('audio')),
+    // Expo links its prebuilt copy, without our patch, unless it is told otherwise.
+    playsAsAlarm: code('androidAudio').includes('C.USAGE_ALARM') && /"buildFromSource": \[\s*"expo-audio"/.test(read('package')),
+    seesSpeechEngines: manifest.some(({ name }) => name === 'android.intent.action.TTS_SERVICE'),
+    stopsSpeech: !code('iosSpeech').includes('stop:(BOOL *)'),
     enablesBackground,
     pausesWhenStill: !code('iosLocation').includes('pausesLocationUpdatesAutomatically = NO')
   }

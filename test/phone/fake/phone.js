@@ -5,6 +5,7 @@ import { Clock } from './clock.js'
 import { Gateway } from './gateway.js'
 import { Gps } from './gps.js'
 import { Radio } from './radio.js'
+import { Speaker } from './speaker.js'
 import { Tray } from './tray.js'
 
 export const PLATFORM = global.PHONE_PLATFORM
@@ -49,6 +50,7 @@ export class Phone {
     this.gps = new Gps(this.clock)
     this.gateway = new Gateway(this.clock)
     this.radio = new Radio(this.clock)
+    this.speaker = new Speaker(this)
     this.tray = new Tray(this)
   }
 

@@ -27,6 +27,10 @@
       <category android:name="android.intent.category.BROWSABLE"/>
       <data android:scheme="https"/>
     </intent>
+    <!-- Without this, Android 11 hides the speech engines that say "Anchor alarm". -->
+    <intent>
+      <action android:name="android.intent.action.TTS_SERVICE"/>
+    </intent>
   </queries>
 
   <!-- No backup: a restored copy would hold tokens and would resume another phone's trip. -->

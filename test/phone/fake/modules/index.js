@@ -1,3 +1,5 @@
+import { documentPicker } from './documentPicker.js'
+import { audio } from './audio.js'
 import { files } from './files.js'
 import { geolocation } from './geolocation.js'
 import { networking } from './networking.js'
@@ -11,4 +13,4 @@ import { tcpSocket } from './tcpSocket.js'
  * Each is `(phone, app) => ({ NativeModuleName: members })`, called once per process. A library with native code
  * gets a file here. What has to outlive the process belongs on the phone.
  */
-export const NATIVE_MODULES = [files, geolocation, networking, notifee, permissions, storage, system, tcpSocket]
+export const NATIVE_MODULES = [audio, documentPicker, files, geolocation, networking, notifee, permissions, storage, system, tcpSocket]

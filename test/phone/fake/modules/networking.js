@@ -2,7 +2,7 @@ import WebSocket from 'ws'
 
 function httpModule (phone, app) {
   function send (id, { method, url, headers, data, timeout }) {
-    const body = data.string ?? (data.base64 && Buffer.from(data.base64, 'base64'))
+    const body = data.string ?? (data.uri && phone.disk.files.get(data.uri.replace('file://', ''))) ?? (data.base64 && Buffer.from(data.base64, 'base64'))
     phone.radio.send({ method, url, headers, body, timeoutMs: timeout }, reply => {
       if (!reply.error) {
         app.emit('didReceiveNetworkResponse', [id, reply.status, reply.headers, url])

@@ -1,17 +1,14 @@
 import { formatDistance, formatDuration } from '../../../lib/format.js'
-import { MINUTE_MS, SECOND_MS } from '../../../lib/time.js'
+import { MINUTE_MS } from '../../../lib/time.js'
 import { MODES } from '../../../lib/track/point.js'
-import { selectIsVisible } from '../launch/index.js'
+import { holdDuty } from '../duty/hold.js'
 import { selectFix } from '../position/selectors.js'
 import { selectIsLeading } from '../queue/selectors.js'
 import { selectUnits } from '../settings/slice.js'
-import { atMostEvery, selectNow, ticked } from '../time/index.js'
+import { selectNow } from '../time/index.js'
 import { stopRecording } from './actions.js'
-import { selectIsOnDuty, selectPlan, selectRecordingTrip } from './selectors.js'
-import { serviceAnswered } from './slice.js'
+import { selectPlan, selectRecordingTrip } from './selectors.js'
 import { selectRecordingStatus } from './status.js'
-
-const UPDATE_MS = 10 * SECOND_MS
 
 const ASK = { id: 'ask-to-stop', title: 'Stop' }
 const CONFIRM = { id: 'stop-recording', title: 'Stop and end the trip' }
@@ -29,36 +26,23 @@ function describe (state) {
   return { title: `Recording in ${MODES[plan.mode].label} mode`, body: `${figures} · ${text}`, actions: [ASK] }
 }
 
-/** Keeps the app running with the screen off, and its standing notification current. */
-export function startBackgroundService ({ device, dispatch, getState, listen, watch, until }) {
-  let shown = null
+function selectPhase (state) {
+  const plan = selectPlan(state)
+  return plan ? `${plan.mode} ${plan.tripId}` : state.recording.isWindingUp
+}
+
+/** Keeps the app running while it records and until the last points are sent, with Stop on the notification. */
+export function startRecordingDuty (context) {
+  const { device, dispatch, until } = context
   let askedAt = null
-  let lastCall = Promise.resolve()
-
-  async function apply () {
-    const state = getState()
-    const isAsking = selectPlan(state) && askedAt !== null && Math.abs(device.now() - askedAt) < MINUTE_MS
-    const notice = selectIsOnDuty(state) ? isAsking ? QUESTION : describe(state) : null
-    const text = notice && notice.title + notice.body
-    if (text === shown) return
-    const isDone = await (notice ? device.service.show(notice) : device.service.stop()).then(() => true, () => false)
-    if (isDone) shown = text
-    // An update that fails leaves the service running.
-    const isRunning = !notice || shown !== null
-    if (isRunning === state.recording.isServiceRefused) dispatch(serviceAnswered(isRunning))
-  }
-
-  // In turn, so that a slow start is never overtaken by the stop that follows it.
-  const update = () => (lastCall = lastCall.then(apply))
-
-  watch(state => `${selectIsOnDuty(state)} ${selectPlan(state)?.mode} ${selectPlan(state)?.tripId} ${selectIsVisible(state)}`, update)
-  listen(ticked, atMostEvery(UPDATE_MS, device, update))
+  const isAsking = state => selectPlan(state) && askedAt !== null && Math.abs(device.now() - askedAt) < MINUTE_MS
+  const update = holdDuty(context, { name: 'recording', selectPhase, describe: state => isAsking(state) ? QUESTION : describe(state) })
 
   return device.notifications.onAction(async actionId => {
     if (![ASK.id, CONFIRM.id, KEEP.id].includes(actionId)) return
     await until(selectIsLeading)
     askedAt = actionId === ASK.id ? device.now() : null
     if (actionId === CONFIRM.id) await dispatch(stopRecording())
-    await update()
+    update()
   })
 }

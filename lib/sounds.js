@@ -1,0 +1,13 @@
+/**
+ * Each sound is a `tone`, and some go on with `words`, of which `recording` is a copy for devices that cannot speak.
+ * Tones and recordings are the files of that name in assets/sounds/.
+ */
+export const SOUNDS = {
+  anchor: { tone: 'siren', words: 'Anchor alarm', recording: 'anchor_alarm' },
+  gpsLost: { tone: 'siren', words: 'GPS lost', recording: 'gps_lost' },
+  collision: { tone: 'horn' },
+  notice: { tone: 'chime' }
+}
+
+/** The files that make up a sound without a speech engine. */
+export const clipsOf = name => [SOUNDS[name].tone, SOUNDS[name].recording].filter(Boolean)

@@ -1,0 +1,40 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectIsMute } from '../sound/index.js'
+import { selectHindrances, toWarning } from './hindrances.js'
+import { announceWarnings } from './notices.js'
+import { selectHasAlarmDuty } from './selectors.js'
+
+const NONE = []
+
+const STEP_WARNINGS = {
+  locationOn: ['Location is switched off', 'No watch is kept until you switch it on.'],
+  location: ['Location is not allowed', 'No watch is kept until you allow it.'],
+  precise: ['Location is only approximate', 'Allow precise location, or no watch is kept.'],
+  always: ['Location is not allowed “always”', 'The watch may end when you leave the app.'],
+  battery: ['The phone may stop the watch', 'Set battery use to unrestricted.'],
+  powerSaver: ['Battery saver is on', 'It can switch GPS off with the screen.'],
+  notifications: ['Notifications are off', 'Alarms still sound, but nothing tells you if the phone closes the app.'],
+  exactAlarms: ['Alarms and reminders are not allowed', 'If the phone closes the app, you will be told late.']
+}
+
+function * describe ({ blindStep, weakSteps, isBrowser, batteryPercent, isServiceRefused }, isMute) {
+  if (blindStep) yield toWarning(blindStep, STEP_WARNINGS[blindStep], { remedy: 'guide', isAudible: true })
+  if (isMute) yield toWarning('mute', ['No sound', isBrowser ? 'Tap the page to let it sound alarms.' : 'The last alarm could not be played.'])
+  if (batteryPercent) {
+    yield toWarning(`battery${batteryPercent}`, [`Battery at ${batteryPercent} % or less`, 'Charge it, or the watch will stop.'], { isAudible: true })
+  }
+  if (isBrowser) yield toWarning('always', ['Alarms work only while this page is open', 'Keep it in front, with the screen on.'])
+  if (isServiceRefused) {
+    yield toWarning('service', ['The watch cannot run in the background', 'Open the app to start it again.'], { remedy: 'guide', isAudible: true })
+  }
+  for (const step of weakSteps) yield toWarning(step, STEP_WARNINGS[step], { remedy: 'guide' })
+}
+
+/** All that could keep an alarm silent on this device, gravest first, in the shape of the recording's warnings. */
+export const selectAlarmRisks = createSelector([selectHindrances, selectIsMute], (...inputs) => [...describe(...inputs)])
+
+/** The same, but only while an alarm is set. */
+export const selectAlarmWarnings = state => selectHasAlarmDuty(state) ? selectAlarmRisks(state) : NONE
+
+export const startAlarmWarnings = context => announceWarnings(context, selectAlarmWarnings)

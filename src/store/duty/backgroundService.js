@@ -1,0 +1,39 @@
+import { SECOND_MS } from '../../../lib/time.js'
+import { selectIsVisible } from '../launch/index.js'
+import { atMostEvery, ticked } from '../time/index.js'
+import { selectDuties, selectIsServiceRefused } from './selectors.js'
+import { serviceAnswered } from './slice.js'
+
+const RETRY_MS = 10 * SECOND_MS
+
+function describe (state) {
+  const duties = Object.entries(selectDuties(state)).sort(([a], [b]) => a.localeCompare(b)).map(([, duty]) => duty)
+  if (duties.length === 0) return null
+  const joined = field => duties.map(duty => duty[field]).filter(Boolean).join(' · ')
+  return { title: joined('title'), body: joined('body'), actions: duties.flatMap(({ actions = [] }) => actions) }
+}
+
+/** Runs the one service that all duties share, and keeps its standing notification current. */
+export function startBackgroundService ({ device, dispatch, getState, listen, watch }) {
+  let shown = null
+  let lastCall = Promise.resolve()
+
+  async function apply () {
+    const notice = describe(getState())
+    const text = notice && notice.title + notice.body
+    if (text !== shown) {
+      const isDone = await (notice ? device.service.show(notice) : device.service.stop()).then(() => true, () => false)
+      if (isDone) shown = text
+    }
+    // An update that fails leaves the service running.
+    const isRunning = !notice || shown !== null
+    if (isRunning === selectIsServiceRefused(getState())) dispatch(serviceAnswered(isRunning))
+  }
+
+  // In turn, so that a slow start is never overtaken by the stop that follows it.
+  const update = () => (lastCall = lastCall.then(apply))
+
+  watch(selectDuties, update)
+  watch(selectIsVisible, update)
+  listen(ticked, atMostEvery(RETRY_MS, device, update))
+}

@@ -1,0 +1,2 @@
+export { selectAlarmRisks, selectAlarmWarnings } from './alarmWarnings.js'
+export { selectIsOnDuty } from './selectors.js'

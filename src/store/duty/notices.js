@@ -1,0 +1,40 @@
+import { selectIsLeading } from '../queue/selectors.js'
+import { atMostEvery, ticked } from '../time/index.js'
+
+/** With notifications denied these calls fail, and the banners are what is left. */
+export const quietly = promise => promise.catch(() => {})
+
+/**
+ * While `selectIsOn`, keeps `notice` scheduled at most `afterMs` ahead. The system shows it unless the running app
+ * keeps putting it off, so it outlives a kill or a reboot.
+ */
+export function announceStop ({ device, getState, listen, watch }, { selectIsOn, notice, afterMs }) {
+  const { notifications } = device
+  const postpone = () => quietly(notifications.schedule({ ...notice, at: device.now() + afterMs }))
+  const keepPostponing = atMostEvery(afterMs / 5, device, postpone)
+
+  listen(ticked, () => selectIsOn(getState()) && keepPostponing())
+  watch(state => selectIsLeading(state) && `${!!selectIsOn(state)}`, async isLoaded => {
+    if (!isLoaded) return
+    await quietly(notifications.cancel(notice.id))
+    if (selectIsOn(getState())) await postpone()
+  })
+}
+
+/**
+ * Sounds a notification for each warning `{id, title, message, isAudible}` as it appears, and takes it away when it
+ * goes. `adapt(warning)` adds to the notification, or gives null for none.
+ */
+export function announceWarnings ({ device: { notifications }, watch }, selectWarnings, adapt = () => ({})) {
+  let sounding = []
+  watch(selectWarnings, warnings => {
+    const audible = warnings.filter(({ isAudible }) => isAudible)
+    for (const id of sounding) if (!audible.some(warning => warning.id === id)) quietly(notifications.cancel(id))
+    for (const warning of audible) {
+      const { id, title, message: body } = warning
+      const extras = !sounding.includes(id) && adapt(warning)
+      if (extras) quietly(notifications.show({ id, title, body, isAudible: true, actions: [], ...extras }))
+    }
+    sounding = audible.map(({ id }) => id)
+  })
+}

@@ -1,0 +1,23 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+// Sounds go by their names in lib/sounds.js.
+export const soundSlice = createSlice({
+  name: 'sound',
+  initialState: { ringing: [], isMute: false },
+  reducers: {
+    /** Plays a sound once, after the one that is playing. */
+    playOnce () {},
+    /** `{name, isOn}`. A sound that is on repeats without a break, in turn with others that are. */
+    ring (state, { payload: { name, isOn } }) {
+      if (isOn !== state.ringing.includes(name)) state.ringing = isOn ? [...state.ringing, name] : state.ringing.filter(other => other !== name)
+    },
+    muteFound (state, { payload }) { state.isMute = payload }
+  }
+})
+
+export const { playOnce, ring, muteFound } = soundSlice.actions
+
+export const selectRinging = state => state.sound.ringing
+
+/** Whether the device is known to make no sound, as a page that has not been touched yet. */
+export const selectIsMute = state => state.sound.isMute
