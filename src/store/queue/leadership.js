@@ -1,3 +1,4 @@
+import { openTrip } from '../recording/actions.js'
 import { planChanged } from '../recording/slice.js'
 import { loadQueue } from './load.js'
 import { leadWanted, queueHandedOver, queueLoaded } from './slice.js'
@@ -14,8 +15,10 @@ export function startLeadership (context) {
     const loaded = await loadQueue(context, queue.trips, plan?.tripId)
     if (term !== thisTerm) return
     // A kill can fall between the saving of the plan and that of its trip.
-    if (plan?.tripId && loaded.trips[plan.tripId]?.endAt !== null) dispatch(planChanged(null))
+    const trip = loaded.trips[plan?.tripId]
+    if (plan?.tripId && trip?.endAt !== null) dispatch(planChanged(null))
     dispatch(queueLoaded(loaded))
+    if (plan?.tripId && !trip) await dispatch(openTrip(plan))
   }
 
   function resign () {

@@ -1,9 +1,9 @@
 import { MAX_BATCH_POINTS } from '../../../lib/track/point.js'
-import { lastPointOf } from './head.js'
+import { heldCountOf, lastPointOf } from './head.js'
 import { selectLocalTrips, toTell } from './selectors.js'
 
 function nextBatch (trip, head) {
-  const { from, to } = trip.setAside.find(range => range.isRetrying) ?? { from: trip.sent, to: head.stored }
+  const { from, to } = trip.setAside.find(range => range.isRetrying) ?? { from: trip.sent, to: head.stored - heldCountOf(trip, head) }
   return { kind: 'batch', trip, from, to: Math.min(to, from + MAX_BATCH_POINTS) }
 }
 
@@ -25,11 +25,12 @@ export function nextJob (state, ahead) {
     if (trip.told !== told) return { kind: 'tell', trip, told }
   }
 
-  const oldest = trips.find(trip => trip.waiting > 0)
+  const { heads } = state.queue
+  const oldest = trips.find(trip => trip.waiting > heldCountOf(trip, heads[trip.id]))
   if (oldest) {
-    const batch = nextBatch(oldest, state.queue.heads[oldest.id])
-    const head = state.queue.heads[newest.id]
-    const position = head.stored > newest.sent && lastPointOf(head)
+    const batch = nextBatch(oldest, heads[oldest.id])
+    const head = heads[newest.id]
+    const position = head.stored > newest.sent && !head.jumps && lastPointOf(head)
     const isBehind = oldest !== newest || batch.to < head.stored
     // On a slow link there is always a newer position, so a batch must follow each.
     const goesAhead = position && isBehind && position.t !== ahead?.t && !ahead?.isLastJob

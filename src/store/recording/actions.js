@@ -54,10 +54,11 @@ export const stopRecording = () => dispatch => {
   return dispatch(endRecording('manual'))
 }
 
-/** Changes `mode` or `restartsWhenMoving` of the running recording. */
+/** Changes `mode` or `restartsWhenMoving` of the running recording. A pause ends when nothing may follow it. */
 export const changeRecording = changes => (dispatch, getState, { persistence }) => {
   const plan = selectPlan(getState())
   if (!plan) return
+  if (!plan.tripId && changes.restartsWhenMoving === false) return dispatch(stopRecording())
   dispatch(planChanged({ ...plan, ...changes }))
   if (plan.tripId && changes.mode) dispatch(modeChanged({ tripId: plan.tripId, mode: changes.mode }))
   return persistence.flush()

@@ -25,10 +25,10 @@ export function startRecorder ({ device, dispatch, getState, listen, watch, page
     run = tripId && { tripId, mode: null, dueT: null, rest: null, outlineRow: createOutlineRows(tripId) }
   })
 
-  function store (point) {
+  function store (point, isJump) {
     const { tripId } = run
     const before = head()
-    const after = withPoint(before, point)
+    const after = withPoint(before, point, isJump)
     const number = pageOf(before.stored)
     const outline = isFull(before) && before.points.length > 0 ? outlinePage(before, point) : null
     pages.write({
@@ -46,12 +46,17 @@ export function startRecorder ({ device, dispatch, getState, listen, watch, page
     // A minute apart, a jump ashore could pass for sailing. The next good fix takes its place.
     if (point.t <= last?.t || !isDue(run.dueT, point.t) || (isJump && mode === 'normal')) return
     run.dueT = nextDue(run.dueT, point.t, intervalMs)
-    store(point)
+    store(point, isJump)
   }
 
   function end (reason, endAt) {
     dispatch(endNoted({ reason, at: device.now(), plan: plan() }))
     dispatch(endRecording(reason, endAt))
+  }
+
+  function startOver (endReason, startAt) {
+    dispatch(closeTrip(run.tripId, endReason))
+    dispatch(openTrip(plan(), { startAt }))
   }
 
   function pauseAt ({ t, lat, lon }) {
@@ -85,8 +90,7 @@ export function startRecorder ({ device, dispatch, getState, listen, watch, page
       dispatch(openTrip(plan(), { startAt: point.t }))
     } else if (point.t < lastPointOf(head())?.t - REWIND_MS) {
       // The clock was set back. In one trip, the new points would interleave with the old.
-      dispatch(closeTrip(run.tripId, 'manual'))
-      dispatch(openTrip(plan(), { startAt: point.t }))
+      startOver('manual', point.t)
     }
 
     const restMs = fix.isJump ? 0 : noteRest(fix)
@@ -97,7 +101,10 @@ export function startRecorder ({ device, dispatch, getState, listen, watch, page
   })
 
   listen(closedByServer, ({ payload: { tripId, endReason } }) => {
-    if (plan()?.tripId === tripId) end(endReason ?? 'manual')
+    if (plan()?.tripId !== tripId) return
+    // This device's own pause, which a full disk or a kill kept it from saving.
+    if (endReason === 'stationary' && plan().restartsWhenMoving) startOver(endReason)
+    else end(endReason ?? 'manual')
   })
 
   // Its points wait for the account that they belong to.

@@ -2,8 +2,9 @@ import { distanceM } from '../../../lib/geo.js'
 import { DAY_MS, HOUR_MS } from '../../../lib/time.js'
 import { LEG } from '../../../lib/track/line.js'
 import { setUpRecordingRig } from '../../../test/support/recordingRig.js'
+import { createMemoryStorage } from '../../../test/support/testDevice.js'
 import { selectFix } from '../position/index.js'
-import { selectLocalTrips } from '../queue/index.js'
+import { selectLocalTrips, selectWaitingCount } from '../queue/index.js'
 import { RECORDER_SERVICES } from '../services.js'
 import {
   changeRecording, selectOwnLine, selectPlan, selectRecordingStatus, selectRecordingTrip, selectWarnings, stopRecording
@@ -48,6 +49,37 @@ test.each(['normal', 'race'])('report 6: a fix ashore moves neither the boat nor
   expect(rig.app.select(selectFix).point.lon).toBeCloseTo(10.25, 6)
   await rig.app.sail(60)
   expect((await rig.uploaded())[0].distanceNm).toBeCloseTo(0.2, 2)
+})
+
+test('a jump ashore in Race mode is stored, but the crew is never shown the boat there', async () => {
+  const shown = []
+  rig.server.app.events.on('points', ({ boatId, position }) => boatId === rig.boat.id && shown.push(position?.lon))
+  await rig.record('race')
+  await rig.app.sail(20)
+  await rig.uploaded()
+  await rig.app.sail(2, { lon: rig.app.boat.lon + 0.015 })
+  await rig.server.api(rig.skipper, 'GET', '/me')
+  await rig.app.sail(1)
+
+  expect(await rig.uploaded()).toMatchObject([{ pointCount: 23 }])
+  expect(new Set(shown)).toEqual(new Set([10.25]))
+})
+
+test('a jump that is the last fix holds back no point before it, and goes when the trip ends', async () => {
+  rig.app.goOffline()
+  await rig.record('race')
+  await rig.app.sail(20)
+  await rig.app.sail(1, { lon: rig.app.boat.lon + 0.015 })
+  await rig.app.goOnline()
+  await rig.app.until(state => selectWaitingCount(state) === 1)
+  await rig.app.dispatch(stopRecording())
+  expect(await rig.uploaded()).toMatchObject([{ state: 'closed', pointCount: 21 }])
+})
+
+test('fixes that all look like jumps still reach the server', async () => {
+  await rig.record('race')
+  await rig.app.sail(30, { speedKn: 100 })
+  expect(await rig.uploaded()).toMatchObject([{ pointCount: 30 }])
 })
 
 test('report 7: a repeated fix is stored once', async () => {
@@ -151,6 +183,35 @@ describe('lying still', () => {
     expect(trips).toMatchObject([{ endReason: 'stationary' }, { state: 'recording', pointCount: 2 }])
     expect(distanceM(berth, trips[1].points[0])).toBeLessThan(60)
   })
+
+  test('ends the log if the skipper takes that choice back during the pause', async () => {
+    await rig.record('normal', { restartsWhenMoving: true })
+    await lieStill(31)
+    await rig.app.dispatch(changeRecording({ restartsWhenMoving: false }))
+    await rig.app.sail(100)
+    expect(await rig.uploaded()).toMatchObject([{ state: 'closed' }])
+    expect([rig.app.select(selectPlan), rig.app.select(selectWarnings)]).toEqual([null, []])
+  })
+
+  test('does not end the log when the pause reached the server but not the disk', async () => {
+    await rig.record('race', { restartsWhenMoving: true })
+    await rig.app.sail(2)
+    await rig.server.closeTrip(rig.skipper, (await rig.uploaded())[0], { endReason: 'stationary' })
+    await rig.app.sail(1)
+    await rig.uploaded()
+    await rig.app.sail(2)
+    expect(await rig.uploaded()).toMatchObject([{ pointCount: 3 }, { state: 'recording', pointCount: 2 }])
+  })
+})
+
+test('a kill between the saving of the plan and that of its trip does not end the recording', async () => {
+  rig.app.goOffline()
+  await rig.record('race')
+  const rows = new Map(rig.app.storage.rows)
+  rows.delete('persist:queue')
+  await rig.restart({ storage: createMemoryStorage(rows) })
+  await rig.app.sail(5)
+  expect(await rig.uploaded()).toMatchObject([{ state: 'recording', mode: 'race', pointCount: 5 }])
 })
 
 test('a second device takes over, and the first stops with a sound', async () => {
