@@ -33,6 +33,23 @@ describe(`faults that users of other trackers reported, on ${PLATFORM}`, () => {
     expect(sounded(phone)).toEqual(['No GPS'])
   })
 
+  test("setting the phone's clock forward sounds no lasting alarm, even between two fixes", async () => {
+    const { phone, record } = await goAboard()
+    await record('normal')
+    await phone.switchScreenOff()
+    await phone.wait(66 * SECOND_MS)
+    phone.gps.hasSignal = false
+    phone.clock.errorMs = HOUR_MS
+    // Alarms go by the clock, so the system fires this one at once.
+    phone.tray.switchOff()()
+    await phone.wait(6 * SECOND_MS)
+    phone.gps.hasSignal = true
+    await phone.wait(MINUTE_MS)
+
+    expect(sounded(phone)).not.toContain('No GPS')
+    expect(phone.tray.shown.filter(({ isAudible }) => isAudible)).toEqual([])
+  })
+
   testOn('android')('report 1: starting while battery use is optimised shows a warning', async () => {
     const { record, warnings } = await goAboard({ settings: { isBatteryUnrestricted: false } })
     expect(await record('normal')).toEqual({})

@@ -1,3 +1,4 @@
+import { positionForgotten } from '../position/slice.js'
 import { tripFinished } from '../queue/slice.js'
 import { selectAccount } from '../session/selectors.js'
 import { boatLost, selectBoats } from './boats.js'
@@ -9,6 +10,7 @@ export function startCacheUpkeep ({ device: { storage }, dispatch, getState, lis
   watch(selectAccount, (account, previous) => {
     if (!previous) return
     dispatch(serverApi.util.resetApiState())
+    dispatch(positionForgotten())
     pruneCopies(storage, previous)
   })
 

@@ -10,8 +10,15 @@ export const quietly = promise => promise.catch(() => {})
  */
 export function announceStop ({ device, getState, listen, watch }, { selectIsOn, notice, afterMs }) {
   const { notifications } = device
-  const postpone = () => quietly(notifications.schedule({ ...notice, at: device.now() + afterMs }))
+  let dueAt = Infinity
   const keepPostponing = atMostEvery(afterMs / 5, device, postpone)
+
+  function postpone () {
+    // It has been shown, because the clock was set forward or the app slept, and is no longer true.
+    if (device.now() >= dueAt) quietly(notifications.cancel(notice.id))
+    dueAt = device.now() + afterMs
+    return quietly(notifications.schedule({ ...notice, at: dueAt }))
+  }
 
   listen(ticked, () => selectIsOn(getState()) && keepPostponing())
   watch(state => selectIsLeading(state) && `${!!selectIsOn(state)}`, async isLoaded => {

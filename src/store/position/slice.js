@@ -3,9 +3,13 @@ import { createSlice } from '@reduxjs/toolkit'
 import { MINUTE_MS } from '../../../lib/time.js'
 import { ticked } from '../time/index.js'
 
+const LEAP_MS = 2 * MINUTE_MS
+
 export const positionSlice = createSlice({
   name: 'position',
-  initialState: { fix: null, lastKnown: null, heardAt: null, silenceMs: 0, error: null, isWantedOnScreen: false },
+  initialState: {
+    fix: null, lastKnown: null, heardAt: null, silenceMs: 0, hasLeapt: false, error: null, isWantedOnScreen: false
+  },
   reducers: {
     /** The payload is a clean fix, as lib/fixes/filter.js makes them. */
     fixReceived (state, { payload: fix }) {
@@ -15,6 +19,7 @@ export const positionSlice = createSlice({
       return { ...state, fix, lastKnown: isSavedFresh ? state.lastKnown : fix.point, heardAt: fix.receivedAt, silenceMs: 0, error: null }
     },
     watchChanged (state, { payload: startedAt }) { Object.assign(state, { heardAt: startedAt, silenceMs: 0 }) },
+    positionForgotten (state) { Object.assign(state, { fix: null, lastKnown: null }) },
     locationFailed (state, { payload }) { state.error = payload },
     /** A screen that shows this device's position asks for fixes with `true`, and lets go with `false`. */
     wantLocation (state, { payload }) { state.isWantedOnScreen = payload }
@@ -23,8 +28,10 @@ export const positionSlice = createSlice({
     if (state.heardAt === null) return
     // The clock may have been set back.
     state.heardAt = Math.min(state.heardAt, now)
-    state.silenceMs = now - state.heardAt
+    // After it was set forward, or the app slept, the receiver has until the next tick to be heard.
+    state.hasLeapt = !state.hasLeapt && now - state.heardAt - state.silenceMs >= LEAP_MS
+    if (!state.hasLeapt) state.silenceMs = now - state.heardAt
   })
 })
 
-export const { fixReceived, watchChanged, locationFailed, wantLocation } = positionSlice.actions
+export const { fixReceived, watchChanged, positionForgotten, locationFailed, wantLocation } = positionSlice.actions

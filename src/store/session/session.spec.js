@@ -1,10 +1,13 @@
 import { HOUR_MS } from '../../../lib/time.js'
 import { setUpRecordingRig } from '../../../test/support/recordingRig.js'
+import { startCacheUpkeep } from '../apis/cacheUpkeep.js'
+import { selectLastKnownPosition } from '../position/index.js'
 import { selectIsReachable, selectWaitingCount } from '../queue/index.js'
 import { selectPlan, selectRecordingStatus } from '../recording/index.js'
+import { RECORDER_SERVICES } from '../services.js'
 import { selectAccessToken, selectIsSessionExpired, selectIsSignedIn, signIn, signOut } from './index.js'
 
-const rig = setUpRecordingRig()
+const rig = setUpRecordingRig([...RECORDER_SERVICES, startCacheUpkeep])
 
 const isRefresh = call => call.url.endsWith('/auth/refresh')
 const fetchMe = (app = rig.app) => app.dispatch((dispatch, getState, { server }) => server.request({ path: '/me' }))
@@ -84,6 +87,17 @@ test('another account signing in ends the recording', async () => {
   rig.app.intercept = (call, send) => call.url.includes('/auth/') ? send(call) : Promise.reject(new Error('Offline'))
   await rig.app.signIn(rig.server, await rig.server.signUp())
   expect([rig.app.select(selectPlan), rig.app.select(selectWaitingCount)]).toEqual([null, 0])
+})
+
+test('the next account is not shown where the last one was', async () => {
+  await rig.record('race')
+  await rig.app.sail(3)
+  await rig.restart()
+  expect(rig.app.select(selectLastKnownPosition)).not.toBeNull()
+  await rig.app.sail(3)
+  await rig.app.dispatch(signOut())
+  await rig.app.signIn(rig.server, await rig.server.signUp())
+  expect(rig.app.select(selectLastKnownPosition)).toBeNull()
 })
 
 test('a second tab takes up the tokens that the first has refreshed', async () => {
