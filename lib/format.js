@@ -9,6 +9,8 @@ export const UNITS = {
   statute: { label: 'Statute miles', speed: 'mph', distance: 'mi', perNm: M_PER_NM / 1609.344 }
 }
 
+const YEAR_MS = 365.25 * DAY_MS
+
 const pad = (value, width) => String(value).padStart(width, '0')
 
 function formatAngle (deg, width, hemispheres) {
@@ -40,14 +42,15 @@ export const formatSpeed = (kn, units = 'nautical') =>
 export const formatDistance = (nm, units = 'nautical') =>
   nm == null ? UNKNOWN : `${distanceFigure(nm, units)} ${UNITS[units].distance}`
 
-/** 45 s, 12 min, 3 h 41 min, 2 d 5 h */
+/** 45 s, 12 min, 3 h 41 min, 2 d 5 h, 13 y 158 d */
 export function formatDuration (ms) {
   if (ms == null) return UNKNOWN
   const count = (unitMs, withinMs = Infinity) => Math.floor((Math.max(0, ms) % withinMs) / unitMs)
   if (ms < MINUTE_MS) return `${count(SECOND_MS)} s`
   if (ms < HOUR_MS) return `${count(MINUTE_MS)} min`
   if (ms < DAY_MS) return `${count(HOUR_MS)} h ${count(MINUTE_MS, HOUR_MS)} min`
-  return `${count(DAY_MS)} d ${count(HOUR_MS, DAY_MS)} h`
+  if (ms < YEAR_MS) return `${count(DAY_MS)} d ${count(HOUR_MS, DAY_MS)} h`
+  return `${count(YEAR_MS)} y ${count(DAY_MS, YEAR_MS)} d`
 }
 
 /** A running stopwatch: 0:07:05 */

@@ -20,6 +20,7 @@ test('speeds and distances follow the units', () => {
 
 test('durations and counts read as people say them', () => {
   expect([-5, 45e3, 12 * 60e3, 221 * 60e3, 53 * 3600e3].map(formatDuration)).toEqual(['0 s', '45 s', '12 min', '3 h 41 min', '2 d 5 h'])
+  expect([365, 4906.8].map(days => formatDuration(days * 86_400e3))).toEqual(['365 d 0 h', '13 y 158 d'])
   expect(formatElapsed(425_900)).toBe('0:07:05')
   expect([formatCount(1, 'point'), formatCount(13_292, 'point')]).toEqual(['1 point', '13,292 points'])
 })
