@@ -1,3 +1,5 @@
+import { startCollisionAlarm } from './ais/alarm.js'
+import { startBlindnessNotices } from './ais/blindness.js'
 import { startTraffic } from './ais/traffic.js'
 import { startAlerts } from './alerts/index.js'
 import { startBoatList } from './apis/boatList.js'
@@ -19,6 +21,7 @@ import { startOwnLine } from './recording/ownLine.js'
 import { startRecorder } from './recording/recorder.js'
 import { startPreferenceSync } from './settings/preferenceSync.js'
 import { startPlayer } from './sound/player.js'
+import { startSync } from './synced/service.js'
 import { startClock } from './time/index.js'
 import { startTrackLoader } from './tracks/loader.js'
 
@@ -44,8 +47,11 @@ export const APP_SERVICES = [
   startCacheUpkeep,
   startBoatList,
   startPreferenceSync,
+  startSync,
   startGatewayAddressSync,
   startAlerts,
+  startCollisionAlarm,
+  startBlindnessNotices,
   startTraffic,
   startAccountFeed,
   startLinkFeed,

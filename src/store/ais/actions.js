@@ -1,16 +1,12 @@
 import { checkReadiness, requestReadiness } from '../readiness/actions.js'
-import { selectCanLocate, selectReadiness } from '../readiness/selectors.js'
+import { selectReadiness } from '../readiness/selectors.js'
 import { alarmSwitched } from './slice.js'
 
-// Without these, a phone keeps no watch with the screen off. A refusal leaves the alarm on, with a warning.
-const askForPermissions = () => async (dispatch, getState) => {
-  await dispatch(checkReadiness())
-  if (!selectReadiness(getState())?.canRunInBackground) return
-  if (!selectCanLocate(getState())) await dispatch(requestReadiness('location'))
-}
-
+/** A phone keeps watch in the background through its location. Refused that, the alarm is on with a warning. */
 export const switchCollisionAlarm = isOn => async (dispatch, getState, { persistence }) => {
+  if (isOn) await dispatch(checkReadiness())
+  const { canRunInBackground, location } = selectReadiness(getState()) ?? {}
+  if (isOn && canRunInBackground && location === 'unasked') await dispatch(requestReadiness('location'))
   dispatch(alarmSwitched(isOn))
   await persistence.flush()
-  if (isOn) await dispatch(askForPermissions())
 }

@@ -5,10 +5,19 @@ import { selectBoatIdAboard } from '../fleet/index.js'
 import { selectGateway, selectGatewayBoat } from '../gateway/selectors.js'
 import { selectBoatStatus, selectServerOffsetMs } from '../live/selectors.js'
 import { selectFix } from '../position/selectors.js'
+import { selectCanLocate } from '../readiness/selectors.js'
+import { selectIsCollisionAlarmOn, selectIsTrafficNeeded } from './selectors.js'
 
 const isRecent = (at, nowMs) => at != null && Math.abs(nowMs - at) < MINUTE_MS
 
 export const selectIsAboard = state => !!selectGatewayBoat(state) && selectBoatIdAboard(state) === selectGatewayBoat(state).id
+
+/** Location is never asked for here: only used, once it has been allowed. */
+export const selectTrafficNeedsFixes = state =>
+  selectIsTrafficNeeded(state) && selectCanLocate(state) && (selectIsAboard(state) || selectGateway(state).heardAt !== null)
+
+/** Whether the alarm depends on the boat's live position, also with the screen off. */
+export const selectAlarmNeedsLiveFeed = state => selectIsCollisionAlarmOn(state) && !selectIsAboard(state)
 
 function fromDevice (state, nowMs) {
   const fix = selectFix(state)

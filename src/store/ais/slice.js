@@ -9,7 +9,7 @@ export const aisSlice = createSlice({
   name: 'ais',
   initialState: { isAlarmOn: false, screens: 0, view: null, pickedMmsi: null, portal: null, traffic: NO_TRAFFIC, threats: NONE },
   reducers: {
-    alarmSwitched (state, { payload: isOn }) { Object.assign(state, { isAlarmOn: isOn, threats: NONE }) },
+    alarmSwitched (state, { payload: isOn }) { state.isAlarmOn = isOn },
     /** A screen that shows AIS asks for it with `true`, and lets go with `false`. */
     wantTraffic (state, { payload }) { state.screens += payload ? 1 : -1 },
     /** The chart's bounds, or null, so that ships far from the boat are fetched too. */

@@ -1,4 +1,5 @@
 import { CLOSE } from '../../../lib/live.js'
+import { selectAlarmNeedsLiveFeed } from '../ais/ownMotion.js'
 import { alertReceived } from '../alerts/index.js'
 import { selectBoats } from '../apis/boats.js'
 import { serverApi } from '../apis/serverApi.js'
@@ -8,7 +9,7 @@ import { followFeed } from './feed.js'
 import { selectLiveConnection } from './selectors.js'
 import { accountChanged, alertsChosen, connectionChanged } from './slice.js'
 
-const selectIsWatching = state => selectIsSignedIn(state) && selectIsVisible(state)
+const selectIsWatching = state => selectIsSignedIn(state) && (selectIsVisible(state) || selectAlarmNeedsLiveFeed(state))
 
 // With the screen off nobody looks at positions, and a recording phone would pay to hear its own.
 function selectKey (state) {
@@ -53,7 +54,7 @@ export function startAccountFeed (context) {
   watch(selectIsWatching, isWatching => setConnection(isWatching ? 'connecting' : 'off'))
 
   return followFeed(context, selectKey, () => {
-    const alertsOnly = !selectIsVisible(getState())
+    const alertsOnly = !selectIsWatching(getState())
     let accessToken
     return {
       serverUrl: selectServerUrl(getState()),

@@ -1,7 +1,8 @@
 import { createFixChooser } from '../../../lib/fixes/chooser.js'
 import { instrumentsAt } from '../../../lib/instruments.js'
 import { SECOND_MS } from '../../../lib/time.js'
-import { selectIsOnDuty } from '../duty/selectors.js'
+import { selectTrafficNeedsFixes } from '../ais/ownMotion.js'
+import { selectDutyNeedsLocation } from '../duty/selectors.js'
 import { gatewayHeard } from '../gateway/slice.js'
 import { selectIsVisible } from '../launch/index.js'
 import { selectReadiness } from '../readiness/selectors.js'
@@ -12,7 +13,7 @@ import { fixReceived, locationFailed, watchChanged } from './slice.js'
 const REWATCH_MS = 30 * SECOND_MS
 
 const selectIsLocationNeeded = state =>
-  selectIsOnDuty(state) || (state.position.isWantedOnScreen && selectIsVisible(state))
+  selectDutyNeedsLocation(state) || selectTrafficNeedsFixes(state) || (state.position.isWantedOnScreen && selectIsVisible(state))
 
 const selectPermission = state => `${selectReadiness(state)?.location} ${selectReadiness(state)?.isLocationOn}`
 

@@ -1,0 +1,51 @@
+import { BLINDNESS } from '../../../lib/ais/words.js'
+import { MINUTE_MS, SECOND_MS } from '../../../lib/time.js'
+import { quietly } from '../duty/notices.js'
+import { playOnce } from '../sound/index.js'
+import { selectIsAboard } from './ownMotion.js'
+import { selectBlindness, selectIsCollisionAlarmOn } from './selectors.js'
+import { trafficChanged } from './slice.js'
+
+const NOTICE_ID = 'collision-blind'
+/** What the gateway and the GPS get to start up. */
+const START_UP_MS = { noAis: 10 * SECOND_MS, noPosition: MINUTE_MS }
+/** A gateway that sends only AIS falls silent between reports. A loss so soon after the last one must last to count. */
+const RELAPSE_WITHIN_MS = MINUTE_MS
+const RELAPSE_COUNTS_MS = 5 * MINUTE_MS
+
+/** Sounds once when the collision alarm loses its AIS or its own position. */
+export function startBlindnessNotices ({ device, dispatch, getState, listen, watch }) {
+  let startedAt
+  let endedAt
+  let spell = null
+
+  const sinceMs = at => Math.abs(device.now() - at)
+
+  function findCause (state) {
+    const cause = selectIsCollisionAlarmOn(state) ? selectBlindness(state) : null
+    // Out of mobile coverage a boat's position is stale for hours, and that is no news to wake anyone ashore for.
+    return cause === 'noPosition' && device.platform === 'web' && !selectIsAboard(state) ? null : cause
+  }
+
+  function follow () {
+    const cause = findCause(getState())
+    if (spell && spell.cause !== cause) {
+      if (spell.isTold || spell.isRelapse) endedAt[spell.cause] = device.now()
+      if (spell.isTold) quietly(device.notifications.cancel(NOTICE_ID))
+      spell = null
+    }
+    if (!cause) return
+    spell ??= { cause, since: device.now(), isRelapse: sinceMs(endedAt[cause]) < RELAPSE_WITHIN_MS, isTold: false }
+    if (spell.isTold || sinceMs(startedAt) < START_UP_MS[cause] || (spell.isRelapse && sinceMs(spell.since) < RELAPSE_COUNTS_MS)) return
+    spell.isTold = true
+    dispatch(playOnce('notice'))
+    quietly(device.notifications.show({ id: NOTICE_ID, title: BLINDNESS[cause].title, body: BLINDNESS[cause].message, isAudible: true }))
+  }
+
+  watch(selectIsCollisionAlarmOn, isOn => {
+    startedAt = device.now()
+    if (isOn) endedAt = {}
+    follow()
+  })
+  listen(trafficChanged, follow)
+}
