@@ -76,6 +76,6 @@ export function inviteRoutes (app) {
 
   serveLinkPage(app, 'i', async token => {
     const { boatName } = await requireInvite(app, token)
-    return { title: `Join the crew of ${boatName}`, description: 'Accept the invitation to see where the boat is, and its trips.' }
+    return { title: `Join the crew of ${boatName}`, description: 'Accept to see where the boat is, and its trips.' }
   })
 }

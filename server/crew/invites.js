@@ -7,7 +7,7 @@ import { newToken } from '../tokens.js'
 import { listMembers } from './members.js'
 
 export const INVITE_LIFE_MS = 7 * DAY_MS
-export const MAX_CREW = 500
+const MAX_CREW = 500
 
 const noSuchInvite = () =>
   new ApiError(404, 'not_found', 'This invitation has been used or withdrawn. Ask the skipper for a new one.')
@@ -24,7 +24,9 @@ export async function requireInvite ({ db, clock }, token) {
     .select(['invites.id', 'boatId', 'expiresAt', 'name as boatName', 'displayName as ownerName'])
     .where('token', '=', token).executeTakeFirst()
   if (!invite) throw noSuchInvite()
-  if (invite.expiresAt <= clock.now()) throw new ApiError(410, 'expired', 'This invitation has expired. Ask the skipper for a new one.')
+  if (invite.expiresAt <= clock.now()) {
+    throw new ApiError(410, 'expired', 'This invitation has expired. Ask the skipper for a new one.')
+  }
   return invite
 }
 
@@ -35,7 +37,9 @@ export async function requireInvite ({ db, clock }, token) {
 export async function renewInvite ({ db, clock }, boatId, email) {
   const now = clock.now()
   const [members, invites] = await Promise.all([listMembers(db, boatId), listInvites(db, boatId)])
-  if (members.some(member => member.email === email)) throw new ApiError(409, 'already_member', 'This person is in the crew already.')
+  if (members.some(member => member.email === email)) {
+    throw new ApiError(409, 'already_member', 'This person is in the crew already.')
+  }
   const earlier = invites.find(invite => invite.email === email)
   if (!earlier && members.length + invites.length >= MAX_CREW) {
     throw new ApiError(409, 'too_many_members', `A boat can have ${MAX_CREW} members and invitations at most.`)

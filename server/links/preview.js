@@ -4,6 +4,7 @@ import { formatDistance } from '../../lib/format.js'
 export function previewOf ({ boatName, trip }) {
   if (!trip) return { title: `Follow ${boatName}`, description: 'The boat shows on the chart once it sets out.' }
   const distance = formatDistance(trip.distanceNm)
-  if (trip.state === 'closed') return { title: `A trip with ${boatName}`, description: `See the track of ${distance} on the chart.` }
-  return { title: `Follow ${boatName} live`, description: `See the boat and its track on the chart: ${distance} so far.` }
+  return trip.state === 'closed'
+    ? { title: `A trip with ${boatName}`, description: `See the track of ${distance} on the chart.` }
+    : { title: `Follow ${boatName} live`, description: `See the boat and its track on the chart: ${distance} so far.` }
 }

@@ -1,8 +1,8 @@
 import { ApiError, invalid } from '../http/errors.js'
 import { newToken } from '../tokens.js'
-import { selectTrips, toTrip } from '../trips/queries.js'
+import { IS_ABANDONED, selectTrips, toTrip } from '../trips/queries.js'
 
-export const MAX_LINKS_PER_BOAT = 1000
+const MAX_LINKS_PER_BOAT = 1000
 const MAX_TRIPS_PER_LINK = 200
 
 export const noSuchLink = () =>
@@ -19,7 +19,9 @@ export const hasExpired = (link, now) => link.expiresAt !== null && link.expires
 export async function requireLink ({ db, clock }, token) {
   const link = await findLink(db, token)
   if (!link) throw noSuchLink()
-  if (hasExpired(link, clock.now())) throw new ApiError(410, 'expired', 'This link has expired. Ask the skipper for a new one.')
+  if (hasExpired(link, clock.now())) {
+    throw new ApiError(410, 'expired', 'This link has expired. Ask the skipper for a new one.')
+  }
   return link
 }
 
@@ -43,12 +45,14 @@ export async function insertLink (app, { boatId, tripId, followNextTrips, expire
     .returningAll().executeTakeFirstOrThrow()
 }
 
-/** The Trips of a link, newest first. If it follows the boat: its own, and those not yet over when it was made. */
+/** The Trips of a link, newest first. If it follows the boat: its own, and recordings not yet over when it was made. */
 export async function listLinkTrips (db, { boatId, onlyTripId, firstTripId, createdAt }) {
   const isShared = row => onlyTripId
     ? row('trips.id', '=', onlyTripId)
-    : row('trips.id', '=', firstTripId).or('endAt', 'is', null).or('endAt', '>', createdAt)
-  const rows = await selectTrips(db).where('trips.boatId', '=', boatId).where(isShared)
+    : row('trips.id', '=', firstTripId)
+      .or(row('endAt', 'is', null).and(row.or([row.not(IS_ABANDONED), row('lastPointAt', '>', createdAt)])))
+      .or(row('endAt', '>', createdAt).and('isImported', '=', 0))
+  const rows = await selectTrips(db).select(IS_ABANDONED.as('isAbandoned')).where('trips.boatId', '=', boatId).where(isShared)
     .orderBy('trips.startAt', 'desc').orderBy('trips.createdAt', 'desc').limit(MAX_TRIPS_PER_LINK).execute()
-  return rows.map(toTrip)
+  return rows.map(row => ({ ...toTrip(row), isAbandoned: !!row.isAbandoned }))
 }

@@ -32,7 +32,9 @@ export function resetRoutes (app) {
       response: NO_CONTENT
     }
   }, ({ body }, reply) => {
-    if (!mail.isSet) throw new ApiError(409, 'no_mail', 'This server sends no mail. Ask its operator for a link to reset your password.')
+    if (!mail.isSet) {
+      throw new ApiError(409, 'no_mail', 'This server sends no mail. Ask its operator for a link to reset your password.')
+    }
     // Not waited for, since the time that it takes would tell.
     const mailing = mailReset(body.email)
       .catch(err => app.log.error({ err }, 'A reset link was not made'))

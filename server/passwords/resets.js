@@ -12,7 +12,8 @@ export async function createReset (db, { userId, publicUrl, now, lifeMs }) {
   return { token, url: `${publicUrl}/r/${token}` }
 }
 
-export const cancelReset = (db, token) => db.deleteFrom('passwordResets').where(resetsWith(token)).returning('userId').executeTakeFirst()
+export const cancelReset = (db, token) =>
+  db.deleteFrom('passwordResets').where(resetsWith(token)).returning('userId').executeTakeFirst()
 
 export async function requireReset ({ db, clock }, token) {
   const reset = await db.selectFrom('passwordResets').select('userId')

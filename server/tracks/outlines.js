@@ -24,7 +24,8 @@ export function createOutlines (workers) {
   async function scan (trip, from, pointCount) {
     const lastPointAt = Date.parse(trip.lastPointAt)
     const cuts = [from, ...pieceCuts(from ?? Date.parse(trip.startAt), lastPointAt, pointCount)]
-    const pieces = await mapInTurns(cuts, (cut, i) => workers.run(SCAN, { tripId: trip.id, from: cut, until: cuts[i + 1], lastPointAt }))
+    const pieces = await mapInTurns(cuts, (cut, i) =>
+      workers.run(SCAN, { tripId: trip.id, from: cut, until: cuts[i + 1], lastPointAt }))
     return { sections: pieces.flatMap(piece => piece.sections), start: pieces[0].start, end: pieces.at(-1).end }
   }
 
