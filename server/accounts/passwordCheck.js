@@ -15,16 +15,18 @@ export function createPasswordCheck ({ clock, config }) {
   const fromAnywhere = createTally(clock, perAccount, windowMs)
 
   return async function checkPassword (request, { email, passwordHash }, password) {
-    const pair = `${request.ip} ${email}`
+    // Guesses count against one password, so a reset lets its owner in again.
+    const target = `${email} ${passwordHash}`
+    const pair = `${request.ip} ${target}`
     fromAddress.spend(pair)
-    fromAnywhere.spend(email)
+    fromAnywhere.spend(target)
     if (!passwordHash) {
       await hashPassword(password, config.passwordCost)
       return false
     }
     if (!await matchesHash(password, passwordHash)) return false
     fromAddress.forget(pair)
-    fromAnywhere.forget(email)
+    fromAnywhere.forget(target)
     return true
   }
 }

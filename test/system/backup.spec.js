@@ -1,0 +1,80 @@
+import { execFile } from 'node:child_process'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { startFleet } from '../support/fleetUnderLoad.js'
+import { HAS_POSTGRES, startPostgres } from '../support/postgres.js'
+import { createDatabase } from '../support/serverDatabase.js'
+import { BTR, childEnv, sail, startServerProcess } from '../support/serverProcess.js'
+
+let folder, server
+beforeEach(() => { folder = mkdtempSync(join(tmpdir(), 'btr-backup-')) })
+afterEach(async () => {
+  await server?.stop()
+  rmSync(folder, { recursive: true })
+})
+
+const inFolder = name => join(folder, name)
+
+/** Resolves to what `btr` said on failing, or to null. */
+const btr = (args, env) => new Promise(resolve => {
+  execFile(process.execPath, [BTR, ...args], { env: childEnv(env) }, (error, stdout, stderr) => resolve(error && stderr))
+})
+
+/** Fills a new installation, and returns a function that checks another for the same, with the same sign-in and link. */
+async function startInstallation () {
+  server = await startServerProcess({ dataDir: inFolder('data') })
+  const skipper = await server.signUp()
+  const trip = await server.startTrip(skipper, await server.addBoat(skipper, { name: 'Ærø ⛵' }))
+  const points = sail(1200)
+  await server.upload(skipper, trip, points)
+  const { token } = await server.api(skipper, 'POST', `/trips/${trip.id}/share`, {})
+
+  return async storage => {
+    await server.stop()
+    server = await startServerProcess(storage)
+    expect(await server.api(skipper, 'GET', `/trips/${trip.id}/points`)).toEqual(points)
+    expect(await server.api(null, 'GET', `/shares/${token}`)).toMatchObject({ boatName: 'Ærø ⛵' })
+    await server.api(null, 'POST', '/auth/login', { email: skipper.email, password: skipper.password })
+  }
+}
+
+test('a backup taken under load restores whole, and never over an installation', async () => {
+  const expectSameIn = await startInstallation()
+  const fleet = await startFleet(() => server, 2)
+  expect(await btr(['backup', inFolder('backup'), '--data', inFolder('data')]).finally(fleet.stop)).toBeNull()
+  expect(fleet.failures).toEqual([])
+
+  expect(await btr(['restore', inFolder('backup'), '--data', inFolder('data')])).toMatch(/exists already/)
+  expect(await btr(['restore', inFolder('backup'), '--data', inFolder('new')])).toBeNull()
+  await expectSameIn({ dataDir: inFolder('new') })
+})
+
+test('a file that is no backup is refused', async () => {
+  writeFileSync(inFolder('notes'), 'Not a database, but long enough to have a header.'.repeat(10))
+  expect(await btr(['restore', inFolder('notes'), '--data', inFolder('new')])).toMatch(/not a backup/)
+})
+
+;(HAS_POSTGRES ? test : test.skip)('an installation moves to PostgreSQL, and its backup restores to either database', async () => {
+  const postgres = await startPostgres()
+  try {
+    const expectSameIn = await startInstallation()
+    const move = () => btr(['move-to-postgres', '--data', inFolder('data')], { DATABASE_URL: postgres.url })
+    expect(await move()).toMatch(/Stop it first/)
+    await server.stop()
+    expect(await move()).toBeNull()
+    expect(await move()).toMatch(/holds accounts already/)
+    await expectSameIn({ databaseUrl: postgres.url, dataDir: inFolder('data') })
+
+    const second = await createDatabase(postgres.url)
+    expect(await btr(['backup', inFolder('backup')], { DATABASE_URL: postgres.url })).toBeNull()
+    expect(await btr(['restore', inFolder('backup')], { DATABASE_URL: second.url })).toBeNull()
+    await expectSameIn({ databaseUrl: second.url, dataDir: inFolder('second') })
+    expect(await btr(['restore', inFolder('backup'), '--data', inFolder('new')])).toBeNull()
+    await expectSameIn({ dataDir: inFolder('new') })
+  } finally {
+    await server.stop()
+    postgres.stop()
+  }
+})
