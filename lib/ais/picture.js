@@ -13,7 +13,24 @@ function assess (target, other, source, own, nowMs) {
   const lengthM = target.lengthM ?? other?.lengthM ?? null
   // Spelt out, since spreading a thousand objects a second is slow on Hermes.
   return {
-    mmsi, name, shipType, lengthM, aisClass, isVirtual, lat, lon, sogKn, cogDeg, headingDeg, source, seenAt, rangeNm, cpaNm, tcpaMin, danger, isEstimate
+    mmsi,
+    name,
+    shipType,
+    lengthM,
+    aisClass,
+    isVirtual,
+    lat,
+    lon,
+    sogKn,
+    cogDeg,
+    headingDeg,
+    source,
+    seenAt,
+    rangeNm,
+    cpaNm,
+    tcpaMin,
+    danger,
+    isEstimate
   }
 }
 
@@ -48,7 +65,9 @@ export function createPicture () {
       const targets = heard.list(nowMs, ownMmsi).map(target => {
         const twin = unmatched.get(target.mmsi)
         unmatched.delete(target.mmsi)
-        return twin?.seenAt > target.seenAt ? assess(twin, target, 'portal', own, nowMs) : assess(target, twin, 'gateway', own, nowMs)
+        return twin?.seenAt > target.seenAt
+          ? assess(twin, target, 'portal', own, nowMs)
+          : assess(target, twin, 'gateway', own, nowMs)
       })
       for (const target of unmatched.values()) targets.push(assess(target, null, 'portal', own, nowMs))
       return targets

@@ -1,4 +1,4 @@
-import { formatDistance, UNKNOWN } from '../format.js'
+import { formatCount, formatDistance, UNKNOWN } from '../format.js'
 import { LEVEL, levelOf } from './alarm.js'
 
 const LEVEL_NAMES = { [LEVEL.caution]: 'Caution', [LEVEL.danger]: 'Danger', [LEVEL.imminent]: 'Danger, close' }
@@ -18,6 +18,11 @@ export function describeApproach ({ cpaNm, tcpaMin }, units) {
   if (cpaNm === null) return 'CPA unknown'
   if (tcpaMin === null) return 'Keeping its distance'
   return tcpaMin < 0 ? 'Drawing away' : `CPA ${formatDistance(cpaNm, units)} in ${tcpaFigure(tcpaMin)} min`
+}
+
+export function describeThreats ([gravest, ...others], units) {
+  const more = others.length > 0 ? `, and ${formatCount(others.length, 'more ship')}` : ''
+  return { title: `${levelNameOf(gravest)}: ${nameOf(gravest)}`, message: describeApproach(gravest, units) + more }
 }
 
 /** For `selectBlindness`. */

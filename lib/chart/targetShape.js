@@ -37,7 +37,8 @@ function addTarget (features, target, zoom) {
 
   const mPerPx = metresPerPx(lat, zoom)
   const outline = target.aisClass === 'aid' ? AID : facingDeg === null ? AT_REST : SHIP
-  features.push(feature({ kind: 'hull', danger }, 'Polygon', [outline.map(corner => offset(corner[0] * mPerPx, corner[1] * mPerPx))]))
+  const corners = outline.map(corner => offset(corner[0] * mPerPx, corner[1] * mPerPx))
+  features.push(feature({ kind: 'hull', danger }, 'Polygon', [corners]))
   const lengthM = danger !== 'none' || zoom >= COURSE_LINES_ZOOM ? trackLengthM(target) : 0
   if (lengthM > 0) features.push(feature({ kind: 'track', danger }, 'LineString', [offset(0, 0), offset(0, lengthM)]))
   if (danger !== 'none') features.push(feature({ kind: 'ring', danger }, 'Point', offset(0, 0)))
@@ -53,14 +54,20 @@ export function targetShape (targets, zoom) {
 /** Apart from the hulls, because a source whose font cannot be fetched draws nothing. A danger has a label of its own. */
 export const targetNames = (targets, zoom) => collect(zoom < NAMES_ZOOM
   ? []
-  : targets.filter(({ name, danger }) => name && danger !== 'danger').map(({ name, lat, lon }) => feature({ name }, 'Point', [lon, lat])))
+  : targets.filter(({ name, danger }) => name && danger !== 'danger')
+    .map(({ name, lat, lon }) => feature({ name }, 'Point', [lon, lat])))
 
 export function targetLayers (colors) {
   const isKind = kind => ['==', ['get', 'kind'], kind]
   const color = ['match', ['get', 'danger'], 'danger', colors.danger, 'caution', colors.caution, colors.target]
   const isHarmless = ['==', ['get', 'danger'], 'none']
   return [
-    { id: 'track', type: 'line', filter: isKind('track'), paint: { 'line-color': color, 'line-width': ['case', isHarmless, 1, 2], 'line-dasharray': [3, 2] } },
+    {
+      id: 'track',
+      type: 'line',
+      filter: isKind('track'),
+      paint: { 'line-color': color, 'line-width': ['case', isHarmless, 1, 2], 'line-dasharray': [3, 2] }
+    },
     {
       id: 'ring',
       type: 'circle',
@@ -68,14 +75,16 @@ export function targetLayers (colors) {
       paint: { 'circle-radius': 16, 'circle-opacity': 0, 'circle-stroke-color': color, 'circle-stroke-width': 2 }
     },
     { id: 'hull', type: 'fill', filter: isKind('hull'), paint: { 'fill-color': ['case', isHarmless, colors.paper, color] } },
-    { id: 'rim', type: 'line', filter: isKind('hull'), layout: { 'line-join': 'round' }, paint: { 'line-color': color, 'line-width': 1.5 } }
+    { id: 'rim', type: 'line', filter: isKind('hull'), paint: { 'line-color': color, 'line-width': 1.5 } }
   ]
 }
 
 export const nameLayers = colors => [{
   id: 'name',
   type: 'symbol',
-  layout: { 'text-field': ['get', 'name'], 'text-font': [CHART_FONT], 'text-size': 11, 'text-anchor': 'top', 'text-offset': [0, 1.6] },
+  layout: {
+    'text-field': ['get', 'name'], 'text-font': [CHART_FONT], 'text-size': 11, 'text-anchor': 'top', 'text-offset': [0, 1.6]
+  },
   paint: { 'text-color': colors.target, 'text-halo-color': colors.paper, 'text-halo-width': 1.2 }
 }]
 

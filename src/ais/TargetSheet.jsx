@@ -48,7 +48,9 @@ function Particulars ({ target }) {
         {figures.map(([label, value, unit]) => <Figure key={label} {...{ label, value, unit }} style={styles.figure} />)}
       </View>
       {!!note && <Text variant='bodyMedium'>{note}</Text>}
-      <Text variant='bodyMedium' style={styles.quiet}>{SOURCE_NAMES[target.source]} AIS, reported {formatDuration(nowMs - target.seenAt)} ago</Text>
+      <Text variant='bodyMedium' style={styles.quiet}>
+        {SOURCE_NAMES[target.source]} AIS, reported {formatDuration(nowMs - target.seenAt)} ago
+      </Text>
     </View>
   )
 }

@@ -23,7 +23,8 @@ function Targets ({ view }) {
     const bounds = growBounds(view.bounds, 0.25)
     const near = targets.filter(target => target.danger !== 'none' || boundsHold(bounds, target))
     const dangers = near.filter(target => target.danger === 'danger' && boundsHold(bounds, target))
-    return { hulls: targetShape(near, view.zoom), names: targetNames(near, view.zoom), dangers: dangers.sort(byUrgency).slice(0, MAX_BARS) }
+      .sort(byUrgency).slice(0, MAX_BARS)
+    return { hulls: targetShape(near, view.zoom), names: targetNames(near, view.zoom), dangers }
   }, [targets, view])
 
   useChartPress(position => {

@@ -10,7 +10,8 @@ import { Readouts } from './components/Readouts.jsx'
 
 const SOURCES = {
   gateway: () => ({ icon: 'gauge', title: 'Instruments: Gateway', detail: 'Over the boat’s Wi-Fi.' }),
-  portal: ({ ageMs }) => ({ icon: 'cloud-outline', title: 'Instruments: Portal', detail: `As the boat recorded them ${formatDuration(ageMs)} ago.` }),
+  portal: ({ ageMs }) =>
+    ({ icon: 'cloud-outline', title: 'Instruments: Portal', detail: `As the boat recorded them ${formatDuration(ageMs)} ago.` }),
   none: () => ({ icon: 'gauge-empty', title: 'Instruments: None', detail: 'Wind and depth need the boat’s NMEA gateway.' })
 }
 

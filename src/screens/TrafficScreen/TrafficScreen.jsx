@@ -36,7 +36,7 @@ export default function TrafficScreen () {
 
   return (
     <Screen title='AIS traffic' isFilled>
-      <CollisionBanner />
+      <CollisionBanner canSilenceAll />
       <View style={styles.column}>
         <FlashList
           data={sorted}

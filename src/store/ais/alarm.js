@@ -1,6 +1,5 @@
 import { createCollisionAlarm, LEVEL, levelOf } from '../../../lib/ais/alarm.js'
-import { describeApproach, levelNameOf, nameOf } from '../../../lib/ais/words.js'
-import { formatCount } from '../../../lib/format.js'
+import { describeThreats } from '../../../lib/ais/words.js'
 import { MINUTE_MS, SECOND_MS } from '../../../lib/time.js'
 import { holdDuty } from '../duty/hold.js'
 import { announceStop, quietly } from '../duty/notices.js'
@@ -18,18 +17,17 @@ const SILENCE = 'silence-collision'
 const RENOTIFY_MS = 10 * SECOND_MS
 
 const STOPPED_AFTER_MS = 3 * MINUTE_MS
-const STOPPED = { id: 'collision-stopped', title: 'Collision alarm stopped', body: 'The phone closed Boat Tracker. Open it to keep watch.' }
+const STOPPED = {
+  id: 'collision-stopped',
+  title: 'Collision alarm stopped',
+  body: 'The phone closed Boat Tracker. Open it to keep watch.'
+}
 
-function describe ([gravest, ...others], units) {
-  const more = others.length > 0 ? `, and ${formatCount(others.length, 'more ship')}` : ''
-  return {
-    id: NOTICE_ID,
-    title: `${levelNameOf(gravest)}: ${nameOf(gravest)}`,
-    body: describeApproach(gravest, units) + more,
-    isAudible: true,
-    // The button names what was shown, so a press cannot silence what came after it.
-    actions: [{ id: `${SILENCE} ${gravest.mmsi} ${levelOf(gravest)}`, title: 'Silence' }]
-  }
+function toNotice (threats, units) {
+  const { title, message: body } = describeThreats(threats, units)
+  // The button names what was shown, so a press cannot silence what came after it.
+  const silence = { id: `${SILENCE} ${threats[0].mmsi} ${levelOf(threats[0])}`, title: 'Silence' }
+  return { id: NOTICE_ID, title, body, actions: [silence] }
 }
 
 /** Sounds for the ships that will pass close, with each new look at the traffic. It has no timer. */
@@ -44,7 +42,7 @@ export function startCollisionAlarm (context) {
       shown = null
       return
     }
-    const notice = describe(threats, selectUnits(getState()))
+    const notice = toNotice(threats, selectUnits(getState()))
     const isShownWrong = !shown || !threats.some(threat => threat.mmsi === shown.mmsi) || (isDue && shown.title !== notice.title)
     if (!isShownWrong && !(isDue && Math.abs(device.now() - shown.at) >= RENOTIFY_MS)) return
     shown = { mmsi: threats[0].mmsi, title: notice.title, at: device.now() }
@@ -72,14 +70,17 @@ export function startCollisionAlarm (context) {
   })
 
   // After a sign-out there would be no switch for it.
-  watch(selectAccount, (account, previous) => previous && selectIsCollisionAlarmOn(getState()) && dispatch(switchCollisionAlarm(false)))
+  watch(selectAccount, (account, previous) => {
+    if (previous && selectIsCollisionAlarmOn(getState())) dispatch(switchCollisionAlarm(false))
+  })
 
   holdDuty(context, {
     name: 'collision',
     isAlarm: true,
     selectPhase: selectIsCollisionAlarmOn,
     // A browser's place is the boat's only while it records, which is a duty of its own.
-    describe: () => ({ title: 'Collision alarm on', isWithoutLocation: device.platform === 'web' })
+    needsLocation: device.platform !== 'web',
+    describe: () => ({ title: 'Collision alarm on' })
   })
   announceStop(context, { selectIsOn: selectIsCollisionAlarmOn, notice: STOPPED, afterMs: STOPPED_AFTER_MS })
 

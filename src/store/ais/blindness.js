@@ -36,10 +36,12 @@ export function startBlindnessNotices ({ device, dispatch, getState, listen, wat
     }
     if (!cause) return
     spell ??= { cause, since: device.now(), isRelapse: sinceMs(endedAt[cause]) < RELAPSE_WITHIN_MS, isTold: false }
-    if (spell.isTold || sinceMs(startedAt) < START_UP_MS[cause] || (spell.isRelapse && sinceMs(spell.since) < RELAPSE_COUNTS_MS)) return
+    const isEarly = sinceMs(startedAt) < START_UP_MS[cause] || (spell.isRelapse && sinceMs(spell.since) < RELAPSE_COUNTS_MS)
+    if (spell.isTold || isEarly) return
     spell.isTold = true
     dispatch(playOnce('notice'))
-    quietly(device.notifications.show({ id: NOTICE_ID, title: BLINDNESS[cause].title, body: BLINDNESS[cause].message, isAudible: true }))
+    const { title, message: body } = BLINDNESS[cause]
+    quietly(device.notifications.show({ id: NOTICE_ID, title, body, isAudible: true }))
   }
 
   watch(selectIsCollisionAlarmOn, isOn => {

@@ -7,7 +7,7 @@ import { portalAnswered } from './slice.js'
 
 export const POLL_MS = 10 * SECOND_MS
 const NO_FEED_POLL_MS = MINUTE_MS
-const MOVED_POLL_MS = SECOND_MS
+const NEW_AREA_POLL_MS = SECOND_MS
 const TIMEOUT_MS = 8 * SECOND_MS
 /** 24 nm: as far as a ship closing at 48 kn is when caution begins. */
 const REACH_DEG = 0.4
@@ -44,7 +44,8 @@ export function createPortalPoll ({ device, dispatch, getState, server }) {
 
   return async function poll (own) {
     const areas = areasOf(getState(), own)
-    const periodMs = getState().ais.portal?.state === 'none' ? NO_FEED_POLL_MS : areas.length > asked.count ? MOVED_POLL_MS : POLL_MS
+    const hasFeed = getState().ais.portal?.state !== 'none'
+    const periodMs = !hasFeed ? NO_FEED_POLL_MS : areas.length > asked.count ? NEW_AREA_POLL_MS : POLL_MS
     if (isAsking || Math.abs(device.now() - asked.at) < periodMs) return
     asked = { at: device.now(), count: areas.length }
     isAsking = true

@@ -52,8 +52,10 @@ export function startTraffic (context) {
     const at = device.now()
     const own = selectOwnMotion(getState(), at)
     askingSince = hasGatewayAis(ASK_AFTER_MS) ? null : askingSince ?? at
-    const targets = picture.assess(own, selectGatewayBoat(getState())?.mmsi, at)
-    dispatch(trafficChanged({ at, source: findSource(), targets: targets.length > 0 ? targets : NO_TRAFFIC.targets, hasOwnPosition: !!own }))
+    const assessed = picture.assess(own, selectGatewayBoat(getState())?.mmsi, at)
+    // An empty sea stays the same list, so that nothing is drawn again.
+    const targets = assessed.length > 0 ? assessed : NO_TRAFFIC.targets
+    dispatch(trafficChanged({ at, source: findSource(), targets, hasOwnPosition: !!own }))
     if (askingSince !== null) poll(own)
   }
 

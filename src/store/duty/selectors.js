@@ -1,6 +1,6 @@
 export const selectDuties = state => state.duty.held
 
-/** Whether the app must keep running, and keep its location watch, with the screen off. */
+/** Whether the app must keep running with the screen off. */
 export const selectIsOnDuty = state => Object.keys(selectDuties(state)).length > 0
 
 export const selectDutyNeedsLocation = state => Object.values(selectDuties(state)).some(duty => !duty.isWithoutLocation)

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-// `held` has, by name, each reason to keep running with the screen off: `{title, body, actions, isAlarm}`.
+// `held` has, by name, each reason to keep running with the screen off: `{title, body, actions, isAlarm, isWithoutLocation}`.
 export const dutySlice = createSlice({
   name: 'duty',
   initialState: { held: {}, isServiceRefused: false },

@@ -13,7 +13,8 @@ export function startGatewayAddressSync ({ dispatch, getState, listen, persisten
     if (data?.gatewayHost === body.gatewayHost) dispatch(serverApi.util.invalidateTags(['Boats']))
   }
 
-  const unsent = () => (selectBoats(getState()) ?? []).filter(({ id, role }) => role === 'owner' && getState().gateway.addresses[id])
+  const unsent = () =>
+    (selectBoats(getState()) ?? []).filter(({ id, role }) => role === 'owner' && getState().gateway.addresses[id])
 
   listen(setGateway, () => Promise.all([persistence.flush(), ...unsent().map(({ id }) => send(id))]))
 

@@ -79,13 +79,15 @@ export function startGatewayFeed (context) {
     dispatch(connectionChanged(news))
   }
 
+  const onText = text => batcher.read(text)
+
   // `btr track` names the address itself.
   const addressOf = state => (selectIsVisible(state) || selectIsOnDuty(state)) && (nmea.address ?? selectGatewayAddress(state))
 
   watch(state => addressOf(state) ? `${addressOf(state).host} ${addressOf(state).port}` : null, isWanted => {
     stop()
     dispatch(connectionChanged({ state: isWanted ? 'connecting' : 'off' }))
-    if (isWanted) connection = keepConnected(nmea, addressOf(getState()), { stallMs: STALL_MS, onState, onText: text => batcher.read(text) })
+    if (isWanted) connection = keepConnected(nmea, addressOf(getState()), { stallMs: STALL_MS, onState, onText })
   })
   listen(isRetryHint, () => connection?.retryNow())
 

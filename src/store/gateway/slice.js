@@ -10,7 +10,9 @@ export const gatewaySlice = createSlice({
   initialState: { addresses: {}, connection: { state: 'off' }, ...UNHEARD },
   reducers: {
     /** `{boatId, gatewayHost, gatewayPort}`, the last two null for no gateway. It needs no server. */
-    setGateway (state, { payload: { boatId, gatewayHost, gatewayPort } }) { state.addresses[boatId] = { gatewayHost, gatewayPort } },
+    setGateway (state, { payload: { boatId, gatewayHost, gatewayPort } }) {
+      state.addresses[boatId] = { gatewayHost, gatewayPort }
+    },
     addressSettled (state, { payload: boatId }) { delete state.addresses[boatId] },
 
     /** `{state, reason?}`: unsupported, off, connecting, open or failed. */
@@ -20,7 +22,8 @@ export const gatewaySlice = createSlice({
 
     /** Intact sentences have come. `readings` are theirs, as lib/nmea/reader.js gives them. */
     gatewayHeard (state, { payload: { at, readings, droppedLines } }) {
-      const latest = readings.reduce((held, reading) => reading.kind === 'ais' ? held : withReading(held, reading, at), state.latest)
+      const latest = readings.filter(({ kind }) => kind !== 'ais')
+        .reduce((held, reading) => withReading(held, reading, at), state.latest)
       Object.assign(state, { heardAt: at, latest, droppedLines })
     }
   }

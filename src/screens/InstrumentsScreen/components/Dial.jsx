@@ -16,6 +16,9 @@ const TICKS = Array.from({ length: 36 }, (_, i) => `M${pointAt(i * 10, RIM)}L${p
 export function Dial ({ label, numerals, needleDeg, markDeg = null }) {
   const { colors, faces } = useTheme()
   const styles = useStyles(stylesFor)
+  const lettering = { textAnchor: 'middle', fontFamily: faces.caption, fontSize: 15, fill: colors.onSurface }
+  const pointer = (shape, deg, fill) =>
+    deg !== null && <G transform={`rotate(${deg})`}><Path d={shape} fill={fill} stroke={colors.background} /></G>
 
   return (
     <View accessible role='img' aria-label={label} style={styles.dial}>
@@ -24,10 +27,10 @@ export function Dial ({ label, numerals, needleDeg, markDeg = null }) {
         <Path d={TICKS} stroke={colors.onSurfaceVariant} strokeWidth={1.5} />
         {numerals.map((numeral, i) => {
           const [x, y] = pointAt(i * 30, 67)
-          return <SvgText key={i} x={x} y={y + 5} textAnchor='middle' fontFamily={faces.caption} fontSize={15} fill={colors.onSurface}>{numeral}</SvgText>
+          return <SvgText key={i} x={x} y={y + 5} {...lettering}>{numeral}</SvgText>
         })}
-        {markDeg !== null && <G transform={`rotate(${markDeg})`}><Path d={MARK} fill={colors.caution} stroke={colors.background} /></G>}
-        {needleDeg !== null && <G transform={`rotate(${needleDeg})`}><Path d={NEEDLE} fill={colors.primary} stroke={colors.background} /></G>}
+        {pointer(MARK, markDeg, colors.caution)}
+        {pointer(NEEDLE, needleDeg, colors.primary)}
         <Circle r={3} fill={needleDeg === null ? colors.outline : colors.background} />
       </Svg>
     </View>

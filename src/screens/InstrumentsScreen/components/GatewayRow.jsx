@@ -22,13 +22,14 @@ function describe ({ connection: { state, reason }, droppedLines }, address, isH
 function GatewayDialog ({ boat, address, onDismiss }) {
   const dispatch = useDispatch()
   const shown = address ?? { host: boat.gatewayHost, port: boat.gatewayPort }
+  const defaultValues = { host: shown.host ?? '', port: String(shown.port ?? USUAL_PORT) }
 
   function save ({ host, port }) {
     dispatch(setGateway({ boatId: boat.id, gatewayHost: host || null, gatewayPort: host ? toNumber(port) : null }))
   }
 
   return (
-    <FormDialog title='NMEA gateway' defaultValues={{ host: shown.host ?? '', port: String(shown.port ?? USUAL_PORT) }} onSubmit={save} onDismiss={onDismiss}>
+    <FormDialog title='NMEA gateway' defaultValues={defaultValues} onSubmit={save} onDismiss={onDismiss}>
       {({ control, submit }) => (
         <>
           <Field

@@ -2,8 +2,7 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { courseOf } from '../../../../lib/chart/boatShape.js'
-import { formatCourse, speedFigure, UNITS, UNKNOWN } from '../../../../lib/format.js'
-import { wrapLon } from '../../../../lib/geo.js'
+import { formatCourse, speedFigure, UNITS, UNKNOWN, windAngleFigure } from '../../../../lib/format.js'
 import { selectUnits } from '../../../store/settings/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { Figure, Text } from '../../../ui/index.js'
@@ -13,12 +12,6 @@ const OFF_THE_BOW = ['Bow', 30, 60, 90, 120, 150, 180, 150, 120, 90, 60, 30]
 const COMPASS = ['N', 30, 60, 'E', 120, 150, 'S', 210, 240, 'W', 300, 330]
 const DEPTH_LABELS = { surface: 'Depth', keel: 'Depth below keel', transducer: 'Depth below sounder' }
 
-function windAngle (deg) {
-  if (deg === null) return { value: UNKNOWN }
-  const offBowDeg = Math.round(wrapLon(deg))
-  return { value: `${Math.abs(offBowDeg)}°`, unit: offBowDeg % 180 === 0 ? undefined : offBowDeg < 0 ? 'port' : 'stbd' }
-}
-
 export function Readouts ({ instruments }) {
   const styles = useStyles(stylesFor)
   const units = useSelector(selectUnits)
@@ -27,9 +20,9 @@ export function Readouts ({ instruments }) {
   const speed = kn => ({ value: speedFigure(kn, units), unit: UNITS[units].speed })
   const figures = {
     AWS: speed(awsKn),
-    AWA: windAngle(awaDeg),
+    AWA: windAngleFigure(awaDeg),
     [isDerived ? 'TWS, derived' : 'TWS']: speed(twsKn),
-    TWA: windAngle(twaDeg),
+    TWA: windAngleFigure(twaDeg),
     SOG: speed(sogKn),
     COG: { value: formatCourse(cogDeg) },
     [DEPTH_LABELS[below] ?? 'Depth']: { value: depthM?.toFixed(1) ?? UNKNOWN, unit: 'm' }
