@@ -1,19 +1,23 @@
 import { accounts } from './accounts/index.js'
 import { ais } from './ais/index.js'
 import { alerts } from './alerts/index.js'
+import { anchor } from './anchor/index.js'
 import { boats } from './boats/index.js'
 import { chart } from './chart/index.js'
 import { createClock } from './clock.js'
 import { crew } from './crew/index.js'
 import { database } from './db/index.js'
+import { devices } from './devices/index.js'
 import { createEvents } from './events.js'
 import { createHttpServer, http } from './http/index.js'
 import { imports } from './imports/index.js'
 import { links } from './links/index.js'
 import { live } from './live/index.js'
+import { logbook } from './logbook/index.js'
 import { mail } from './mail/index.js'
 import { passwords } from './passwords/index.js'
 import { points } from './points/index.js'
+import { synced } from './synced/index.js'
 import { tracks } from './tracks/index.js'
 import { trips } from './trips/index.js'
 import { workers } from './workers/index.js'
@@ -27,9 +31,13 @@ const DOMAINS = [
   imports,
   accounts,
   boats,
+  devices,
+  anchor,
   trips,
   points,
   tracks,
+  logbook,
+  synced,
   mail,
   passwords,
   crew,

@@ -4,13 +4,14 @@ import { EventEmitter } from 'node:events'
  * What the server announces once it is committed. Payloads survive JSON, so they can pass between processes.
  * Times are in ms, except inside `trip`, which is a Trip as the API sends it.
  *
- *   points         { boatId, tripId, position, points, addedCount, addedFrom, isLate, distanceNm, pointCount,
- *                    maxSogKn, lastPointAt, contactAt, batteryPercent, stationarySince }
+ *   points         { boatId, tripId, position, points, addedCount, addedFrom, isLate, changesTrip, distanceNm,
+ *                    pointCount, maxSogKn, lastPointAt, contactAt, batteryPercent, stationarySince }
  *                  `position` is the boat's new latest position, or null if the upload did not move it.
  *                  `points` are the newest 20 of those added, and `addedFrom` is the time of the oldest added.
  *                  `isLate` says that a newer position was known already.
+ *                  `changesTrip` says that the position before came from another trip.
  *   position       The same for a live-only position, which adds nothing to the track.
- *   tripChanged    { boatId, trip, change: 'started'|'closed'|'edited' }
+ *   tripChanged    { boatId, trip, change: 'started'|'closed'|'edited'|'imported' }  One import is announced once.
  *   tripDeleted    { boatId, tripId }
  *   boatChanged    { boatId, ownerId, isNew }
  *   boatDeleted    { boatId, memberIds }
@@ -18,6 +19,7 @@ import { EventEmitter } from 'node:events'
  *   access         { boatId, userId? }  That user joined or left the boat, or one of the boat's links was revoked.
  *   alertChoices   { userId }
  *   alert          { userId, alert }
+ *   anchor         { boatId, userIds }  A device reported its anchor watch, or was given an order.
  *   resync         Events may have been missed, so whatever was learnt from them must be read again.
  */
 export function createEvents (log) {

@@ -42,5 +42,9 @@ export function toPoint (fix) {
   return point
 }
 
+/** Two lists of points as one, in time order and with one point for each time. */
+export const joinPoints = (some, others) =>
+  [...new Map([...some, ...others].map(point => [point.t, point])).values()].sort((a, b) => a.t - b.t)
+
 export const toWire = point => ({ ...point, t: toIso(point.t) })
 export const fromWire = point => ({ ...point, t: Date.parse(point.t) })

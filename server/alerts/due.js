@@ -16,7 +16,7 @@ const sentSilences = (row, tripId) => row.selectFrom('sentAlerts').select('kind'
 
 /** For a `tripChanged` event. A take-over ends one trip only to start the next, so it is no arrival. */
 export async function dueForTrip (db, { trip, change }, now) {
-  if (change === 'edited' || (change === 'closed' && trip.endReason === 'takeover')) return []
+  if (['edited', 'imported'].includes(change) || (change === 'closed' && trip.endReason === 'takeover')) return []
   const kind = change === 'started' ? 'tripStarted' : 'tripEnded'
   const happenedAt = Date.parse(change === 'started' ? trip.startAt : trip.endAt)
   let members = selectMembers(db).where('alertChoices.boatId', '=', trip.boatId).where(kind, '=', 1)

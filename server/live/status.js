@@ -4,7 +4,7 @@ import { toWire } from '../../lib/track/point.js'
 import { NUMBER, TEXT, isoOrNull, object, orNull } from '../http/schemas.js'
 import { readContacts } from '../points/contacts.js'
 import { POINT } from '../points/schemas.js'
-import { selectTrips, toTrip } from '../trips/queries.js'
+import { IS_ABANDONED, selectTrips, toTrip } from '../trips/queries.js'
 import { TRIP } from '../trips/schemas.js'
 
 export const BOAT_STATUS = object({
@@ -17,9 +17,10 @@ export const BOAT_STATUS = object({
   stationarySince: orNull(TEXT)
 })
 
-/** The boat's open trip, or else its latest. */
-const currentTripId = row => row.selectFrom('trips as own').select('own.id').whereRef('own.boatId', '=', 'boats.id')
-  .orderBy(sql`own.end_at is null`, 'desc').orderBy('own.startAt', 'desc').orderBy('own.createdAt', 'desc').limit(1)
+/** The boat's open trip unless it was abandoned, or else the latest that it recorded. */
+const currentTripId = row => row.selectFrom('trips').select('trips.id').whereRef('trips.boatId', '=', 'boats.id')
+  .where('trips.isImported', '=', 0).where(row.not(IS_ABANDONED))
+  .orderBy(sql`trips.end_at is null`, 'desc').orderBy('trips.startAt', 'desc').orderBy('trips.createdAt', 'desc').limit(1)
 
 /** The BoatStatus of each of these boats that exists. */
 export async function readStatuses ({ db }, boatIds) {

@@ -46,7 +46,7 @@ export function hear (contact, { tripId, receivedAt, batteryPercent, stationaryS
 export async function forgetPosition (trx, boatId, deletedTripId) {
   const newest = await trx.selectFrom('trips').innerJoin('tracks', 'tracks.tripId', 'trips.id')
     .select(['tripId', 'tail', 'lastPointAt'])
-    .where('boatId', '=', boatId).where('tail', 'is not', null)
+    .where('boatId', '=', boatId).where('isImported', '=', 0).where('tail', 'is not', null)
     .orderBy('lastPointAt', 'desc').limit(1).executeTakeFirst()
   await trx.updateTable('boatContacts')
     .set({

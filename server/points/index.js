@@ -1,22 +1,9 @@
-import { Readable } from 'node:stream'
-
-import { CSV_HEADER } from '../../lib/track/csv.js'
-import { COUNT, NO_CONTENT, TEXT, list, msOrNull, object } from '../http/schemas.js'
+import { COUNT, NO_CONTENT, list, msOrNull, object } from '../http/schemas.js'
 import { END_REASON } from '../trips/schemas.js'
 import { createGroupCommit } from './groupCommit.js'
 import { POINT, POINTS_QUERY, POINTS_UPLOAD, POSITION_UPLOAD, toRange } from './schemas.js'
 
 const RENDER_POINTS = new URL('./renderPoints.js', import.meta.url)
-
-async function * csvOf (workers, tripId) {
-  yield CSV_HEADER
-  for (let from = null; ;) {
-    const { text, lastPointAt } = await workers.run(RENDER_POINTS, { format: 'csvPage', tripId, from })
-    if (lastPointAt === undefined) return
-    yield text
-    from = lastPointAt + 1
-  }
-}
 
 export async function points (app) {
   const { clock, workers } = app
@@ -63,15 +50,7 @@ export async function points (app) {
     config: { access: 'tripMember' },
     schema: { summary: 'A trip\'s points, oldest first', querystring: POINTS_QUERY, response: { 200: list(POINT) } }
   }, async ({ trip, query }, reply) => {
-    const { text } = await workers.run(RENDER_POINTS, { format: 'json', tripId: trip.id, ...toRange(query) })
+    const text = await workers.run(RENDER_POINTS, { tripId: trip.id, ...toRange(query) })
     return reply.type('application/json').send(text)
   })
-
-  app.get('/trips/:id/export.csv', {
-    config: { access: 'tripMember' },
-    schema: { summary: 'A trip as CSV', response: { 200: { content: { 'text/csv': { schema: TEXT } } } } }
-  }, ({ trip }, reply) => reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="trip-${trip.startAt.slice(0, 10)}.csv"`)
-    .send(Readable.from(csvOf(workers, trip.id), { objectMode: false })))
 }

@@ -13,7 +13,8 @@ test('acceptance 10: a trip exports as CSV with a header plus one row per point'
     await expect(figure(page, name)).toBeVisible()
   }
 
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()])
+  await button(page, 'Export').click()
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /CSV/).click()])
   const [header, ...rows] = (await readFile(await download.path(), 'utf8')).trimEnd().split('\n')
   expect(download.suggestedFilename()).toBe('Marlin-2025-06-14-0900.csv')
   expect(header).toBe('time,lat,lon,sog,cog,tws,twa,depth')

@@ -74,7 +74,8 @@ test('acceptance 10: a trip goes to the share sheet as CSV, with a header and on
   await openApp({ as: skipper, url: 'btr://app/trips' })
   await press(/14 Jun 2025/)
   await screen.findByLabelText('Average speed 6.0 kn')
-  await press('Export CSV')
+  await press('Export')
+  await press(/^CSV/)
 
   await waitFor(() => expect(phone.user.shared).toHaveLength(1))
   const [header, ...rows] = phone.user.shared[0].text.trimEnd().split('\n')

@@ -119,7 +119,8 @@ test('refused points show the reason, can be retried and exported, and are disca
   await waitFor(() => expect(attempts()).toBeGreaterThan(before))
   await see('Refused, and kept on this device')
 
-  await press('Export CSV')
+  await press('Export')
+  await press(/^CSV/)
   await waitFor(() => expect(phone.user.shared).toHaveLength(1))
   expect(phone.user.shared[0].text.trimEnd().split('\n')).toHaveLength(trip.pointCount + 1)
 

@@ -21,7 +21,7 @@ export function createClient (url, now = Date.now) {
 
   /** Resolves to `{ status, headers, text, body }`. `as` is an account from `signUp`. */
   function request (method, path, { as, body, headers } = {}) {
-    const payload = body === undefined || typeof body === 'string' ? body : JSON.stringify(body)
+    const payload = body === undefined || typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body)
     const allHeaders = {
       ...as && { authorization: `Bearer ${as.accessToken}` },
       ...payload !== undefined && { 'content-type': 'application/json', 'content-length': Buffer.byteLength(payload) },
@@ -62,6 +62,12 @@ export function createClient (url, now = Date.now) {
 
     addBoat: (as, fields) => api(as, 'POST', '/boats', { name: 'Marlin', lengthM: 11.2, ...fields }),
 
+    /** Resolves to a device with its token, which can be used as an account. */
+    async addDevice (as, boat, name = 'Boat computer') {
+      const device = await api(as, 'POST', `/boats/${boat.id}/devices`, { name })
+      return { ...device, accessToken: device.token }
+    },
+
     startTrip (as, boat, { id = randomUUID(), ...fields } = {}) {
       return api(as, 'PUT', `/trips/${id}`, { boatId: boat.id, mode: 'race', startAt: new Date(now()).toISOString(), ...fields })
     },
@@ -69,6 +75,10 @@ export function createClient (url, now = Date.now) {
     closeTrip (as, { id, boatId, mode, startAt }, fields) {
       return api(as, 'PUT', `/trips/${id}`, { boatId, mode, startAt, endAt: new Date(now()).toISOString(), ...fields })
     },
+
+    /** Resolves to the whole reply, as `request` does. */
+    importGpx: (as, boat, body, headers) =>
+      request('POST', `/boats/${boat.id}/trips/import`, { as, body, headers: { 'content-type': 'application/octet-stream', ...headers } }),
 
     /** Uploads any number of points, in batches. `fields` go beside each batch. */
     async upload (as, trip, points, fields) {

@@ -4,15 +4,23 @@ import { useDispatch, useSelector } from 'react-redux'
 import { useQuery } from '../../hooks/index.js'
 import { listBoats, selectActiveBoat } from '../../store/apis/boats.js'
 import { setActiveBoat } from '../../store/settings/index.js'
-import { ChoiceDialog, QueryState, Screen } from '../../ui/index.js'
+import { Banner, ChoiceDialog, QueryState, Screen } from '../../ui/index.js'
 import { BoatTrips } from './components/BoatTrips.jsx'
+import { useImport } from './useImport.js'
 
 export default function TripsScreen ({ navigation }) {
   const dispatch = useDispatch()
   const boat = useSelector(selectActiveBoat)
   const boatsQuery = useQuery(listBoats)
   const [isSwitching, setIsSwitching] = useState(false)
+  const gpx = useImport(boat?.id)
 
+  const importAction = boat?.role === 'owner' && {
+    icon: 'file-import-outline',
+    label: 'Import GPX',
+    loading: gpx.isBusy,
+    onPress: gpx.isBusy ? undefined : gpx.start
+  }
   const switchAction = boatsQuery.data?.length > 1 && {
     icon: 'swap-horizontal',
     label: 'Switch boat',
@@ -26,7 +34,8 @@ export default function TripsScreen ({ navigation }) {
   }
 
   return (
-    <Screen title='Trips' subtitle={boat?.name} actions={[switchAction]} isFilled>
+    <Screen title='Trips' subtitle={boat?.name} actions={[importAction, switchAction]} isFilled>
+      {!!gpx.banner && <Banner {...gpx.banner} />}
       {boat ? <BoatTrips key={boat.id} boat={boat} /> : <QueryState query={boatsQuery} empty={noBoat} skeletonRows={6} />}
       {isSwitching && (
         <ChoiceDialog

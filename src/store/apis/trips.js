@@ -1,17 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { toIso } from '../../../lib/time.js'
+import { MINUTE_MS, toIso } from '../../../lib/time.js'
 import { selectLocalTrips } from '../queue/selectors.js'
 import { KEPT_OFFLINE } from './offlineCopies.js'
 import { serverApi } from './serverApi.js'
 
-export const { endpoints: { listTrips, getTrip, deleteTrip, setTripNote } } = serverApi.injectEndpoints({
+const IMPORT_TIMEOUT_MS = 5 * MINUTE_MS
+
+export const { endpoints: { listTrips, getTrip, deleteTrip, setTripNote, importTrips } } = serverApi.injectEndpoints({
   endpoints: build => ({
     listTrips: build.query({ query: boatId => ({ path: `/boats/${boatId}/trips` }), providesTags: ['Trips'], ...KEPT_OFFLINE }),
     getTrip: build.query({ query: id => ({ path: `/trips/${id}` }), providesTags: ['Trips'] }),
     deleteTrip: build.mutation({ query: id => ({ method: 'DELETE', path: `/trips/${id}` }), invalidatesTags: ['Trips'] }),
     setTripNote: build.mutation({
       query: ({ id, note }) => ({ method: 'PATCH', path: `/trips/${id}`, body: { note } }),
+      invalidatesTags: ['Trips']
+    }),
+    importTrips: build.mutation({
+      query: ({ boatId, file }) => ({ method: 'POST', path: `/boats/${boatId}/trips/import`, file, timeoutMs: IMPORT_TIMEOUT_MS }),
       invalidatesTags: ['Trips']
     })
   })

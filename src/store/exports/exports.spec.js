@@ -1,5 +1,6 @@
 import { startServer } from '../../../test/support/server.js'
 import { createTestApp } from '../../../test/support/testDevice.js'
+import { selectBoats } from '../apis/boats.js'
 import { selectIsDrained, selectLocalTrips } from '../queue/index.js'
 import { selectRecordingTrip, startRecording } from '../recording/index.js'
 import { exportTrip } from './index.js'
@@ -27,13 +28,13 @@ beforeEach(async () => {
   await app.dispatch(startRecording({ boatId: boat.id, mode: 'race' }))
 })
 
-const exportNow = () => app.dispatch(exportTrip(app.select(selectRecordingTrip)))
+const exportNow = (format = 'csv') => app.dispatch(exportTrip(app.select(selectRecordingTrip), format))
 const rowCount = () => saved.text.trimEnd().split('\n').length - 1
 
-async function serverCsv () {
+async function serverFile (format = 'csv') {
   await app.goOnline()
   await app.until(selectIsDrained)
-  return (await server.request('GET', `/trips/${app.select(selectRecordingTrip).id}/export.csv`, { as: skipper })).text
+  return (await server.request('GET', `/trips/${app.select(selectRecordingTrip).id}/export.${format}`, { as: skipper })).text
 }
 
 async function sailOnlineThenOffline (onlineS, offlineS) {
@@ -51,7 +52,18 @@ test('a trip that never left the device exports without the server, as the serve
   expect(await exportNow()).toEqual({ missingCount: 0 })
   expect(app.calls.filter(({ url }) => url.includes('/points?'))).toEqual([])
   expect(rowCount()).toBe(620)
-  expect(saved.text).toBe(await serverCsv())
+  expect(saved.text).toBe(await serverFile())
+})
+
+test('so does its GPX', async () => {
+  await app.until(selectBoats)
+  app.goOffline()
+  await app.sail(20)
+
+  expect(await exportNow('gpx')).toEqual({ missingCount: 0 })
+  expect(saved.name).toMatch(/\.gpx$/)
+  expect(saved.text.match(/<trkpt /g)).toHaveLength(20)
+  expect(saved.text).toBe(await serverFile('gpx'))
 })
 
 test('points that were uploaded and dropped are fetched back and joined to those that wait', async () => {
@@ -60,16 +72,16 @@ test('points that were uploaded and dropped are fetched back and joined to those
 
   expect(await exportNow()).toEqual({ missingCount: 0 })
   expect(rowCount()).toBe(1130)
-  expect(saved.text).toBe(await serverCsv())
+  expect(saved.text).toBe(await serverFile())
 })
 
 test('a backlog that drains during the export loses no row', async () => {
   app.goOffline()
   await app.sail(1200)
-  beforeChunk = () => rowCount() > 0 && serverCsv()
+  beforeChunk = () => rowCount() > 0 && serverFile()
 
   expect(await exportNow()).toEqual({ missingCount: 0 })
-  expect(saved.text).toBe(await serverCsv())
+  expect(saved.text).toBe(await serverFile())
 })
 
 test('without a connection the rest is exported, and the uploaded points are counted as missing', async () => {

@@ -1,5 +1,5 @@
 import { toIso } from '../../../lib/time.js'
-import { fromWire, MAX_BATCH_POINTS } from '../../../lib/track/point.js'
+import { fromWire, joinPoints, MAX_BATCH_POINTS } from '../../../lib/track/point.js'
 import { readLocalPoints } from '../queue/actions.js'
 
 const PAGE_POINTS = 5000
@@ -12,7 +12,7 @@ async function * readSpan (server, tripId, { afterT, toT }, held) {
     const fetched = data.map(fromWire)
     isLast = fetched.length < PAGE_POINTS
     const own = held.filter(({ t }) => t > afterT && (isLast || t <= fetched.at(-1).t))
-    yield [...new Map([...fetched, ...own].map(point => [point.t, point])).values()].sort((a, b) => a.t - b.t)
+    yield joinPoints(fetched, own)
     afterT = fetched.at(-1)?.t
   }
 }

@@ -29,7 +29,7 @@ export function BoatTrips ({ boat }) {
     icon: 'notebook-outline',
     title: 'No trips yet',
     message: boat.role === 'owner'
-      ? 'Press Record on the map as you cast off, and the passage is logged here.'
+      ? 'Press Record on the map as you cast off, and the passage is logged here. To bring older tracks, use Import GPX at the top.'
       : `Trips appear here when ${boat.ownerName} records them.`,
     action: { label: 'Go to the map', onPress: () => navigation.popTo('Map') }
   }
