@@ -27,6 +27,13 @@ export function formatPosition (position) {
 /** 087° */
 export const formatCourse = deg => deg == null ? UNKNOWN : `${pad(wrapDeg(Math.round(deg)), 3)}°`
 
+/** A wind angle as `{ value: '42°', unit: 'port' }`. */
+export function windAngleFigure (deg) {
+  if (deg == null) return { value: UNKNOWN }
+  const offBowDeg = Math.round(wrapLon(deg))
+  return { value: `${Math.abs(offBowDeg)}°`, unit: offBowDeg % 180 === 0 ? undefined : offBowDeg < 0 ? 'port' : 'stbd' }
+}
+
 /** The figure alone, for places that set the unit apart. */
 export const speedFigure = (kn, units = 'nautical') => kn == null ? UNKNOWN : (kn * UNITS[units].perNm).toFixed(1)
 

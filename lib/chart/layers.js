@@ -41,6 +41,15 @@ export function boatLayers (color, colors) {
   ]
 }
 
+/** For `anchorShape` of boatShape.js. */
+export function anchorLayers (color) {
+  return [
+    { id: 'swing', type: 'fill', filter: isKind('swing'), paint: { 'fill-color': color, 'fill-opacity': 0.1 } },
+    { id: 'swing-rim', type: 'line', filter: isKind('swing'), paint: { 'line-color': color, 'line-width': 2, 'line-dasharray': [3, 1.5] } },
+    { id: 'anchor', type: 'circle', filter: isKind('anchor'), paint: { 'circle-radius': 3.5, 'circle-color': color } }
+  ]
+}
+
 /** The two ends of a finished trip: a ring where it began and a disc where it ended. */
 export function endLayers (colors) {
   return [
@@ -57,4 +66,15 @@ export function endLayers (colors) {
       paint: { 'circle-radius': 6, 'circle-color': colors.ink, 'circle-stroke-color': colors.paper, 'circle-stroke-width': 2 }
     }
   ]
+}
+
+/** For boatModel.js. */
+export function modelLayers (color, colors) {
+  const paint = {
+    'fill-extrusion-color': ['match', ['get', 'part'], 'hull', color, 'mast', colors.ink, 'deck', colors.deck, 'jib', colors.jib, colors.mainsail],
+    'fill-extrusion-base': ['get', 'baseM'],
+    'fill-extrusion-height': ['get', 'topM'],
+    'fill-extrusion-vertical-gradient': false
+  }
+  return [{ id: 'model', type: 'fill-extrusion', paint }]
 }

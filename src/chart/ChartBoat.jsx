@@ -19,13 +19,15 @@ const MARKER = { width: 200, height: HULL_SIZE + 2 * 28 }
 
 /**
  * A boat at `position` (`{ lat, lon, sogKn, cogDeg, accuracyM }`), with its course line and accuracy circle.
- * With `staleMs` it is grey and says that it is so old. `isMain` puts it above the others.
+ * With `staleMs` it is grey and says that it is so old. `isMain` puts it above the others. It glides to a new
+ * position, unless `isExact`.
  */
-export function ChartBoat ({ id, name, position, staleMs = null, isMain, isNamed, isFollowed }) {
+export function ChartBoat ({ id, name, position, staleMs = null, isMain, isNamed, isFollowed, isExact }) {
   const { view } = useChart()
   const colors = useChartColors()
   const styles = useStyles(stylesFor)
-  const shown = useGlide(position, view?.zoom)
+  const glided = useGlide(isExact ? null : position, view?.zoom)
+  const shown = glided ?? position
 
   const isStale = staleMs !== null
   const color = isStale ? colors.stale : colors[isMain ? 'ownBoat' : 'otherBoat']

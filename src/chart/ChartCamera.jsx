@@ -26,8 +26,8 @@ function useMove () {
   }
 }
 
-/** While rendered, keeps `position` in the middle of the chart, at whatever zoom the user picks. */
-export function FollowCamera ({ position: { lat, lon }, pitch = 0, bearing = 0 }) {
+/** While rendered, keeps `position` in the middle of the chart, at `openingZoom` if given until the user picks another. */
+export function FollowCamera ({ position: { lat, lon }, pitch = 0, bearing = 0, openingZoom }) {
   const { view, room } = useChart()
   const move = useMove()
 
@@ -35,7 +35,8 @@ export function FollowCamera ({ position: { lat, lon }, pitch = 0, bearing = 0 }
     center: { lat, lon },
     pitch,
     bearing,
-    ...(isFirst && (view?.zoom ?? 0) < FAR_ZOOM && { zoom: BOAT_ZOOM })
+    ...(isFirst && (view?.zoom ?? 0) < FAR_ZOOM && { zoom: BOAT_ZOOM }),
+    ...(isFirst && openingZoom && { zoom: openingZoom })
   })))
   // Zooming about a finger or the pointer shifts the middle, so a new zoom calls for a move too.
   useLayoutEffect(() => { follow() }, [lat, lon, pitch, bearing, room, view?.zoom])

@@ -19,13 +19,14 @@ function countSteps (from, to, zoom) {
   return Math.min(MAX_STEPS, Math.ceil(Math.max(px / STEP_PX, turnDeg / STEP_DEG)))
 }
 
-/** `position`, reached smoothly from the one before. It trails the newest fix by under a second, and never leads it. */
+/** `position` (always or never null), reached smoothly from the one before. It trails the newest fix by under a second, and never leads it. */
 export function useGlide (position, zoom) {
   const [shown, setShown] = useState(position)
   const reached = useRef(position)
   const stepsTo = useEffectEvent(to => zoom == null ? 1 : Math.max(1, countSteps(reached.current, to, zoom)))
 
   useEffect(() => {
+    if (!position) return
     const from = reached.current
     const steps = stepsTo(position)
     let step = 0

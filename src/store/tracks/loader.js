@@ -13,7 +13,7 @@ import { FETCHED_VERTICES, keyOf, trackClosed, trackFailed, trackFocused, trackL
 const PAUSE_MS = SECOND_MS
 const MAX_RETRY_MS = 60 * SECOND_MS
 
-const UNREADABLE = { status: 500, code: 'unreadable', message: 'This device’s storage could not be read.' }
+export const UNREADABLE = { status: 500, code: 'unreadable', message: 'This device’s storage could not be read.' }
 
 function callFor ({ tripId, shareToken, focus }, link) {
   const params = { maxVertices: FETCHED_VERTICES, bbox: focus?.map(deg => deg.toFixed(6)).join() }

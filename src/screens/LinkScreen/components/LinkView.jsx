@@ -7,6 +7,7 @@ import { EmptyState } from '../../../ui/index.js'
 import { LinkFacts } from './LinkFacts.jsx'
 import { LinkFigures } from './LinkFigures.jsx'
 import { LinkPresence } from './LinkPresence.jsx'
+import { ReplayButton } from './ReplayButton.jsx'
 
 const NOT_STARTED = { icon: 'sail-boat', title: 'Keep this link', message: 'This page updates by itself, and needs no account.' }
 const ALL_HIDDEN = { icon: 'eye-off-outline', title: 'No position to show', message: 'The skipper hides the track near its start and end.' }
@@ -28,6 +29,7 @@ export function LinkView ({ token, serverUrl, connection, status, nowMs }) {
   const details = (
     <View style={{ paddingBottom: bottom }}>
       {!empty && <LinkFigures status={status} nowMs={nowMs} />}
+      {!empty && <ReplayButton status={status} />}
       <LinkFacts status={status} />
     </View>
   )

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -5,7 +6,7 @@ import { formatCount } from '../../../../lib/format.js'
 import { TripChart } from '../../../chart/index.js'
 import { useStyles, useTheme } from '../../../styles/index.js'
 import { formatTripDate, formatTripTimes } from '../../../tools/tripFacts.js'
-import { Stack, Text } from '../../../ui/index.js'
+import { Button, Stack, Text } from '../../../ui/index.js'
 import { useLiveTrip } from '../useLiveTrip.js'
 import { DeleteTripButton } from './DeleteTripButton.jsx'
 import { ExportButton } from './ExportButton.jsx'
@@ -16,6 +17,7 @@ import { TripTags } from './TripTags.jsx'
 const END_REASONS = { stationary: 'Ended after 30 min at rest', takeover: 'Ended when another device took over' }
 
 export function TripDetail ({ trip: listed, boat, onDeleted }) {
+  const navigation = useNavigation()
   const { isWide } = useTheme()
   const styles = useStyles(stylesFor)
   const { bottom } = useSafeAreaInsets()
@@ -37,10 +39,13 @@ export function TripDetail ({ trip: listed, boat, onDeleted }) {
           <TripFigures trip={trip} />
           {!!trip.note && <Text variant='bodyLarge'>“{trip.note}”</Text>}
           <Stack key={trip.id} isRow gap={1}>
-            {boat?.role === 'owner' && <ShareButton boat={boat} trip={listed} style={styles.button} />}
+            {trip.pointCount > 1 && (
+              <Button icon='play' label='Replay' style={styles.button} onPress={() => navigation.navigate('Replay', { tripId: trip.id })} />
+            )}
             <ExportButton trip={trip} style={styles.button} />
             {/* Points that are still on this device are discarded from Uploads, which says what would be lost. */}
             {boat?.role === 'owner' && !trip.isOnDevice && <DeleteTripButton trip={trip} onDeleted={onDeleted} />}
+            {boat?.role === 'owner' && <ShareButton boat={boat} trip={listed} style={styles.button} />}
           </Stack>
           {boat?.role === 'viewer' && (
             <Text variant='bodySmall' style={styles.quiet}>

@@ -1,0 +1,68 @@
+import { between } from '../chart/boatShape.js'
+import { bearingDeg, distanceNm } from '../geo.js'
+import { HOUR_MS } from '../time.js'
+import { LEG, toLine } from '../track/line.js'
+
+/** Points without their lone outliers, each with the `leg` that leads to it, as a line has. */
+export function withLegs (points) {
+  const byTime = new Map(points.map(point => [point.t, point]))
+  return toLine(points).map(({ t, leg }) => ({ ...byTime.get(t), leg }))
+}
+
+/** The index of the last point at or before `atMs`, or -1. */
+function indexAt (points, atMs) {
+  let [low, high] = [0, points.length]
+  while (low < high) {
+    const middle = (low + high) >> 1
+    if (points[middle].t <= atMs) low = middle + 1
+    else high = middle
+  }
+  return low - 1
+}
+
+function motionOf (from, to) {
+  if (!from || to?.leg !== LEG.sailed) return null
+  const nm = distanceNm(from, to)
+  return { sogKn: nm * HOUR_MS / (to.t - from.t), cogDeg: nm > 0 ? bearingDeg(from, to) : null }
+}
+
+/** Most GPX files have no speed or course, so those then come from the leg, and say so. */
+function readingsOf ({ sogKn, cogDeg, twsKn, twaDeg, depthM }, motion) {
+  return {
+    sogKn: sogKn ?? motion?.sogKn,
+    cogDeg: cogDeg ?? motion?.cogDeg,
+    isSogDerived: sogKn == null && !!motion,
+    isCogDerived: cogDeg == null && motion?.cogDeg != null,
+    twsKn,
+    twaDeg,
+    depthM
+  }
+}
+
+/**
+ * A boat at time `atMs`, or null before its first point. `line` is its whole simplified line, and `points` are the
+ * full-detail ones around that time, from `withLegs`, or null while they load.
+ *
+ * - Under way: `{ position, readings }`. The readings are the last that were recorded, and null without `points`.
+ * - In a gap, in a hidden stretch or after the end, the boat stays where it was last seen:
+ *   `{ position, pause: { sinceMs, untilMs, isHidden } }`, with no `untilMs` after the end.
+ */
+export function momentAt (line, points, atMs) {
+  const vertex = indexAt(line, atMs)
+  const known = points ?? line
+  const index = indexAt(known, atMs)
+  const from = known[index] ?? line[vertex]
+  if (!from) return null
+
+  const to = known[index + 1]
+  // Points carry no mark of what was hidden between them, so only the line can tell.
+  const isHidden = line[vertex + 1]?.leg === LEG.hidden
+  const ahead = isHidden ? null : motionOf(known[index], to)
+  if (!ahead && atMs > from.t) {
+    return { position: from, pause: { sinceMs: from.t, untilMs: (to ?? line[vertex + 1])?.t, isHidden } }
+  }
+
+  const readings = readingsOf(from, ahead ?? motionOf(known[index - 1], from))
+  const { lat, lon, cogDeg } = ahead ? between(from, to, (atMs - from.t) / (to.t - from.t)) : from
+  return { position: { lat, lon, sogKn: readings.sogKn, cogDeg: cogDeg ?? readings.cogDeg }, readings: points && readings }
+}

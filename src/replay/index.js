@@ -1,0 +1,1 @@
+export { TripReplay } from './TripReplay.jsx'
