@@ -13,11 +13,10 @@ const MOST_POINTS_PER_BOAT = 2_000_000
  */
 export async function startFleet (current, boatCount = 8) {
   const skipper = await current().signUp()
-  const fleet = { acknowledged: 0, failures: [] }
-  let isSailing = true
+  const fleet = { acknowledged: 0, failures: [], isSailing: true }
 
   async function keepUploading (boat, random) {
-    for (let size = 1; isSailing && boat.acknowledged < MOST_POINTS_PER_BOAT;) {
+    for (let size = 1; fleet.isSailing && boat.acknowledged < MOST_POINTS_PER_BOAT;) {
       const body = { points: sail(size, { startAt: START_AT + boat.acknowledged * 1000 }) }
       boat.sent = boat.acknowledged + size
       const reply = await current().request('POST', `/trips/${boat.trip.id}/points`, { as: skipper, body }).catch(error => error)
@@ -57,7 +56,7 @@ export async function startFleet (current, boatCount = 8) {
     },
 
     async stop () {
-      isSailing = false
+      fleet.isSailing = false
       await Promise.all(sailing)
     },
 
