@@ -23,14 +23,14 @@ const ZOOM_STEP_MS = 200
  * - `onPress` and `onLongPress` get `{ lat, lon }`, and `onGesture` gets 'pan' or 'zoom' when the user moves the chart.
  * - `serverUrl` is where the tiles come from, if not from the account's server.
  */
-export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_MARGINS, style, onGesture, onPress, children, ...presses }) {
+export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_MARGINS, style, onGesture, onPress, onLongPress, children }) {
   const colors = useChartColors()
   const styles = useStyles(stylesFor)
   const tileServerUrl = useSelector(state => serverUrl ?? selectServerUrl(state))
   const { mapStyle, revision, sources } = useChartStyle(tileServerUrl)
   const surface = useRef(null)
   const [gate] = useState(() => createCameraGate(stop => surface.current?.moveTo(stop)))
-  const [pressHandlers] = useState(() => new Set())
+  const [pressHandlers] = useState(() => ({ short: new Set(), long: new Set() }))
   const [size, setSize] = useState(null)
   const [footerHeight, setFooterHeight] = useState(0)
   const [view, reportView] = useView()
@@ -50,7 +50,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
     [view, room, pressHandlers, gate, inset]
   )
 
-  const handlePress = position => [...pressHandlers].some(handler => handler(position)) || onPress?.(position)
+  const handlePress = (kind, otherwise) => position => [...pressHandlers[kind]].some(handler => handler(position)) || otherwise?.(position)
 
   function handleGesture (kind) {
     gate.gesture()
@@ -78,8 +78,8 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
             onCamera={reportView}
             onGesture={handleGesture}
             onTouch={gate.touch}
-            onPress={handlePress}
-            {...presses}
+            onPress={handlePress('short', onPress)}
+            onLongPress={handlePress('long', onLongPress)}
           >
             {children}
           </MapSurface>

@@ -11,9 +11,8 @@ export const ChartContext = createContext(null)
  */
 export const useChart = () => useContext(ChartContext)
 
-/** Inside a ChartView: `handler` gets each press as `{ lat, lon }`, and returns true to keep it from the others. */
-export function useChartPress (handler) {
-  const { pressHandlers } = useChart()
+function usePress (kind, handler) {
+  const pressHandlers = useChart().pressHandlers[kind]
   const handle = useEffectEvent(handler)
 
   useEffect(() => {
@@ -22,5 +21,9 @@ export function useChartPress (handler) {
     return () => { pressHandlers.delete(listener) }
   }, [pressHandlers])
 }
+
+/** Inside a ChartView: `handler` gets each press as `{ lat, lon }`, and returns true to keep it from the others. */
+export const useChartPress = handler => usePress('short', handler)
+export const useChartLongPress = handler => usePress('long', handler)
 
 export const useChartColors = () => CHART_PALETTES[useTheme().scheme]

@@ -1,18 +1,10 @@
-import { useContext, useLayoutEffect, useState } from 'react'
+import { useLayoutEffect } from 'react'
 import { createPortal } from 'react-dom'
 
-import { MapContext } from './mapContext.web.js'
+import { useMarker } from './useMarker.web.js'
 
-export function ChartMarker ({ position: { lat, lon }, isOnTop = false, children }) {
-  const { map, Marker } = useContext(MapContext)
-  const [marker] = useState(() => new Marker({ element: document.createElement('div'), subpixelPositioning: true }))
-
-  useLayoutEffect(() => { marker.setLngLat([lon, lat]) }, [marker, lat, lon])
-
-  useLayoutEffect(() => {
-    marker.addTo(map)
-    return () => { marker.remove() }
-  }, [marker, map])
+export function ChartMarker ({ position, isOnTop = false, children }) {
+  const marker = useMarker(position)
 
   useLayoutEffect(() => {
     Object.assign(marker.getElement().style, { pointerEvents: 'none', zIndex: isOnTop ? 2 : 1 })

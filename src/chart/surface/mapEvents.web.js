@@ -5,7 +5,7 @@ import { wrapLon } from '../../../lib/geo.js'
 const LONG_PRESS_MS = 550
 const TILE_RETRY_MS = 5000
 
-const toPosition = ({ lat, lng }) => ({ lat, lon: wrapLon(lng) })
+export const toPosition = ({ lat, lng }) => ({ lat, lon: wrapLon(lng) })
 
 const viewOf = map => ({
   center: toPosition(map.getCenter()),
@@ -33,7 +33,7 @@ export function watchMap (map, emit) {
     emit('onTouch', true)
     cancelPress()
     wasLongPress = false
-    if (originalEvent.touches?.length > 1) return
+    if (originalEvent.touches?.length > 1 || originalEvent.target.closest('.maplibregl-marker-draggable')) return
     pressTimer = setTimeout(() => {
       wasLongPress = true
       emit('onLongPress', toPosition(lngLat))
