@@ -13,6 +13,7 @@ export const RULES = {
   password: { type: 'string', minLength: 8, maxLength: 256, description: 'Use 8 to 256 characters.' },
   displayName: { type: 'string', maxLength: 80, pattern: NOT_BLANK, description: 'Enter a name of up to 80 characters.' },
   boatName: { type: 'string', maxLength: 80, pattern: NOT_BLANK, description: 'Enter a name of up to 80 characters.' },
+  itemName: { type: 'string', maxLength: 80, pattern: NOT_BLANK, description: 'Enter a name of up to 80 characters.' },
   lengthM: { type: 'number', minimum: 0.5, maximum: 500, description: 'Enter a length from 0.5 to 500 metres.' },
   mmsi: { type: 'string', pattern: '^[0-9]{9}$', description: 'An MMSI has 9 digits.' },
   gatewayHost: {
@@ -22,6 +23,8 @@ export const RULES = {
     description: 'Enter an IP address or a host name, without a port.'
   },
   gatewayPort: { type: 'integer', minimum: 1, maximum: 65_535, description: 'Enter a port from 1 to 65535.' },
+  deviceName: { type: 'string', maxLength: 80, pattern: NOT_BLANK, description: 'Enter a name of up to 80 characters.' },
+  anchorRadiusM: { type: 'integer', minimum: 10, maximum: 500, description: 'Enter a radius from 10 to 500 whole metres.' },
   silentMinutes: { type: 'integer', minimum: 5, maximum: 1440, description: 'Choose from 5 to 1,440 minutes.' },
   hideRadiusM: { type: 'integer', minimum: 100, maximum: 10_000, description: 'Choose from 100 to 10,000 metres.' },
   note: { type: 'string', maxLength: 280, description: 'Use up to 280 characters.' }

@@ -44,7 +44,9 @@ export async function deleteBoat ({ db, clock, events }, { id, ownerId }) {
   const members = await db.transaction().execute(async trx => {
     await lockBoat(trx, id)
     await rememberDeleted(trx, trx.selectFrom('boats').where('id', '=', id), ownerId, clock.now())
-    await rememberDeleted(trx, trx.selectFrom('trips').where('boatId', '=', id), ownerId, clock.now())
+    for (const table of ['trips', 'syncedItems']) {
+      await rememberDeleted(trx, trx.selectFrom(table).where('boatId', '=', id), ownerId, clock.now())
+    }
     const members = await trx.deleteFrom('boatMembers').where('boatId', '=', id).returning('userId').execute()
     await trx.deleteFrom('boats').where('id', '=', id).execute()
     return members

@@ -8,12 +8,13 @@ import { createPages } from './queue/pages.js'
 import { createReducer } from './reducers.js'
 import { APP_SERVICES } from './services.js'
 import { createServerClient } from './session/serverClient.js'
+import { createRows } from './synced/rows.js'
 
 /**
  * The whole app but its screens, on the given device.
  *
  * Thunks get one context as their extra argument, and services get the same as their only one:
- * - `device`, `dispatch`, `getState`, `server` (the HTTP client), `persistence` and `pages`;
+ * - `device`, `dispatch`, `getState`, `server` (the HTTP client), `persistence`, `pages` and `itemRows`;
  * - `listen(actionCreator or matcher, effect)`;
  * - `watch(selector, effect)`, called now and on each change, with the new and the previous value;
  * - `until(selector, timeoutMs?)`, a promise;
@@ -26,6 +27,7 @@ export function createAppStore (device, services = APP_SERVICES) {
   const context = { device, delayLaunch: promise => loading.push(promise) }
   const persistence = context.persistence = createPersistence(context)
   context.pages = createPages(context)
+  context.itemRows = createRows(context)
   const listeners = createListenerMiddleware()
 
   const store = configureStore({

@@ -1,6 +1,8 @@
 import { combineReducers } from '@reduxjs/toolkit'
 
 import { aisSlice } from './ais/slice.js'
+import { remoteAnchorSlice } from './anchor/remoteSlice.js'
+import { anchorSlice } from './anchor/slice.js'
 import { copiesSlice } from './apis/offlineCopies.js'
 import { serverApi } from './apis/serverApi.js'
 import { dutySlice } from './duty/slice.js'
@@ -15,6 +17,7 @@ import { recordingSlice } from './recording/slice.js'
 import { sessionSlice } from './session/slice.js'
 import { settingsSlice } from './settings/slice.js'
 import { soundSlice } from './sound/index.js'
+import { syncedSlice } from './synced/slice.js'
 import { timeSlice } from './time/index.js'
 import { tracksSlice } from './tracks/slice.js'
 
@@ -36,6 +39,9 @@ export function createReducer ({ persist }) {
     gateway: persist('gateway', gatewaySlice.reducer, { fields: ['addresses'] }),
     ais: persist('ais', aisSlice.reducer, { fields: ['isAlarmOn'] }),
     layers: persist('layers', layersSlice.reducer, { fields: ['choices', 'imports'] }),
+    synced: syncedSlice.reducer,
+    anchor: persist('anchor', anchorSlice.reducer, { fields: ['watch', 'verdict', 'toldBoatIds'], belongsToLeader: true }),
+    remoteAnchor: persist('remoteAnchor', remoteAnchorSlice.reducer, { fields: ['account', 'devices', 'listeningTo', 'hushed'] }),
     tracks: tracksSlice.reducer,
     copies: copiesSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer

@@ -2,6 +2,10 @@ import { startCollisionAlarm } from './ais/alarm.js'
 import { startBlindnessNotices } from './ais/blindness.js'
 import { startTraffic } from './ais/traffic.js'
 import { startAlerts } from './alerts/index.js'
+import { startAnchorAlarm } from './anchor/alarm.js'
+import { startAnchorKeeper } from './anchor/keeper.js'
+import { startAnchorListener } from './anchor/listener.js'
+import { startAnchorReporter } from './anchor/reporter.js'
 import { startBoatList } from './apis/boatList.js'
 import { startCacheUpkeep } from './apis/cacheUpkeep.js'
 import { startAlarmWarnings } from './duty/alarmWarnings.js'
@@ -25,7 +29,7 @@ import { startSync } from './synced/service.js'
 import { startClock } from './time/index.js'
 import { startTrackLoader } from './tracks/loader.js'
 
-/** What recording needs. `btr track` runs only these. */
+/** What recording and anchor watch need. `btr track` runs only these. */
 export const RECORDER_SERVICES = [
   startHints,
   startClock,
@@ -37,6 +41,9 @@ export const RECORDER_SERVICES = [
   startBackgroundService,
   startAlarmWarnings,
   startPlayer,
+  startAnchorKeeper,
+  startAnchorAlarm,
+  startAnchorReporter,
   startLocationWatch,
   startGatewayFeed,
   startLeadership
@@ -50,6 +57,7 @@ export const APP_SERVICES = [
   startSync,
   startGatewayAddressSync,
   startAlerts,
+  startAnchorListener,
   startCollisionAlarm,
   startBlindnessNotices,
   startTraffic,

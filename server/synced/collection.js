@@ -1,0 +1,89 @@
+import { findBoat, requireOwner } from '../boats/queries.js'
+import { missingError } from '../db/deletedIds.js'
+import { notFound, readOnly } from '../http/errors.js'
+import { ID, NO_CONTENT, TEXT, TIME, list, msOrNull, object } from '../http/schemas.js'
+import { deleteItem, findRow, listItems, putItem, toItem } from './queries.js'
+
+/** An object schema that drops the fields it does not name. Whatever is stored as it comes needs one. */
+export const exactly = (properties, required) => ({ ...object(properties, required), additionalProperties: false })
+
+// Defines the rules `NAME.reader`, `NAME.owner` and `NAME.ownerOrNew`, which set `request.item`.
+function defineAccess (app, { name, noun }) {
+  const { db } = app
+
+  function define (rule, { isWrite, mayBeNew }) {
+    app.access.define(`${name}.${rule}`, app.signedIn(async request => {
+      const { params: { id }, session: { userId } } = request
+      const row = await findRow(db, id)
+      if (!row && mayBeNew) return
+      if (!row && isWrite) throw await missingError(db, noun, id, userId)
+      if (row?.collection !== name) throw notFound(noun)
+      if (row.ownerId !== userId) {
+        if (!row.boatId || !await findBoat(db, userId, row.boatId)) throw notFound(noun)
+        if (isWrite) throw readOnly()
+      }
+      request.item = toItem(row)
+    }))
+  }
+
+  define('reader', {})
+  define('owner', { isWrite: true })
+  define('ownerOrNew', { isWrite: true, mayBeNew: true })
+}
+
+/**
+ * Serves a collection of synced items at `/NAME`. src/store/synced/README.md describes the whole mechanism.
+ *
+ * - `fields` are JSON Schemas by name, and `required` lists some of them. `clean(fields)` may tidy or refuse them.
+ * - With `isOfBoat` an item belongs to a boat, whose crew may read it. Otherwise only its maker sees it.
+ * - `limit` is how many an account may hold.
+ */
+export function serveCollection (app, collection) {
+  const { name, noun, isOfBoat, fields, required, clean = given => given } = collection
+  const { db } = app
+  const ITEM = object({ id: TEXT, [isOfBoat ? 'boatId' : 'userId']: TEXT, ...fields, updatedAt: TIME })
+  const ITEM_TO_PUT = exactly({ ...isOfBoat && { boatId: ID }, ...fields, updatedAt: TIME }, isOfBoat ? ['boatId', ...required] : required)
+  defineAccess(app, collection)
+
+  app.get(`/${name}`, {
+    config: { access: 'account' },
+    schema: {
+      summary: `Every ${noun} that the user may see, or those of some comma-separated ids`,
+      querystring: object({ ids: TEXT }),
+      response: { 200: list(ITEM) }
+    }
+  }, ({ session, query }) => listItems(db, session.userId, name, { ids: query.ids?.split(',') }))
+
+  if (isOfBoat) {
+    app.get(`/boats/:id/${name}`, {
+      config: { access: 'boatMember' },
+      schema: { summary: `A boat's ${noun}s, last changed first`, response: { 200: list(ITEM) } }
+    }, ({ session, boat }) => listItems(db, session.userId, name, { boatId: boat.id }))
+  }
+
+  app.get(`/${name}/:id`, {
+    config: { access: `${name}.reader` },
+    schema: { summary: `One ${noun}`, response: { 200: ITEM } }
+  }, async ({ item }) => item)
+
+  app.put(`/${name}/:id`, {
+    config: { access: `${name}.ownerOrNew` },
+    schema: {
+      summary: `Create or replace a ${noun}. The later updatedAt stands, and the reply is that version`,
+      params: object({ id: ID }),
+      body: ITEM_TO_PUT,
+      response: { 200: ITEM }
+    }
+  }, async ({ params: { id }, session: { userId }, item, body: { boatId, updatedAt, ...given } }) => {
+    if (isOfBoat && !item) await requireOwner(db, userId, boatId)
+    return putItem(app, collection, { id, ownerId: userId, boatId, fields: clean(given), updatedAt: msOrNull(updatedAt) })
+  })
+
+  app.delete(`/${name}/:id`, {
+    config: { access: `${name}.owner` },
+    schema: { summary: `Delete a ${noun} for good`, response: NO_CONTENT }
+  }, async ({ item, session }, reply) => {
+    await deleteItem(app, item.id, session.userId)
+    return reply.code(204).send()
+  })
+}

@@ -1,0 +1,66 @@
+import { MINUTE_MS, toIso } from '../../lib/time.js'
+import { findDeleted, missingError, rememberDeleted } from '../db/deletedIds.js'
+import { locked } from '../db/kysely.js'
+import { ApiError, notFound } from '../http/errors.js'
+
+/** A later time comes from a wrong clock, and would beat every honest edit until then. */
+const MAX_AHEAD_MS = 5 * MINUTE_MS
+
+export const toItem = ({ id, ownerId, boatId, fields, updatedAt }) =>
+  ({ id, ...boatId ? { boatId } : { userId: ownerId }, ...JSON.parse(fields), updatedAt: toIso(updatedAt) })
+
+/** Selects, without columns yet, the user's own items and those of the boats shared with them. */
+export function visibleTo (db, userId) {
+  const boatIds = db.selectFrom('boatMembers').select('boatId').where('userId', '=', userId)
+  return db.selectFrom('syncedItems').where(row => row.or([row('ownerId', '=', userId), row('boatId', 'in', boatIds)]))
+}
+
+/** A collection's items that the user may see, last changed first, on one boat or with certain ids if given. */
+export async function listItems (db, userId, collection, { boatId, ids } = {}) {
+  const rows = await visibleTo(db, userId).selectAll().where('collection', '=', collection)
+    .$if(!!boatId, query => query.where('boatId', '=', boatId))
+    .$if(!!ids, query => query.where('id', 'in', ids))
+    .orderBy('updatedAt', 'desc').orderBy('id').execute()
+  return rows.map(toItem)
+}
+
+export const findRow = (db, id) => db.selectFrom('syncedItems').selectAll().where('id', '=', id).executeTakeFirst()
+
+// One account's writes take turns, so that none slips between another's check and its change.
+const inTurn = (db, ownerId, work) => db.transaction().execute(async trx => {
+  await locked(trx, trx.selectFrom('users').select('id').where('id', '=', ownerId)).execute()
+  return work(trx)
+})
+
+async function refuseTooMany (trx, { name, noun, limit }, ownerId) {
+  const { count } = await trx.selectFrom('syncedItems').select(row => row.fn.countAll().as('count'))
+    .where('ownerId', '=', ownerId).where('collection', '=', name).executeTakeFirst()
+  if (count >= limit) throw new ApiError(409, 'too_many_items', `An account can hold ${limit} ${noun}s at most. Delete one first.`)
+}
+
+/** Stores the item unless a version as new is there already, and resolves to the one that stands. */
+export function putItem ({ db, clock }, collection, { id, ownerId, boatId, fields, updatedAt }) {
+  return inTurn(db, ownerId, async trx => {
+    if (await findDeleted(trx, id)) throw await missingError(trx, collection.noun, id, ownerId)
+    const stored = await findRow(trx, id)
+    if (stored && stored.ownerId !== ownerId) throw notFound(collection.noun)
+
+    const isCredible = updatedAt !== null && updatedAt <= clock.now() + MAX_AHEAD_MS
+    const change = {
+      fields: JSON.stringify(fields),
+      updatedAt: isCredible ? updatedAt : Math.max(clock.now(), (stored?.updatedAt ?? 0) + 1)
+    }
+    if (stored) {
+      await trx.updateTable('syncedItems').set(change).where('id', '=', id).where('updatedAt', '<', change.updatedAt).execute()
+    } else {
+      await refuseTooMany(trx, collection, ownerId)
+      await trx.insertInto('syncedItems').values({ id, collection: collection.name, ownerId, boatId, ...change }).execute()
+    }
+    return toItem(await findRow(trx, id))
+  })
+}
+
+export const deleteItem = ({ db, clock }, id, ownerId) => inTurn(db, ownerId, async trx => {
+  await rememberDeleted(trx, trx.selectFrom('syncedItems').where('id', '=', id), ownerId, clock.now())
+  await trx.deleteFrom('syncedItems').where('id', '=', id).execute()
+})

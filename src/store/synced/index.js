@@ -1,0 +1,3 @@
+export * from './actions.js'
+export * from './selectors.js'
+export { syncWanted } from './slice.js'

@@ -1,0 +1,86 @@
+import { toIso } from '../../../lib/time.js'
+import { selectAccount } from '../session/selectors.js'
+import { isPassing, UNREACHABLE } from '../session/serverClient.js'
+
+const IDS_PER_REQUEST = 40
+
+const isWaiting = row => !!row?.write && !row.write.refusal
+
+/** One round for an account: fetches what changed on the server, then sends what waits here. Rejects with the error. */
+export async function runRound ({ device, getState, server, itemRows }, account) {
+  const heldRows = () => Object.entries(getState().synced.rows)
+
+  // A write must never go out under the next user's token.
+  function expectAccount () {
+    if (selectAccount(getState()) !== account) throw UNREACHABLE
+  }
+
+  async function request (call) {
+    expectAccount()
+    const reply = await server.request(call)
+    expectAccount()
+    return reply
+  }
+
+  async function get (path, params) {
+    const { data, error } = await request({ path, params })
+    if (error) throw error
+    return data
+  }
+
+  // Under a waiting write, the copy stays the version that was edited.
+  const setCopies = (ids, fieldsOf) =>
+    itemRows.update(account, ids, (row, id) => isWaiting(row) ? row : { ...row, ...fieldsOf(id) })
+
+  async function pull (index) {
+    const listed = new Set(index.map(({ id }) => id))
+    await setCopies(heldRows().filter(([id, row]) => row.copy && !listed.has(id)).map(([id]) => id), () => ({ copy: null }))
+
+    const stale = index.filter(({ id, updatedAt }) => getState().synced.rows[id]?.copy?.updatedAt !== updatedAt)
+    for (const collection of new Set(stale.map(entry => entry.collection))) {
+      const wanted = stale.filter(entry => entry.collection === collection).map(({ id }) => id)
+      while (wanted.length > 0) {
+        const ids = wanted.splice(0, IDS_PER_REQUEST)
+        const items = await get(`/${collection}`, { ids: ids.join() })
+        await setCopies(ids, id => ({ collection, copy: items.find(item => item.id === id) ?? null }))
+      }
+    }
+  }
+
+  // The edit is dated by its age, on the server's clock. Whatever this device's clock did meanwhile, that date is
+  // neither in the future nor before the version that was edited.
+  function dateOf ({ copy, write }, offsetMs) {
+    const editedAt = Math.min(write.madeAt, device.now()) + offsetMs
+    return toIso(Math.max(editedAt, copy ? Date.parse(copy.updatedAt) + 1 : 0))
+  }
+
+  async function push (id, row, offsetMs) {
+    const { fields, writeId } = row.write
+    const path = `/${row.collection}/${id}`
+    const { data = null, error } = await request(fields
+      ? { method: 'PUT', path, body: { ...fields, updatedAt: dateOf(row, offsetMs) } }
+      : { method: 'DELETE', path })
+    if (error && (isPassing(error) || error.status === 401)) throw error
+    if (fields && !error && data?.id !== id) throw UNREACHABLE
+
+    const isGone = error?.status === 404 || error?.status === 410
+    const refusal = error && (fields || !isGone) && { status: error.status, code: error.code, message: error.message }
+    await itemRows.update(account, [id], current => {
+      const isSameWrite = current?.write?.writeId === writeId
+      const write = isSameWrite ? refusal && { ...current.write, refusal } : current?.write
+      return { collection: row.collection, copy: error && !isGone ? current?.copy : data, write: write || null }
+    })
+  }
+
+  await itemRows.load(account)
+  const { now, items } = await get('/sync')
+  const offsetMs = Date.parse(now) - device.now()
+  await pull(items)
+
+  // Deletions go first, since they may make room under a limit.
+  const waiting = heldRows().filter(([, row]) => isWaiting(row)).sort(([, a], [, b]) => !!a.write.fields - !!b.write.fields)
+  for (const [id] of waiting) {
+    const row = getState().synced.rows[id]
+    if (isWaiting(row)) await push(id, row, offsetMs)
+  }
+}

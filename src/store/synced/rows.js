@@ -1,0 +1,72 @@
+import { selectAccount } from '../session/selectors.js'
+import { rowsChanged } from './slice.js'
+
+const VERSION = 1
+
+const prefixOf = account => `item/${account}/`
+
+// A damaged row counts as absent, so that the server's copy replaces it.
+function parse (text) {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return null
+  }
+}
+
+/** The synced items on the disk, a row each. The disk is the truth, since another tab may have written to it. */
+export function createRows (context) {
+  const { storage, tabs } = context.device
+  let turn = Promise.resolve()
+
+  // The lock orders tabs. On a phone there is none, so the chain orders this app's own tasks.
+  function inTurn (task) {
+    const result = turn.then(() => tabs.exclusive('synced rows', task))
+    turn = result.catch(() => {})
+    return result
+  }
+
+  async function listIds (account) {
+    const prefix = prefixOf(account)
+    return (await storage.getAllKeys()).filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length))
+  }
+
+  async function read (account, ids) {
+    const keys = ids.map(id => prefixOf(account) + id)
+    const texts = keys.length > 0 ? await storage.getMany(keys) : {}
+    return ids.map((id, i) => [id, parse(texts[keys[i]])])
+  }
+
+  // Unchanged rows keep their identity, so that nothing is drawn again for them.
+  function mirror (account, entries) {
+    const state = context.getState()
+    if (selectAccount(state) !== account) return
+    const isKnown = ([id, row]) => JSON.stringify(row) === JSON.stringify(state.synced.rows[id] ?? null)
+    context.dispatch(rowsChanged({ account, rows: Object.fromEntries(entries.filter(entry => !isKnown(entry))) }))
+  }
+
+  /** Replaces the row of each id with `change(row, id)`. One with neither `copy` nor `write` is removed. */
+  const update = (account, ids, change) => inTurn(async () => {
+    const entries = (await read(account, ids)).map(([id, row]) => {
+      const changed = change(row, id)
+      return [id, changed?.copy || changed?.write ? { ...changed, version: VERSION } : null]
+    })
+    const kept = entries.filter(([, row]) => row).map(([id, row]) => [prefixOf(account) + id, JSON.stringify(row)])
+    const removed = entries.filter(([, row]) => !row).map(([id]) => prefixOf(account) + id)
+    if (kept.length > 0) await storage.setMany(Object.fromEntries(kept))
+    if (removed.length > 0) await storage.removeMany(removed)
+    mirror(account, entries)
+  })
+
+  return {
+    update,
+
+    load: account => inTurn(async () => {
+      const ids = new Set([...await listIds(account), ...Object.keys(context.getState().synced.rows)])
+      mirror(account, await read(account, [...ids]))
+    }),
+
+    /** Leaves only what has yet to reach the server. */
+    dropCopies: async account => update(account, await listIds(account), row => row?.write && row)
+  }
+}

@@ -1,0 +1,36 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+
+const selectRows = state => state.synced.rows
+
+// What the user last saved here, else the server's copy. An edit does not bring back what was deleted elsewhere.
+const toItem = weakMapMemoize(({ copy, write }, id) => {
+  if (!write) return copy
+  if (!write.fields) return write.refusal ? copy : null
+  return write.refusal?.status === 410 ? null : { ...write.fields, id, unsent: write.refusal ? 'refused' : 'waiting' }
+})
+
+/** An item by its id, or null. While the server lacks its last change, `unsent` is 'waiting' or 'refused'. */
+export const selectItem = (state, id) => (selectRows(state)[id] && toItem(selectRows(state)[id], id)) ?? null
+
+/** `(state, collection)`: its items, by name. */
+export const selectItems = createSelector(
+  [selectRows, (state, collection) => collection],
+  (rows, collection) => Object.entries(rows)
+    .map(([id, row]) => row.collection === collection && toItem(row, id))
+    .filter(Boolean)
+    .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }))
+)
+
+/** The writes that the server refused, as `{ id, collection, name, isDeletion, refusal }`. */
+export const selectRefusedWrites = createSelector([selectRows], rows => Object.entries(rows)
+  .filter(([, { write }]) => write?.refusal)
+  .map(([id, { collection, copy, write: { fields, refusal } }]) =>
+    ({ id, collection, name: (fields ?? copy)?.name, isDeletion: !fields, refusal })))
+
+/** How many writes wait for a connection. */
+export const selectUnsentCount = state => Object.values(selectRows(state)).filter(({ write }) => write && !write.refusal).length
+
+export const selectAreItemsLoaded = state => state.synced.account !== null
+
+/** `{ isSyncing, error, syncedAt }`, among others. */
+export const selectSync = state => state.synced

@@ -1,0 +1,39 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { discardWrite, keepAsNew, retryWrite, selectRefusedWrites } from '../store/synced/index.js'
+import { describeError, isGone } from '../tools/describeError.js'
+import { Banner, Dialog, useNotice } from '../ui/index.js'
+
+/** A banner for the changes that the server refused, one at a time, until the user has decided on each. */
+export function RefusedWrites () {
+  const dispatch = useDispatch()
+  const notify = useNotice()
+  const [first] = useSelector(selectRefusedWrites)
+  const [reviewedId, setReviewedId] = useState(null)
+  if (!first) return null
+
+  const { id, name, isDeletion, refusal } = first
+  const title = `“${name}” was not ${isDeletion ? 'deleted' : 'saved'}`
+  const close = () => setReviewedId(null)
+  const decide = action => async () => {
+    close()
+    const { error } = await dispatch(action(id))
+    if (error) notify(error.message)
+  }
+  const actions = [
+    { label: 'Discard change', isDanger: true, onPress: decide(discardWrite) },
+    isGone(refusal)
+      ? { label: 'Keep as new', kind: 'main', onPress: decide(keepAsNew) }
+      : { label: 'Try again', kind: 'main', onPress: decide(retryWrite) }
+  ]
+
+  return (
+    <>
+      <Banner tone='caution' message={`${title}.`} action={{ label: 'Review', onPress: () => setReviewedId(id) }} />
+      {reviewedId === id && (
+        <Dialog title={title} message={`${describeError(refusal)} Your change is kept on this device.`} actions={actions} onDismiss={close} />
+      )}
+    </>
+  )
+}

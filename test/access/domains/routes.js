@@ -1,0 +1,5 @@
+import { ACCOUNTS } from '../audiences.js'
+
+export const rules = {
+  'GET /sync': { audience: ACCOUNTS }
+}
