@@ -42,7 +42,7 @@ export async function createViews ({ db, clock, openTrack }) {
     const aliasOf = id => sign(secret, `alias ${link.token} ${id}`).slice(0, 22)
     const boatId = aliasOf(link.boatId)
     const listTrips = () => listLinkTrips(db, link)
-    const currentOf = trips => trips.find(({ state }) => state === 'recording') ?? trips[0]
+    const currentOf = trips => trips.find(({ state, isAbandoned }) => state === 'recording' && !isAbandoned) ?? trips[0]
 
     async function figuresOf (trip) {
       const key = `${trip.id} ${trip.pointCount} ${link.hideRadiusM}`

@@ -24,6 +24,17 @@ const ofType = (live, type) => live.messages.filter(message => message.type === 
 const reach = (live, { t }) => live.next('positions', ({ positions }) => positions.at(-1).t === t)
 const readStatus = () => server.api(skipper, 'GET', `/boats/${boat.id}/status`)
 
+async function abandonTrip () {
+  boat = await server.addBoat(skipper)
+  const trip = await server.startTrip(skipper, boat, { startAt: points[0].t })
+  await server.upload(skipper, trip, points.slice(0, 10))
+  server.clock.advance(1)
+  const later = await server.startTrip(skipper, boat, { startAt: points[600].t })
+  await server.upload(skipper, later, points.slice(600, 900))
+  await server.closeTrip(skipper, later, { endAt: points[899].t })
+  return { trip, later }
+}
+
 async function revoke ({ user }, { id }) {
   await server.app.db.deleteFrom('boatMembers').where('boatId', '=', id).where('userId', '=', user.id).execute()
   server.app.events.emit('access', { boatId: id, userId: user.id })
@@ -51,6 +62,29 @@ describe('what a viewer is told', () => {
     expect(await readStatus()).toEqual({
       boatId: boat.id, boatName: 'Marlin', trip: null, position: null, contactAt: null, batteryPercent: null, stationarySince: null
     })
+  })
+
+  test('an open trip that was abandoned yields to a later one, until it is heard again', async () => {
+    const { trip: abandoned, later } = await abandonTrip()
+    const live = await watch(skipper, { boatId: boat.id })
+    expect(ofType(live, 'status')[0].boats[0].trip.id).toBe(later.id)
+
+    await server.upload(skipper, abandoned, [points.at(-1)])
+    await live.next('status', ({ boats }) => boats[0].trip.id === abandoned.id)
+  })
+
+  test('a link that follows the boat leaves out a trip that was abandoned before it was made', async () => {
+    const { later } = await abandonTrip()
+    const { token } = await server.api(skipper, 'POST', `/trips/${later.id}/share`, { followNextTrips: true, expiresAt: toIso(server.clock.now() + HOUR_MS) })
+    expect(await server.api(null, 'GET', `/shares/${token}`)).toMatchObject({ trip: { state: 'closed' }, trips: [{ pointCount: 300 }] })
+  })
+
+  test('a trip that is recorded with an earlier clock is not taken for abandoned', async () => {
+    await server.upload(skipper, trip, points.slice(-5))
+    await server.closeTrip(skipper, trip)
+    server.clock.advance(1)
+    const { id } = await server.startTrip(skipper, boat, { startAt: points[0].t })
+    expect((await readStatus()).trip.id).toBe(id)
   })
 
   test('a few points go as positions, and many as the last one and a span to fetch', async () => {

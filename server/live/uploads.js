@@ -44,12 +44,14 @@ export function relayUploads (events, feeds) {
   }
 
   function relay (upload, isAhead) {
-    const { boatId, position, points, addedCount, isLate } = upload
+    const { boatId, position, points, addedCount, isLate, changesTrip } = upload
     if (!feeds.isWatched(boatId)) return
     // A few points that carry the track on all go as positions, so that no viewer has to fetch.
     const isAllTold = position && !isLate && addedCount === points.length
     if (position) feeds.publish(boatId, toPositions(upload, isAllTold && addedCount > 0 ? points : [position], isAhead))
     if (!isAllTold) notice(upload)
+    // A trip that seemed abandoned may be the current one again.
+    else if (changesTrip) notice({ boatId, points: [] })
   }
 
   events.on('points', upload => relay(upload, false))

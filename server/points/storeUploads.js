@@ -60,11 +60,13 @@ export default async function storeUploads (trx, { uploads, flat }) {
     }
     if (added.length > 0) changedTracks.add(track)
 
+    const heardTripId = contact.tripId
     const moves = hear(contact, upload, points.at(-1))
     const event = {
       boatId: track.boatId,
       tripId: track.tripId,
       position: moves ? contact.position : null,
+      changesTrip: heardTripId !== null && heardTripId !== contact.tripId,
       points: added.slice(-ANNOUNCED_POINTS),
       addedCount: added.length,
       addedFrom: added[0]?.t ?? null,
