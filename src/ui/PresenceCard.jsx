@@ -1,22 +1,17 @@
 import { View } from 'react-native'
 import { Text } from 'react-native-paper'
 
-import { presenceOf } from '../../lib/presence.js'
 import { useStyles, useTheme } from '../styles/index.js'
 import { BatteryLevel } from './BatteryLevel.jsx'
 import { Icon } from './Icon.jsx'
-import { PRESENCE_LOOKS } from './presenceLooks.js'
+import { describePresence } from './presenceLooks.js'
 import { toneOf } from './tones.js'
 
-/**
- * Whether a boat's position is current, with its tracker's battery and the skipper's note. `nowMs` is the server's clock.
- * A viewer who is cut off can't know that, and is told `instead`: `{ tone, icon, label, detail }`.
- */
-export function PresenceCard ({ status, nowMs, instead, style }) {
+/** Whether a boat's position is current, with its tracker's battery and the skipper's note. `nowMs` is the server's clock. */
+export function PresenceCard ({ status, connection, nowMs, style }) {
   const theme = useTheme()
   const styles = useStyles(stylesFor)
-  const presence = presenceOf(status, nowMs)
-  const { tone, icon, label, detail } = instead ?? { ...presence, ...PRESENCE_LOOKS[presence.state] }
+  const { tone, icon, label, detail } = describePresence(status, connection, nowMs)
   const { ground, ink } = toneOf(theme, tone)
   const note = status?.trip?.note
 
@@ -44,7 +39,13 @@ export function PresenceCard ({ status, nowMs, instead, style }) {
 }
 
 const stylesFor = ({ colors, space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space(2), paddingHorizontal: space(2), paddingVertical: space(1) },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(2),
+    paddingHorizontal: space(2),
+    paddingVertical: space(1)
+  },
   texts: { flex: 1 },
   caption: { color: colors.onSurfaceVariant }
 })

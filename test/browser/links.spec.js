@@ -76,7 +76,7 @@ test('a viewer who goes offline is told that the trouble is theirs, and catches 
   await expect.poll(trackPixels).toBeGreaterThan(400)
 
   await page.context().setOffline(true)
-  await expect(page.getByText('This page is offline')).toBeVisible()
+  await expect(page.getByText('You are offline')).toBeVisible()
   await expect(page.getByText(/No contact|^Live$/)).toBeHidden()
   await server.closeTrip(skipper, trip, { endReason: 'manual' })
 

@@ -1,4 +1,4 @@
-import { openApp, phone, press, sail, screen, see, server, type, waitFor } from './support/index.jsx'
+import { closeApp, openApp, phone, press, sail, screen, see, server, type, waitFor } from './support/index.jsx'
 
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { NativeModules } from 'react-native'
@@ -46,6 +46,18 @@ describe('the chart', () => {
     const { setAccessToken, setTelemetryEnabled } = NativeModules.RNMBXModule
     expect([setAccessToken.mock.calls, setTelemetryEnabled.mock.calls]).toEqual([[['pk.test']], [[false]]])
     expect(JSON.parse(map.props.styleURL).sources.chart.tiles).toEqual([`${server.url}/chart/tiles/{z}/{x}/{y}.pbf`])
+  })
+
+  test('loses a layer that is switched off in the Layers sheet, which says what the server lacks', async () => {
+    await openApp({ as: skipper })
+    const map = await loadMap()
+    const visibility = id => JSON.parse(map.props.styleURL).layers.find(layer => layer.id === id).layout.visibility
+
+    await press('Layers')
+    await see(/^This chart has no depths/)
+    await press(/^Depth contours/, { role: 'switch' })
+
+    await waitFor(() => expect(['contour', 'zone'].map(visibility)).toEqual(['none', 'visible']))
   })
 
   test('is left out of a build without a token, which says why and still records', async () => {
@@ -240,4 +252,22 @@ test('a viewer gets the boat’s presence, battery and note, and the reason why 
   await see('Shared by Ingrid. Only the owner can record.')
   await Promise.all([see('Live'), see('41%'), see('Reefed and happy'), findHull(/^Marlin at 55°12/)])
   expect(screen.queryByRole('button', { name: /^Record|^Share/ })).toBeNull()
+})
+
+test('a viewer who is offline is not told that the boat has lost contact', async () => {
+  await recordElsewhere()
+  const crew = await server.signUp()
+  const { inviteToken } = await server.api(skipper, 'POST', `/boats/${boat.id}/members`, { email: crew.email })
+  await server.api(crew, 'POST', `/invites/${inviteToken}/accept`)
+  await openApp({ as: crew })
+  await see('Live')
+
+  await closeApp()
+  phone.radio.switchTo('airplane')
+  await phone.wait(4 * MINUTE_MS)
+  await openApp()
+  await seeStatus('You are offline: last known position')
+  await see(/not the boat\. The position shown is 4 min old/)
+  await press('Marlin: switch boat')
+  expect(screen.queryByText(/No contact/)).toBeNull()
 })

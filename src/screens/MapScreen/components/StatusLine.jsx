@@ -4,12 +4,11 @@ import { TouchableRipple } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { presenceOf } from '../../../../lib/presence.js'
 import { selectActiveEntry, selectServerNow, selectTripElsewhere } from '../../../store/fleet/index.js'
 import { selectLiveConnection } from '../../../store/live/index.js'
 import { selectRecordingStatus } from '../../../store/recording/index.js'
 import { useStyles, useTheme } from '../../../styles/index.js'
-import { BatteryLevel, Icon, PRESENCE_LOOKS, Text } from '../../../ui/index.js'
+import { BatteryLevel, describePresence, Icon, Text } from '../../../ui/index.js'
 import { toneOf } from '../../../ui/tones.js'
 
 const OFFLINE_LOOK = { tone: 'caution', icon: 'cloud-off-outline' }
@@ -39,9 +38,9 @@ function selectLine (state) {
   }
   if (isViewer) return null
   if (!trip) return own
-  const { state: presence, label } = presenceOf(entry.status, selectServerNow(state))
+  const { tone, icon, label } = describePresence(entry.status, selectLiveConnection(state), selectServerNow(state))
   const { batteryPercent } = entry.status
-  return { ...PRESENCE_LOOKS[presence], text: `${label} · ${trip.deviceName ?? 'another device'}`, batteryPercent }
+  return { tone, icon, text: `${label} · ${trip.deviceName ?? 'another device'}`, batteryPercent }
 }
 
 /** The one line that answers "is it recording, and does the crew see me?". */

@@ -2,6 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectActiveEntry, selectFleet, selectServerNow } from '../../../store/fleet/index.js'
+import { selectLiveConnection } from '../../../store/live/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { Divider, PresenceCard, Text } from '../../../ui/index.js'
 import { BoatRow } from './BoatRow.jsx'
@@ -14,6 +15,7 @@ export function ViewerPanel ({ onChooseBoat }) {
   const styles = useStyles(stylesFor)
   const { height } = useWindowDimensions()
   const nowMs = useSelector(selectServerNow)
+  const connection = useSelector(selectLiveConnection)
   const { boat, status } = useSelector(selectActiveEntry) ?? {}
   const others = useSelector(selectFleet).filter(entry => !entry.isActive && (entry.boat.role === 'viewer' || entry.position))
   if (!boat) return null
@@ -21,7 +23,7 @@ export function ViewerPanel ({ onChooseBoat }) {
   return (
     <Plate>
       <ScrollView key={boat.id} style={{ maxHeight: height * MAX_SCREEN_SHARE }}>
-        <PresenceCard status={status} nowMs={nowMs} />
+        <PresenceCard status={status} connection={connection} nowMs={nowMs} />
         <Text variant='bodySmall' style={styles.reason}>Shared by {boat.ownerName}. Only the owner can record.</Text>
         {others.map(entry => (
           <View key={entry.boat.id}>
