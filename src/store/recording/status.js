@@ -6,6 +6,7 @@ import { MAX_BATCH_POINTS } from '../../../lib/track/point.js'
 import { selectSilenceMs } from '../position/selectors.js'
 import { selectIsReachable, selectWaitingCount } from '../queue/selectors.js'
 import { selectIsSessionExpired } from '../session/selectors.js'
+import { KEEPS_LAST_RESULT } from '../time/index.js'
 import { selectPlan, selectRecordingTrip } from './selectors.js'
 
 export const NO_GPS_AFTER_MS = MINUTE_MS
@@ -32,5 +33,6 @@ function describe (plan, trip, silenceMs, waiting, isReachable, isExpired) {
  */
 export const selectRecordingStatus = createSelector(
   [selectPlan, selectRecordingTrip, selectSilenceMs, selectWaitingCount, selectIsReachable, selectIsSessionExpired],
-  describe
+  describe,
+  KEEPS_LAST_RESULT
 )

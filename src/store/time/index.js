@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSlice, lruMemoize } from '@reduxjs/toolkit'
 
 import { SECOND_MS } from '../../../lib/time.js'
 import { selectIsVisible } from '../launch/index.js'
@@ -17,6 +17,9 @@ export const { ticked } = timeSlice.actions
 
 /** The device's clock, as of the last tick. */
 export const selectNow = state => state.time.now
+
+/** Options for a selector with the time among its inputs. By default it would keep its result for every tick. */
+export const KEEPS_LAST_RESULT = { memoize: lruMemoize }
 
 /** Ticks from a timer, and from fixes too where timers are frozen. */
 export const tickIfDue = () => (dispatch, getState, { device }) => {
