@@ -79,8 +79,7 @@ export function startCollisionAlarm (context) {
     isAlarm: true,
     selectPhase: selectIsCollisionAlarmOn,
     // A browser's place is the boat's only while it records, which is a duty of its own.
-    needsLocation: device.platform !== 'web',
-    describe: () => ({ title: 'Collision alarm on' })
+    describe: () => ({ title: 'Collision alarm on', isWithoutLocation: device.platform === 'web' })
   })
   announceStop(context, { selectIsOn: selectIsCollisionAlarmOn, notice: STOPPED, afterMs: STOPPED_AFTER_MS })
 

@@ -8,7 +8,8 @@ const UPDATE_MS = 10 * SECOND_MS
 /**
  * Keeps the app running with the screen off, with the location watch and the gateway, for as long as
  * `selectPhase(state)` is truthy. `describe(state)` gives this duty's part of the standing notification,
- * `{title, body?, actions?}`. It is asked at each change of phase, every 10 s, and when the returned function is called.
+ * `{title, body?, actions?}`, with `isWithoutLocation` to leave the location watch off. It is asked at each change of
+ * phase, every 10 s, and when the returned function is called.
  * `isAlarm` has the sound made ready, and the user warned of whatever could keep it silent.
  */
 export function holdDuty ({ device, dispatch, getState, listen, watch }, { name, selectPhase, describe, isAlarm = false }) {
