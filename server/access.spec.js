@@ -8,7 +8,7 @@ import { dumpDatabase } from '../test/support/dumpDatabase.js'
 import { openLive } from '../test/support/liveSocket.js'
 import { sail, startServer } from '../test/support/server.js'
 
-const CREW = ['owner', 'viewer']
+const CREW = ['owner', 'viewer', 'device']
 
 const server = await startServer({ portalDir: resolve('web') })
 const steadyScene = await buildScene(server)
@@ -79,7 +79,8 @@ describe('the socket', () => {
   const { noAccess, tokenRefused, badHello } = CLOSE
   const SEES = 'sees the boat'
   const BLIND = 'sees only other boats'
-  const NO_ACCOUNT = { linkHolder: tokenRefused, expiredLink: tokenRefused, nobody: badHello }
+  const WRONG_TOKENS = ['linkHolder', 'expiredLink', 'device', 'revokedDevice', 'otherDevice']
+  const NO_ACCOUNT = { ...Object.fromEntries(WRONG_TOKENS.map(name => [name, tokenRefused])), nobody: badHello }
   const HELLOS = [
     ['for one boat', (actor, { boat }) => ({ accessToken: actor?.accessToken, boatId: boat.id }),
       { owner: SEES, viewer: SEES, revokedViewer: noAccess, stranger: noAccess, ...NO_ACCOUNT }],
@@ -110,9 +111,9 @@ describe('the socket', () => {
 })
 
 test('no token has reached the log, although every request is in it', () => {
-  const { link, invite, reset, owner, expiredLink } = steadyScene
+  const { link, invite, reset, owner, expiredLink, device } = steadyScene
   const log = server.logs.join('')
   expect(log).toContain('/shares/:token/track')
-  const tokens = [link.token, expiredLink.shareToken, invite.inviteToken, reset.token, owner.accessToken, owner.refreshToken]
+  const tokens = [link.token, expiredLink.shareToken, invite.inviteToken, reset.token, owner.accessToken, owner.refreshToken, device.token]
   expect(tokens.filter(token => log.includes(token))).toEqual([])
 })

@@ -17,6 +17,7 @@ import { logbook } from './logbook/index.js'
 import { mail } from './mail/index.js'
 import { passwords } from './passwords/index.js'
 import { points } from './points/index.js'
+import { routes } from './routes/index.js'
 import { synced } from './synced/index.js'
 import { tracks } from './tracks/index.js'
 import { trips } from './trips/index.js'
@@ -38,6 +39,7 @@ const DOMAINS = [
   tracks,
   logbook,
   synced,
+  routes,
   mail,
   passwords,
   crew,

@@ -17,6 +17,8 @@ export const LIMITS = {
   requestsPerDevicePerMinute: 6000,
   anchorDevicesPerBoat: 50,
   anchorOrdersPerDevice: 100,
+  routesPerAccount: 1000,
+  waypointsPerAccount: 5000,
   pointsPerRead: { usual: 5000, most: 20_000 },
   aisTargetsPerRead: 2000,
   accessTokenMs: HOUR_MS,

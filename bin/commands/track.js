@@ -1,5 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander'
 
+import { RULES } from '../../lib/rules.js'
 import { MODES } from '../../lib/track/point.js'
 import { parseHostPort } from '../options.js'
 
@@ -19,11 +20,17 @@ function parseBoatId (text) {
   return text
 }
 
+function parseRadius (text) {
+  const { minimum, maximum, description } = RULES.anchorRadiusM
+  if (!/^\d+$/.test(text) || text < minimum || text > maximum) throw new InvalidArgumentError(description)
+  return Number(text)
+}
+
 export function track (program) {
   program.command('track')
     .description('record and upload as the app does, without a screen')
     .requiredOption('--server <url>', 'the server\'s address', parseServer)
-    .requiredOption('--email <address>', 'the owner\'s e-mail address')
+    .option('--email <address>', 'the owner\'s e-mail address')
     .requiredOption('--boat <id>', 'the boat\'s id', parseBoatId)
     .addOption(new Option('--mode <mode>', 'a point each minute, or each second').choices(Object.keys(MODES)).default('normal'))
     .option('--data <dir>', 'where points wait until the server has them', './data')
@@ -32,9 +39,11 @@ export function track (program) {
     .option('--replay <file>', 'an NMEA log or a GPX track, whose times are the clock')
     .option('--speed <n|max>', 'how many times faster than real time', parseSpeed, 1)
     .option('--shift-to-now', 'move the file\'s times to the present')
-    .addHelpText('after', '\nThe password comes from BTR_PASSWORD or a prompt.')
+    .option('--anchor <metres>', 'keep anchor watch at this radius, from the first position', parseRadius)
+    .addHelpText('after', '\nThe password comes from BTR_PASSWORD or a prompt. A device token in BTR_TOKEN stands in for e-mail and password.')
     .action(async options => {
       if (!options.nmea && !options.replay) throw new Error('Give --nmea HOST:PORT or --replay FILE.')
+      if (!options.email && !process.env.BTR_TOKEN) throw new Error('Give --email, or a device token in BTR_TOKEN.')
       await (await import('../track/run.js')).track(options)
     })
 }

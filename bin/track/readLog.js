@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs'
 import { createGpxReader } from '../../lib/gpx/read.js'
 import { createLineSplitter } from '../../lib/nmea/lines.js'
 import { createNmeaReader } from '../../lib/nmea/reader.js'
+import { isMisdated } from './misdated.js'
 
 // Positions are replayed apart from the rest, because their times are the clock and may be shifted.
 const POSITION = /\$\w\w(RMC|GLL),/
@@ -28,19 +29,25 @@ function createNmeaLogReader (onFix) {
   return { write: lines.write, end }
 }
 
-/** The dated fixes of an NMEA log or a GPX file, in the file's order. A log's have the `sentences` before them. */
+// A GPX file's tracks may lie in any order. Sorting would put a misdated point at one end, so it is dropped.
+const inTimeOrder = points => points.filter((point, i) => !isMisdated(points, i)).sort((a, b) => a.t - b.t)
+
+/** The dated fixes of a GPX file by time, or of an NMEA log in its own order, with the `sentences` before each. */
 export async function readLog (file) {
-  const fixes = []
+  let fixes = []
   let undated = 0
+  let isGpx
   let reader
 
   for await (const text of createReadStream(file, 'utf8')) {
-    reader ??= text.trimStart().startsWith('<')
+    isGpx ??= text.trimStart().startsWith('<')
+    reader ??= isGpx
       ? createGpxReader(point => point.t === null ? undated++ : fixes.push(point))
       : createNmeaLogReader(fix => fixes.push(fix))
     reader.write(text)
   }
   reader?.end()
+  if (isGpx) fixes = inTimeOrder(fixes)
 
   if (fixes.length > 0) return fixes
   throw new Error(undated > 0 ? `The track points in ${file} have no times.` : `${file} holds no position. It must be NMEA 0183 or a GPX track.`)

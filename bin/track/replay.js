@@ -1,11 +1,12 @@
 import { setImmediate as yieldTurn, setTimeout as sleep } from 'node:timers/promises'
 
 import { MAX_BATCH_POINTS } from '../../lib/track/point.js'
+import { isMisdated } from './misdated.js'
 
-// The clock follows the file's times, but neither backwards nor to a lone fix from the future.
+// The clock follows the file's times, but neither backwards nor to a misdated fix.
 function clockTimes (fixes) {
-  let clock = -Infinity
-  return Float64Array.from(fixes, ({ t }, i) => (clock = Math.max(clock, Math.min(t, fixes[i + 1]?.t ?? t))))
+  let clock = (fixes.find((fix, i) => !isMisdated(fixes, i)) ?? fixes[0]).t
+  return Float64Array.from(fixes, ({ t }, i) => isMisdated(fixes, i) ? clock : (clock = Math.max(clock, t)))
 }
 
 /**

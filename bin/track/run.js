@@ -3,6 +3,7 @@ import { join } from 'node:path'
 
 import { formatCount, formatDistance } from '../../lib/format.js'
 import { HOUR_MS, SECOND_MS } from '../../lib/time.js'
+import { selectIsKeepingWatch, weighAnchor } from '../../src/store/anchor/index.js'
 import { createAppStore } from '../../src/store/index.js'
 import { lastPointOf } from '../../src/store/queue/head.js'
 import { retryUpload, selectLocalTrips, selectWaitingCount } from '../../src/store/queue/index.js'
@@ -11,11 +12,12 @@ import { endRecording } from '../../src/store/recording/actions.js'
 import { selectPlan, selectRecordingStatus, selectRecordingTrip, startRecording, stopRecording } from '../../src/store/recording/index.js'
 import { RECORDER_SERVICES } from '../../src/store/services.js'
 import { selectIsSignedIn } from '../../src/store/session/index.js'
+import { beginAnchorWatch, reportAnchor } from './anchor.js'
 import { createNodeDevice } from './device.js'
 import { createLiveInput, reportGateway } from './live.js'
 import { readLog } from './readLog.js'
 import { createReplay } from './replay.js'
-import { enterAsOwner } from './signIn.js'
+import { enter } from './signIn.js'
 import { openStorage } from './storage.js'
 
 const GRACE_MS = 5 * SECOND_MS
@@ -42,7 +44,9 @@ const lastTimeOf = (state, trip) => lastPointOf(state.queue.heads[trip.id])?.t
 
 const firstSignal = () => new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve))
 
-async function begin ({ dispatch, getState }, { boat: boatId, mode }) {
+async function begin ({ dispatch, getState }, options) {
+  const { boat: boatId, mode } = options
+  dispatch(beginAnchorWatch(options))
   for (const { id, refused } of selectLocalTrips(getState())) if (refused > 0) dispatch(retryUpload(id))
   await dispatch(startRecording({ boatId, mode, restartsWhenMoving: true }))
 }
@@ -56,9 +60,11 @@ function checkAllUploaded (state) {
 
 async function recordReplay (store, replay, options) {
   const { dispatch, getState } = store
-  await enterAsOwner(store, options)
+  await enter(store, options)
   const unfinished = selectRecordingTrip(getState())
   if (unfinished && !replay.resumes(unfinished, lastTimeOf(getState(), unfinished))) await dispatch(stopRecording())
+  // A watch that a killed replay left behind belongs to another stretch of time.
+  await dispatch(weighAnchor({ withinMs: GRACE_MS }))
   await begin(store, options)
 
   const interrupted = firstSignal()
@@ -68,26 +74,28 @@ async function recordReplay (store, replay, options) {
   await Promise.race([replay.play(() => isInterrupted || !selectPlan(getState())), interrupted])
   const wasCutShort = isInterrupted || !selectPlan(getState())
   await dispatch(stopRecording())
+  await dispatch(weighAnchor({ withinMs: GRACE_MS }))
   await Promise.race([dispatch(settle()), interrupted.then(() => dispatch(settle(GRACE_MS)))])
 
   checkAllUploaded(getState())
   if (wasCutShort) throw new Error('The replay stopped before the end of the file.')
 }
 
-/** Runs until a signal. Ctrl-C ends the trip. SIGTERM, as at a shutdown, leaves it open for the next run. */
+/** Runs until a signal. Ctrl-C ends the trip and the anchor watch. SIGTERM, as at a shutdown, leaves them for the next run. */
 async function recordLive (store, options) {
   const { dispatch, getState } = store
   const unfinished = selectRecordingTrip(getState())
   const leftAt = unfinished && (lastTimeOf(getState(), unfinished) ?? unfinished.startAt)
   if (unfinished && Date.now() - leftAt > RESUME_WITHIN_MS) await dispatch(endRecording('manual', leftAt))
-  await enterAsOwner(store, options)
+  await enter(store, options)
   const signalled = firstSignal()
   await begin(store, options)
 
-  const signal = await Promise.race([signalled, dispatch(waitFor(state => !selectPlan(state)))])
+  // Losing the trip to another device must not end the watch.
+  const signal = await Promise.race([signalled, dispatch(waitFor(state => !selectPlan(state) && !selectIsKeepingWatch(state)))])
   if (signal === 'SIGTERM') return dispatch(waitFor(state => selectWaitingCount(state) === 0, GRACE_MS))
   await dispatch(stopRecording())
-  await dispatch(settle(GRACE_MS))
+  await Promise.all([dispatch(settle(GRACE_MS)), dispatch(weighAnchor({ withinMs: GRACE_MS }))])
   checkAllUploaded(getState())
   if (!signal) throw new Error('The recording was ended from another device.')
 }
@@ -98,7 +106,7 @@ export async function track (options) {
   mkdirSync(options.data, { recursive: true, mode: 0o700 })
   const storage = openStorage(join(options.data, `track-${options.boat}.sqlite`))
   const reports = options.nmea ? [startReports, reportGateway(options.nmea, say)] : [startReports]
-  const app = createAppStore(createNodeDevice({ ...input, storage, say }), [...RECORDER_SERVICES, ...reports])
+  const app = createAppStore(createNodeDevice({ ...input, storage, say }), [...RECORDER_SERVICES, ...reports, reportAnchor(say)])
   try {
     await app.ready
     await (options.nmea ? recordLive(app.store, options) : recordReplay(app.store, input, options))

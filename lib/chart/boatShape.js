@@ -16,13 +16,21 @@ function offset (position, courseDeg, rangeM) {
   return [unwrapLon(lon, position.lon), lat]
 }
 
+function circle (kind, centre, radiusM) {
+  const ring = Array.from({ length: CIRCLE_SIDES }, (_, i) => offset(centre, -360 * i / CIRCLE_SIDES, radiusM))
+  return feature(kind, 'Polygon', [[...ring, ring[0]]])
+}
+
+/** An anchor and the circle that the boat may swing in, as GeoJSON. */
+export const anchorShape = anchor => ({
+  type: 'FeatureCollection',
+  features: [circle('swing', anchor, anchor.radiusM), feature('anchor', 'Point', [anchor.lon, anchor.lat])]
+})
+
 /** The accuracy circle of a position, and the course line if wanted, as GeoJSON. */
 export function boatShape (position, hasCourseLine) {
   const features = []
-  if (position.accuracyM > 0) {
-    const ring = Array.from({ length: CIRCLE_SIDES }, (_, i) => offset(position, -360 * i / CIRCLE_SIDES, position.accuracyM))
-    features.push(feature('accuracy', 'Polygon', [[...ring, ring[0]]]))
-  }
+  if (position.accuracyM > 0) features.push(circle('accuracy', position, position.accuracyM))
   if (hasCourseLine && courseOf(position) !== null && position.sogKn != null) {
     const end = offset(position, position.cogDeg, position.sogKn * M_PER_NM * COURSE_LINE_MIN / 60)
     features.push(feature('course', 'LineString', [[position.lon, position.lat], end]), feature('ahead', 'Point', end))

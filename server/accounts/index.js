@@ -7,7 +7,7 @@ import { createPasswordCheck } from './passwordCheck.js'
 import { accountRoutes } from './routes.js'
 import { createSessions } from './sessions.js'
 
-function bearerToken ({ headers: { authorization = '' } }) {
+export function bearerToken ({ headers: { authorization = '' } }) {
   return /^bearer /i.test(authorization) ? authorization.slice('bearer '.length) : ''
 }
 

@@ -86,6 +86,10 @@ export function serveAccounts (app, feeds, fail) {
   events.on('alert', ({ userId, alert }) => {
     for (const { viewer } of seatsWith(userId, alert.boatId)) viewer.tell({ type: 'alert', ...alert })
   })
+  // Only a hint to ask again, which cannot arrive out of order.
+  events.on('anchor', ({ boatId, userIds }) => {
+    for (const { viewer } of userIds.flatMap(userId => seatsWith(userId, boatId))) viewer.tell({ type: 'anchor', boatId })
+  })
 
   return async function admit (viewer, hello) {
     const session = await sessions.authenticate(hello.accessToken).catch(error => refuse(viewer, error))

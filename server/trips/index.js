@@ -2,7 +2,7 @@ import fastifyPlugin from 'fastify-plugin'
 
 import { RULES } from '../../lib/rules.js'
 import { requireOwner } from '../boats/queries.js'
-import { gone } from '../http/errors.js'
+import { gone, notFound } from '../http/errors.js'
 import { ID, NO_CONTENT, list, object, orNull } from '../http/schemas.js'
 import { defineTripAccess } from './access.js'
 import { deleteTrip, putTrip, setNote } from './changes.js'
@@ -34,8 +34,9 @@ export const trips = fastifyPlugin(async app => {
       body: TRIP_TO_PUT,
       response: { 200: TRIP }
     }
-  }, async ({ params: { id }, session, boat, body }) => {
-    boat ??= await requireOwner(db, session.userId, body.boatId)
+  }, async ({ params: { id }, session, device, boat, body }) => {
+    if (device && body.boatId !== device.boatId) throw notFound('boat')
+    boat ??= await requireOwner(db, device?.ownerId ?? session.userId, body.boatId)
     await putTrip(app, { id, boatId: boat.id, ...fromBody(body) })
     return reread(id)
   })

@@ -23,7 +23,7 @@ function inTurn (call) {
 }
 
 let hasChannels = false
-async function describeForAndroid ({ actions }, channelId) {
+async function describeForAndroid ({ actions, isAlarm }, channelId) {
   if (!hasChannels) await notifee.createChannels(CHANNELS)
   hasChannels = true
   return {
@@ -31,6 +31,8 @@ async function describeForAndroid ({ actions }, channelId) {
     smallIcon: 'ic_notification',
     visibility: AndroidVisibility.PUBLIC,
     pressAction: { id: 'default' },
+    // The app opens behind the lock screen, where its alarm fills the screen as soon as the phone is unlocked.
+    ...isAlarm && { category: AndroidCategory.ALARM, fullScreenAction: { id: 'default' }, ongoing: true, autoCancel: false },
     actions: actions.map(({ id, title, opensApp }) => ({
       title, pressAction: { id, ...(opensApp && { launchActivity: 'default' }) }
     }))
@@ -49,9 +51,9 @@ async function describeForIos ({ id, actions }, isAudible) {
 // Android reads titles and bodies as HTML, and they can hold a boat's name.
 const asText = text => IS_ANDROID ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text
 
-async function describe ({ id, title, body, actions = [] }, channelId) {
+async function describe ({ id, title, body, actions = [], isAlarm }, channelId) {
   const look = IS_ANDROID
-    ? { android: await describeForAndroid({ actions }, channelId) }
+    ? { android: await describeForAndroid({ actions, isAlarm }, channelId) }
     : { ios: await describeForIos({ id, actions }, channelId === 'warnings') }
   return { id, title: asText(title), body: asText(body), ...look }
 }

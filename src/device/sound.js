@@ -12,7 +12,7 @@ const ON_ALARM_STREAM = { androidParams: { KEY_PARAM_STREAM: 'STREAM_ALARM' } }
 // iOS throws on a listener for an event that it does not send.
 const SPEECH_FAILURES = Platform.OS === 'android' ? ['tts-cancel', 'tts-error'] : ['tts-cancel']
 /** Longer than any clip or phrase. A player or an engine that has not finished by then never will. */
-const GIVE_UP_MS = 4 * SECOND_MS
+const GIVE_UP_MS = 5 * SECOND_MS
 
 const ignore = () => {}
 let turn = 0
@@ -40,13 +40,20 @@ const playClip = name => perform(finish => {
   // Otherwise iOS ends the audio session just after the tone, under the words that follow it.
   const player = createAudioPlayer(CLIPS[name], { keepAudioSessionActive: true })
   const listener = player.addListener('playbackStatusUpdate', status => status.didJustFinish && finish(true))
-  player.play()
-  return () => {
+  function cleanUp () {
     listener.remove()
     player.pause()
     player.remove()
     player.release()
   }
+  try {
+    player.play()
+  } catch (error) {
+    // iOS refuses the session during a call, and the alarm tries again each second.
+    cleanUp()
+    throw error
+  }
+  return cleanUp
 })
 
 const speak = words => perform(finish => {

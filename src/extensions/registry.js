@@ -1,8 +1,12 @@
 import { ais } from './ais.jsx'
+import { anchor } from './anchor.jsx'
 import { boats } from './boats.jsx'
 import { chartLayers } from './chartLayers.jsx'
 import { overview } from './overview.jsx'
+import { routes } from './routes.jsx'
+import { synced } from './synced.js'
 import { tracks } from './tracks.jsx'
+import { waypoints } from './waypoints.jsx'
 
 /**
  * The Map's overlays. The screen knows none of them by name. Each is `{ key }` with any of these components:
@@ -20,6 +24,10 @@ const EXTENSIONS = [
   boats,
   overview,
   tracks,
+  routes,
+  waypoints,
+  synced,
+  anchor,
   ais
 ]
 

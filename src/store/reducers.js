@@ -6,6 +6,7 @@ import { anchorSlice } from './anchor/slice.js'
 import { copiesSlice } from './apis/offlineCopies.js'
 import { serverApi } from './apis/serverApi.js'
 import { dutySlice } from './duty/slice.js'
+import { followingSlice } from './following/slice.js'
 import { gatewaySlice } from './gateway/slice.js'
 import { launchSlice } from './launch/index.js'
 import { layersSlice } from './layers/index.js'
@@ -20,6 +21,7 @@ import { soundSlice } from './sound/index.js'
 import { syncedSlice } from './synced/slice.js'
 import { timeSlice } from './time/index.js'
 import { tracksSlice } from './tracks/slice.js'
+import { waypointsSlice } from './waypoints/index.js'
 
 export function createReducer ({ persist }) {
   return combineReducers({
@@ -39,7 +41,9 @@ export function createReducer ({ persist }) {
     gateway: persist('gateway', gatewaySlice.reducer, { fields: ['addresses'] }),
     ais: persist('ais', aisSlice.reducer, { fields: ['isAlarmOn'] }),
     layers: persist('layers', layersSlice.reducer, { fields: ['choices', 'imports'] }),
+    following: persist('following', followingSlice.reducer, { fields: ['goal', 'leg'] }),
     synced: syncedSlice.reducer,
+    waypoints: waypointsSlice.reducer,
     anchor: persist('anchor', anchorSlice.reducer, { fields: ['watch', 'verdict', 'toldBoatIds'], belongsToLeader: true }),
     remoteAnchor: persist('remoteAnchor', remoteAnchorSlice.reducer, { fields: ['account', 'devices', 'listeningTo', 'hushed'] }),
     tracks: tracksSlice.reducer,

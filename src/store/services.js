@@ -10,6 +10,7 @@ import { startBoatList } from './apis/boatList.js'
 import { startCacheUpkeep } from './apis/cacheUpkeep.js'
 import { startAlarmWarnings } from './duty/alarmWarnings.js'
 import { startBackgroundService } from './duty/backgroundService.js'
+import { startRouteProgress } from './following/service.js'
 import { startGatewayAddressSync } from './gateway/addressSync.js'
 import { startGatewayFeed } from './gateway/feed.js'
 import { startHints } from './launch/hints.js'
@@ -55,6 +56,7 @@ export const APP_SERVICES = [
   startBoatList,
   startPreferenceSync,
   startSync,
+  startRouteProgress,
   startGatewayAddressSync,
   startAlerts,
   startAnchorListener,

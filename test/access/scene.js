@@ -31,7 +31,7 @@ export async function buildScene (server) {
   await server.upload(owner, trip, sail(3))
 
   // Both have a boat of their own, so that merely owning one is not what admits the owner.
-  await Promise.all([revokedViewer, stranger].map(account => server.addBoat(account)))
+  const [, otherBoat] = await Promise.all([revokedViewer, stranger].map(account => server.addBoat(account)))
   for (const account of [viewer, revokedViewer]) {
     const { inviteToken } = await api(owner, 'POST', `/boats/${boat.id}/members`, { email: account.user.email })
     await api(account, 'POST', `/invites/${inviteToken}/accept`)
@@ -43,9 +43,15 @@ export async function buildScene (server) {
   const [link, expired] = [await share(), await share()]
   await app.db.updateTable('links').set({ expiresAt: clock.now() }).where('token', '=', expired.token).execute()
 
+  const [device, revokedDevice, otherDevice] = await Promise.all(
+    [[owner, boat], [owner, boat], [stranger, otherBoat]].map(([account, itsBoat]) => server.addDevice(account, itsBoat))
+  )
+  await api(owner, 'DELETE', `/boats/${boat.id}/devices/${revokedDevice.id}`)
+
   // A link's holders try its token as an access token too.
   const holderOf = ({ token }) => ({ shareToken: token, accessToken: token })
   const actors = { owner, viewer, revokedViewer, stranger, linkHolder: holderOf(link), expiredLink: holderOf(expired), nobody: null }
+  Object.assign(actors, { device, revokedDevice, otherDevice })
   const scene = { server, actors, ...actors, boat, trip, link, ids: { boats: boat.id, trips: trip.id } }
   for (const { fixture } of DOMAINS) Object.assign(scene, await fixture?.(scene))
   return scene

@@ -11,7 +11,7 @@ describe('the Android project', () => {
     expect([...permissions].sort()).toEqual([
       'ACCESS_BACKGROUND_LOCATION', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'ACCESS_NETWORK_STATE',
       'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_LOCATION', 'INTERNET', 'POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED',
-      'SCHEDULE_EXACT_ALARM', 'VIBRATE', 'WAKE_LOCK'
+      'SCHEDULE_EXACT_ALARM', 'USE_FULL_SCREEN_INTENT', 'VIBRATE', 'WAKE_LOCK'
     ])
   })
 
@@ -48,5 +48,6 @@ describe('the Android project', () => {
 
   test('is built from patched libraries', () => {
     expect(build).toMatchObject({ holdsWakeLock: true, marksUnknownSpeed: true, bindsProcessToWifi: false, endsUnknownSockets: true })
+    expect(build.playsAsAlarm).toBe(true)
   })
 })

@@ -51,6 +51,20 @@ withPostgres('two server processes on one PostgreSQL', () => {
 
   const revokeCrew = () => here.api(skipper, 'DELETE', `/boats/${boat.id}/members/${crew.user.id}`)
 
+  test('an anchor report to one process is told to the crew on the other, and a revoked token fails on both', async () => {
+    const socket = await watchThere({ accessToken: crew.accessToken })
+    const device = await here.addDevice(skipper, boat)
+    const report = server => server.request('PUT', `/boats/${boat.id}/anchor/${device.id}`, {
+      as: device, body: { deviceName: 'Pi', isStandingBy: true, watch: null }
+    })
+    await report(here)
+    expect(await socket.next('anchor')).toEqual({ type: 'anchor', boatId: boat.id })
+    expect((await report(there)).status).toBe(200)
+    await here.api(skipper, 'DELETE', `/boats/${boat.id}/devices/${device.id}`)
+    expect((await report(there)).status).toBe(401)
+    socket.close()
+  })
+
   test('a fleet on one is seen on the other, every position once and in order, in batches beyond 8 kB', async () => {
     const trips = [trip]
     for (let i = 1; i < 30; i++) trips.push(await here.startTrip(skipper, await here.addBoat(skipper, { name: `Søstjernen ⛵ ${i}` })))

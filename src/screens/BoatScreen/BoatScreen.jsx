@@ -4,6 +4,7 @@ import { listBoats } from '../../store/apis/boats.js'
 import { EmptyState, QueryState, Screen } from '../../ui/index.js'
 import { BoatDetails } from './components/BoatDetails.jsx'
 import { DeleteBoat } from './components/DeleteBoat.jsx'
+import { DevicesSection } from './components/DevicesSection.jsx'
 import { SharingSections } from './components/SharingSections.jsx'
 
 export default function BoatScreen ({ route }) {
@@ -19,6 +20,7 @@ export default function BoatScreen ({ route }) {
             <>
               <BoatDetails boat={boat} />
               <SharingSections boat={boat} onLeft={goBack} />
+              {boat.role === 'owner' && <DevicesSection boat={boat} />}
               {boat.role === 'owner' && <DeleteBoat boat={boat} onDeleted={goBack} />}
             </>
             )

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { presenceOf } from '../../../lib/presence.js'
 import { MODES } from '../../../lib/track/point.js'
+import { selectOwnWatch } from '../anchor/selectors.js'
 import { selectActiveBoat, selectBoats } from '../apis/boats.js'
 import { selectBoatStatus, selectBoatStatuses, selectServerOffsetMs } from '../live/index.js'
 import { selectFix, selectLastKnownPosition } from '../position/index.js'
@@ -10,7 +11,7 @@ import { selectIsLeading, selectLocalTrips } from '../queue/index.js'
 import { selectReadiness } from '../readiness/index.js'
 import { selectPlan } from '../recording/index.js'
 import { selectDeviceId } from '../settings/index.js'
-import { selectNow } from '../time/index.js'
+import { KEEPS_LAST_RESULT, selectNow } from '../time/index.js'
 
 export const selectServerNow = state => selectNow(state) + selectServerOffsetMs(state)
 
@@ -22,12 +23,13 @@ export function selectTripElsewhere (state, boatId) {
 }
 
 /**
- * The boat that this device is taken to be aboard, or null: the one it records, or else a phone's active boat while
- * nothing records that. A browser may well be at home, so its location is never the boat's unless it records.
+ * The boat that this device is taken to be aboard, or null: the one it records or keeps anchor watch on, or else a
+ * phone's active boat while nothing records that.
+ * A browser may well be at home, so its location is never the boat's unless it is on such duty.
  */
 export function selectBoatIdAboard (state) {
-  const plan = selectPlan(state)
-  if (plan) return plan.boatId
+  const duty = selectPlan(state) ?? selectOwnWatch(state)
+  if (duty) return duty.boatId
   const boat = selectActiveBoat(state)
   const isPhone = !!selectReadiness(state)?.canRunInBackground
   return isPhone && boat?.role === 'owner' && !selectTripElsewhere(state, boat.id) ? boat.id : null
@@ -68,7 +70,8 @@ export const selectFleet = createSelector(
     const isOwnNewest = ownStaleMs === null || ownStaleMs <= (fixAgeMs ?? Infinity) || ownPosition?.t >= status.position.t
     if (boat.id === boatIdAboard && ownPosition && isOwnNewest) return { ...shown, position: ownPosition, staleMs: ownStaleMs }
     return { ...shown, position: status?.position ?? null, staleMs: isCurrent ? null : fixAgeMs }
-  })
+  }),
+  KEEPS_LAST_RESULT
 )
 
 /** The active boat's entry in `selectFleet`, or undefined. */

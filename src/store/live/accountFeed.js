@@ -1,6 +1,8 @@
 import { CLOSE } from '../../../lib/live.js'
 import { selectAlarmNeedsLiveFeed } from '../ais/ownMotion.js'
 import { alertReceived } from '../alerts/index.js'
+import { selectIsListening } from '../anchor/remoteSelectors.js'
+import { anchorHinted } from '../anchor/remoteSlice.js'
 import { selectBoats } from '../apis/boats.js'
 import { serverApi } from '../apis/serverApi.js'
 import { selectIsVisible } from '../launch/index.js'
@@ -14,7 +16,7 @@ const selectIsWatching = state => selectIsSignedIn(state) && (selectIsVisible(st
 // With the screen off nobody looks at positions, and a recording phone would pay to hear its own.
 function selectKey (state) {
   if (selectIsWatching(state)) return `positions ${selectAccount(state)}`
-  return selectIsSignedIn(state) && state.live.hasAlerts ? `alerts ${selectAccount(state)}` : null
+  return selectIsSignedIn(state) && (state.live.hasAlerts || selectIsListening(state)) ? `alerts ${selectAccount(state)}` : null
 }
 
 const roll = names => names.sort().join()
@@ -38,6 +40,7 @@ export function startAccountFeed (context) {
     if (message.type === 'status') onStatus(message)
     if (message.type === 'boats') invalidate('Boats')
     if (message.type === 'alert') dispatch(alertReceived(message))
+    if (message.type === 'ready' || message.type === 'anchor') dispatch(anchorHinted())
   }
 
   // Tokens run out, and access ends with the last boat in view. Both are routine, and the next socket works.

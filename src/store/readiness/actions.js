@@ -1,4 +1,7 @@
+import { selectCanLocate, selectReadiness } from './selectors.js'
 import { readinessChecked } from './slice.js'
+
+const NO_HTTPS = { code: 'plain_http', message: 'A browser tells its location only to pages opened over HTTPS.' }
 
 // A check that fails leaves the last answer standing: it must never be what stops a recording.
 export const checkReadiness = () => async (dispatch, getState, { device }) => {
@@ -13,4 +16,13 @@ export const checkReadiness = () => async (dispatch, getState, { device }) => {
 export const requestReadiness = step => async (dispatch, getState, { device }) => {
   await Promise.allSettled([device.readiness.request(step)])
   await dispatch(checkReadiness())
+}
+
+/** Asks for location if it is not allowed yet. Resolves to `{error}`, which names `purpose` and is absent on success. */
+export const ensureLocation = purpose => async (dispatch, getState) => {
+  await dispatch(checkReadiness())
+  if (selectReadiness(getState())?.isPlainHttp) return { error: NO_HTTPS }
+  if (!selectReadiness(getState()) || selectCanLocate(getState())) return {}
+  await dispatch(requestReadiness('location'))
+  return selectCanLocate(getState()) ? {} : { error: { code: 'location_denied', message: `${purpose} needs permission to use your location.` } }
 }

@@ -3,17 +3,13 @@ import { selectFix } from '../position/selectors.js'
 import { drainQueue, takeLead } from '../queue/actions.js'
 import { lastPointOf } from '../queue/head.js'
 import { modeChanged, tripClosed, tripOpened } from '../queue/slice.js'
-import { checkReadiness, requestReadiness } from '../readiness/actions.js'
-import { selectCanLocate, selectReadiness } from '../readiness/selectors.js'
+import { ensureLocation } from '../readiness/actions.js'
 import { selectAccount } from '../session/selectors.js'
-import { deviceNamed, selectDeviceId } from '../settings/slice.js'
+import { ensureDeviceId, selectDeviceId } from '../settings/slice.js'
 import { selectLastEnd, selectPlan } from './selectors.js'
 import { endNoted, planChanged, windingUp } from './slice.js'
 
 const WIND_UP_MS = 60 * SECOND_MS
-
-const NO_LOCATION = { code: 'location_denied', message: 'Recording needs permission to use your location.' }
-const NO_HTTPS = { code: 'plain_http', message: 'A browser tells its location only to pages opened over HTTPS.' }
 
 // Trips go by the fixes' time, as their points do, even where the device's clock is wrong.
 function fixTimeNow (state, device) {
@@ -22,7 +18,7 @@ function fixTimeNow (state, device) {
 }
 
 export const openTrip = (plan, { startAt, takeOver } = {}) => (dispatch, getState, { device, persistence }) => {
-  if (!selectDeviceId(getState())) dispatch(deviceNamed(device.newId()))
+  dispatch(ensureDeviceId())
   const { account, boatId, mode } = plan
   const id = device.newId()
   startAt ??= fixTimeNow(getState(), device)
@@ -69,12 +65,8 @@ export const changeRecording = changes => (dispatch, getState, { persistence }) 
  * A trip of this boat that another tab is recording moves to this tab. Resolves to `{error}`, absent on success.
  */
 export const startRecording = ({ boatId, mode, restartsWhenMoving = false, takeOver }) => async (dispatch, getState) => {
-  await dispatch(checkReadiness())
-  if (selectReadiness(getState())?.isPlainHttp) return { error: NO_HTTPS }
-  if (selectReadiness(getState()) && !selectCanLocate(getState())) {
-    await dispatch(requestReadiness('location'))
-    if (!selectCanLocate(getState())) return { error: NO_LOCATION }
-  }
+  const { error } = await dispatch(ensureLocation('Recording'))
+  if (error) return { error }
 
   await dispatch(takeLead())
   const running = selectPlan(getState())

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../../lib/time.js'
+import { weighAnchor } from '../anchor/actions.js'
 import { drainQueue } from '../queue/actions.js'
 import { stopRecording } from '../recording/actions.js'
 import { selectServerUrl } from './selectors.js'
@@ -22,10 +23,10 @@ export const signIn = enter('/auth/login')
 /** `{serverUrl?, email, password, displayName, inviteToken?}` */
 export const signUp = enter('/auth/register')
 
-/** Ends a running trip. Points that cannot be sent within a few seconds wait for this account's next sign-in. */
+/** Ends a running trip and anchor watch. Points that cannot be sent within a few seconds wait for this account's next sign-in. */
 export const signOut = () => async (dispatch, getState, { server, persistence }) => {
   await dispatch(stopRecording())
-  await dispatch(drainQueue({ withinMs: 3 * SECOND_MS }))
+  await Promise.all([drainQueue, weighAnchor].map(finish => dispatch(finish({ withinMs: 3 * SECOND_MS }))))
   const { tokens } = getState().session
   dispatch(sessionChanged({ user: null, tokens: null }))
   await persistence.flush()

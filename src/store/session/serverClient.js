@@ -92,5 +92,5 @@ export function createServerClient ({ device, dispatch, getState, persistence })
     return newToken ? send(call, newToken) : { error: SIGNED_OUT }
   }
 
-  return { request, refresh }
+  return { request, refresh, send }
 }

@@ -28,3 +28,5 @@ export const { setPreferences, preferencesSettled, setActiveBoat, deviceNamed } 
 export const selectTheme = state => state.settings.preferences.theme
 export const selectUnits = state => state.settings.preferences.units
 export const selectDeviceId = state => state.settings.deviceId
+
+export const ensureDeviceId = () => (dispatch, getState, { device }) => selectDeviceId(getState()) || dispatch(deviceNamed(device.newId()))

@@ -1,5 +1,5 @@
 import { sail } from '../../support/server.js'
-import { ACCOUNTS, ANYONE, MEMBERS, OWNER } from '../audiences.js'
+import { ACCOUNTS, ANYONE, MEMBERS, OWNER, RECORDERS } from '../audiences.js'
 
 export const rules = {
   'GET /boats': { audience: ACCOUNTS },
@@ -9,12 +9,12 @@ export const rules = {
   'DELETE /boats/:id': { audience: OWNER },
 
   'GET /boats/:id/trips': { audience: MEMBERS },
-  'PUT /trips/:id': { audience: OWNER, body: ({ trip }) => ({ ...trip, endAt: trip.startAt }) },
+  'PUT /trips/:id': { audience: RECORDERS, body: ({ trip }) => ({ ...trip, endAt: trip.startAt }) },
   'GET /trips/:id': { audience: MEMBERS },
   'PATCH /trips/:id': { audience: OWNER, body: () => ({ note: 'Reefed' }) },
   'DELETE /trips/:id': { audience: OWNER },
-  'POST /trips/:id/points': { audience: OWNER, body: () => ({ points: sail(1) }) },
-  'POST /trips/:id/position': { audience: OWNER, body: () => ({ position: sail(1)[0] }) },
+  'POST /trips/:id/points': { audience: RECORDERS, body: () => ({ points: sail(1) }) },
+  'POST /trips/:id/position': { audience: RECORDERS, body: () => ({ position: sail(1)[0] }) },
   'GET /trips/:id/points': { audience: MEMBERS },
   'GET /trips/:id/track': { audience: MEMBERS },
   'GET /trips/:id/export.csv': { audience: MEMBERS },

@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native'
+import { createSelector } from '@reduxjs/toolkit'
 import { useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { formatCount } from '../../../../lib/format.js'
+import { selectAlarmWarnings } from '../../../store/duty/index.js'
 import { continueRecording, dismissLastEnd, selectPlan, selectWarnings } from '../../../store/recording/index.js'
 import { useStyles, useTheme } from '../../../styles/index.js'
 import { Button, Icon, IconButton, Text, useNotice } from '../../../ui/index.js'
 import { toneOf } from '../../../ui/tones.js'
 
-/** What threatens the log. The gravest is shown, and the rest on request, so that the chart keeps its room. */
+// A cause that threatens both is told once, in the alarm's words.
+const selectAllWarnings = createSelector([selectAlarmWarnings, selectWarnings], (ofAlarms, ofLog) =>
+  [...ofAlarms, ...ofLog.filter(({ id }) => !ofAlarms.some(warning => warning.id === id))].sort((a, b) => !!b.isAudible - !!a.isAudible))
+
+/** What threatens the log or an alarm. The gravest is shown, and the rest on request, so that the chart keeps its room. */
 export function Warnings ({ isUrgentOnly }) {
   const navigation = useNavigation()
   const dispatch = useDispatch()
@@ -22,7 +28,7 @@ export function Warnings ({ isUrgentOnly }) {
 
   // Advice can be put away, but only for this trip. What is costing points now stays.
   const keyOf = ({ id }) => `${tripId}/${id}`
-  const warnings = useSelector(selectWarnings)
+  const warnings = useSelector(selectAllWarnings)
     .filter(warning => warning.isAudible || !(isUrgentOnly || dismissed.includes(keyOf(warning))))
   if (warnings.length === 0) return null
 

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { formatCount } from '../../../../lib/format.js'
+import { selectIsKeepingWatch } from '../../../store/anchor/index.js'
 import { selectRefusedCount, selectWaitingCount } from '../../../store/queue/index.js'
 import { selectPlan } from '../../../store/recording/index.js'
 import { signOut } from '../../../store/session/index.js'
@@ -10,6 +11,7 @@ import { Banner, ConfirmDialog, Row } from '../../../ui/index.js'
 function SignOutDialog ({ onDismiss }) {
   const dispatch = useDispatch()
   const isRecording = useSelector(selectPlan) !== null
+  const isKeepingWatch = useSelector(selectIsKeepingWatch)
   const unsent = useSelector(selectWaitingCount) + useSelector(selectRefusedCount)
 
   return (
@@ -23,6 +25,7 @@ function SignOutDialog ({ onDismiss }) {
       {isRecording && (
         <Banner tone='caution' icon='record-circle-outline' title='Recording is on' message='Signing out ends the trip.' />
       )}
+      {isKeepingWatch && <Banner tone='caution' icon='anchor' title='Anchor watch is on' message='Signing out disarms it.' />}
       {unsent > 0 && (
         <Banner
           tone='caution'

@@ -1,0 +1,29 @@
+import { distanceM } from '../geo.js'
+import { MINUTE_MS, SECOND_MS } from '../time.js'
+
+export const ARMED_BY = ['phone', 'map', 'device']
+
+/** How often a device tells the server of its watch, and so the longest that an order waits. */
+export const REPORT_MS = 10 * SECOND_MS
+/** After this long without a report, nothing is known of a watch. */
+export const CONTACT_LASTS_MS = 3 * MINUTE_MS
+
+/**
+ * An AnchorWatch as the screens and the server see it. It is 'arming', with no `lat` and `lon`, until its first fix.
+ * `silenced` is the kind of alarm that will come back if its cause lasts.
+ */
+export function describeWatch ({ id, boatId, lat, lon, radiusM, armedBy }, { alarm, silenced }, { position }) {
+  return {
+    id,
+    boatId,
+    lat,
+    lon,
+    radiusM,
+    armedBy,
+    state: alarm ? 'alarm' : lat === null ? 'arming' : 'armed',
+    alarm,
+    silenced: ['gpsLost', 'drag'].find(kind => kind in silenced) ?? null,
+    position,
+    distanceM: position && distanceM({ lat, lon }, position)
+  }
+}

@@ -1,0 +1,56 @@
+import { ARMED_BY } from '../../lib/anchor/watch.js'
+import { RULES } from '../../lib/rules.js'
+import { FLAG, ID, NUMBER, TEXT, list, object, oneOf, orNull } from '../http/schemas.js'
+import { LIMITS } from '../limits.js'
+
+const LAT = { type: 'number', minimum: -90, maximum: 90, description: 'Use a latitude from -90 to 90.' }
+const LON = { type: 'number', minimum: -180, maximum: 180, description: 'Use a longitude from -180 to 180.' }
+const KIND = oneOf(['drag', 'gpsLost'])
+
+// These two are stored as they come, so they take nothing else.
+const closed = (properties, required = Object.keys(properties)) => ({ ...object(properties, required), additionalProperties: false })
+
+const WATCH = closed({
+  id: ID,
+  boatId: ID,
+  lat: orNull(LAT),
+  lon: orNull(LON),
+  radiusM: RULES.anchorRadiusM,
+  armedBy: oneOf(ARMED_BY),
+  state: oneOf(['arming', 'armed', 'alarm']),
+  alarm: orNull(closed({ kind: KIND, at: NUMBER })),
+  silenced: orNull(KIND),
+  position: orNull(closed({ lat: LAT, lon: LON })),
+  distanceM: orNull(NUMBER)
+})
+
+/** What each kind of order must name besides its watch. 'arm' and 'change' may also give `lat` and `lon`. */
+export const ORDER_NEEDS = { arm: ['radiusM', 'armedBy'], change: [], silence: ['alarmAt'], disarm: [] }
+
+export const ORDER = closed({
+  id: ID,
+  kind: oneOf(Object.keys(ORDER_NEEDS)),
+  watchId: ID,
+  lat: LAT,
+  lon: LON,
+  radiusM: RULES.anchorRadiusM,
+  armedBy: oneOf(ARMED_BY),
+  alarmAt: NUMBER
+}, ['id', 'kind', 'watchId'])
+
+export const REPORT = object({
+  deviceName: RULES.deviceName,
+  isStandingBy: FLAG,
+  watch: orNull(WATCH),
+  doneOrderIds: { ...list(ID), maxItems: LIMITS.anchorOrdersPerDevice }
+}, ['deviceName', 'watch'])
+
+export const ANCHOR_DEVICE = object({
+  boatId: TEXT,
+  deviceId: TEXT,
+  deviceName: TEXT,
+  isStandingBy: FLAG,
+  contactAt: TEXT,
+  watch: orNull(WATCH),
+  orders: list(ORDER)
+})

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto'
+
+import fastifyPlugin from 'fastify-plugin'
+
+import { RULES } from '../../lib/rules.js'
+import { toIso } from '../../lib/time.js'
+import { forgetDevice } from '../anchor/queries.js'
+import { ApiError, notFound } from '../http/errors.js'
+import { NO_CONTENT, TEXT, isoOrNull, list, object, orNull } from '../http/schemas.js'
+import { LIMITS } from '../limits.js'
+import { hashToken, newToken } from '../tokens.js'
+import { TOKEN_PREFIX, defineDeviceAccess } from './access.js'
+
+const FIELDS = { id: TEXT, name: TEXT, createdAt: TEXT, usedAt: orNull(TEXT) }
+
+const toDevice = ({ id, name, createdAt, usedAt }) => ({ id, name, createdAt: toIso(createdAt), usedAt: isoOrNull(usedAt) })
+
+/** Tokens for the computers aboard, each good for recording one boat and keeping its anchor watch. */
+export const devices = fastifyPlugin(async app => {
+  const { db, clock } = app
+  const rowsOf = boat => db.selectFrom('deviceTokens').selectAll().where('boatId', '=', boat.id).orderBy('createdAt').orderBy('id').execute()
+  defineDeviceAccess(app)
+
+  app.get('/device', {
+    config: { access: 'device' },
+    schema: { summary: 'The device that holds this token', response: { 200: object({ id: TEXT, name: TEXT, boatId: TEXT, ownerId: TEXT }) } }
+  }, async ({ device }) => device)
+
+  app.get('/boats/:id/devices', {
+    config: { access: 'boatOwner' },
+    schema: { summary: 'The devices that hold a token for a boat', response: { 200: list(object(FIELDS)) } }
+  }, async ({ boat }) => (await rowsOf(boat)).map(toDevice))
+
+  app.post('/boats/:id/devices', {
+    config: { access: 'boatOwner' },
+    schema: {
+      summary: 'Make a device token, which is shown only this once',
+      body: object({ name: RULES.deviceName }, ['name']),
+      response: { 200: object({ ...FIELDS, token: TEXT }) }
+    }
+  }, async ({ boat, body }) => {
+    if ((await rowsOf(boat)).length >= LIMITS.deviceTokensPerBoat) {
+      throw new ApiError(409, 'too_many_devices', `A boat can have ${LIMITS.deviceTokensPerBoat} device tokens at most.`)
+    }
+    const token = TOKEN_PREFIX + newToken()
+    const row = { id: randomUUID(), boatId: boat.id, name: body.name.trim(), tokenHash: hashToken(token), createdAt: clock.now() }
+    await db.insertInto('deviceTokens').values(row).execute()
+    return { ...toDevice(row), token }
+  })
+
+  app.delete('/boats/:id/devices/:deviceId', {
+    config: { access: 'boatOwner' },
+    schema: { summary: 'Revoke a device token', response: NO_CONTENT }
+  }, async ({ boat, params: { deviceId } }, reply) => {
+    const revoked = await db.deleteFrom('deviceTokens').where('boatId', '=', boat.id).where('id', '=', deviceId).returning('id').execute()
+    if (revoked.length === 0) throw notFound('device')
+    await forgetDevice(app, { boatId: boat.id, deviceId })
+    return reply.code(204).send()
+  })
+})

@@ -1,0 +1,75 @@
+import { BLIND_AFTER_MS } from '../../../lib/anchor/judge.js'
+import { ALARMS, describeDistance } from '../../../lib/anchor/words.js'
+import { formatDuration } from '../../../lib/format.js'
+import { MINUTE_MS } from '../../../lib/time.js'
+import { holdDuty } from '../duty/hold.js'
+import { announceStop, quietly } from '../duty/notices.js'
+import { selectAccount } from '../session/selectors.js'
+import { playOnce } from '../sound/index.js'
+import { ticked } from '../time/index.js'
+import { announceEnd } from './keeping.js'
+import { selectIsListening } from './remoteSelectors.js'
+import { selectIsKeepingWatch, selectOwnWatch } from './selectors.js'
+import { timeJudged, watchEnded, watchResumed } from './slice.js'
+
+const STOPPED_AFTER_MS = 3 * MINUTE_MS
+const STOPPED = {
+  id: 'anchor-stopped',
+  title: 'Anchor watch stopped',
+  body: 'The phone closed Boat Tracker. Open it to go on keeping watch.'
+}
+
+function describe (state) {
+  const watch = selectOwnWatch(state)
+  return { title: 'Anchor watch', body: watch.position ? describeDistance(watch) : 'Waiting for GPS' }
+}
+
+/** Keeps this device's watch running and saved. Fixes are judged in the reducer, and their absence here. */
+export function startAnchorKeeper (context) {
+  const { device, dispatch, getState, listen, watch, persistence } = context
+  let timer
+  let wasBlindnessJudged = false
+
+  function judgeTime () {
+    if (!selectIsKeepingWatch(getState())) return
+    wasBlindnessJudged = device.now() - getState().anchor.sight.seenAt >= BLIND_AFTER_MS
+    dispatch(timeJudged(device.now()))
+  }
+
+  // The app was held still, as iOS can do, or a replay skipped a gap. It is over, but the skipper should know.
+  function announceGap (gapMs) {
+    const body = `No watch was kept for ${formatDuration(gapMs)}.`
+    dispatch(playOnce(ALARMS.gpsLost.sound))
+    quietly(device.notifications.show({ id: 'anchor-gap', title: ALARMS.gpsLost.title, body, isAudible: true }))
+  }
+
+  watch(selectIsKeepingWatch, isKeeping => isKeeping && dispatch(watchResumed(device.now())))
+  listen(ticked, judgeTime)
+  watch(state => selectIsKeepingWatch(state) && state.anchor.sight.seenAt, (seenAt, before) => {
+    if (seenAt && before && seenAt - before >= BLIND_AFTER_MS && !wasBlindnessJudged) announceGap(seenAt - before)
+    wasBlindnessJudged = false
+    // With the screen off, ticks are 10 s apart.
+    clearTimeout(timer)
+    if (seenAt) timer = setTimeout(judgeTime, BLIND_AFTER_MS)
+  })
+
+  for (const field of ['watch', 'verdict', 'toldBoatIds']) {
+    watch(state => state.anchor[field], (value, previous) => previous !== undefined && persistence.flush())
+  }
+
+  watch(state => selectIsKeepingWatch(state) && state.anchor.watch.account !== selectAccount(state), isOrphaned => {
+    if (!isOrphaned) return
+    dispatch(watchEnded())
+    dispatch(announceEnd('Its account was signed out.'))
+  })
+
+  const selectPhase = state => selectIsKeepingWatch(state) && `${!!selectOwnWatch(state).position} ${selectOwnWatch(state).radiusM}`
+  holdDuty(context, { name: 'anchor', isAlarm: true, selectPhase, describe })
+  announceStop(context, {
+    selectIsOn: state => selectIsKeepingWatch(state) || selectIsListening(state),
+    notice: STOPPED,
+    afterMs: STOPPED_AFTER_MS
+  })
+
+  return () => clearTimeout(timer)
+}

@@ -1,0 +1,30 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+// What the server last said of the devices that keep watch, with `contactAt` in ms on this device's clock.
+// That wavers from one answer to the next, so it is `reportId` that tells one report from another.
+// `listeningTo` is the id of the watch for which this device stays awake.
+// `hushed` has, by watch, the alarm that was silenced here: `{key, at}`.
+const NO_ACCOUNT = { account: null, devices: [], listeningTo: null, hushed: {} }
+
+export const remoteAnchorSlice = createSlice({
+  name: 'remoteAnchor',
+  initialState: NO_ACCOUNT,
+  reducers: {
+    accountChanged: (state, { payload: account }) => state.account === account ? state : { ...NO_ACCOUNT, account },
+    /** Something has changed on the server, or may have. */
+    anchorHinted () {},
+    devicesReceived (state, { payload: devices }) {
+      state.devices = devices
+      for (const id of Object.keys(state.hushed)) if (!devices.some(({ watch }) => watch?.id === id)) delete state.hushed[id]
+    },
+    /** The server has taken an order. It shows as waiting from now on, whatever becomes of the next fetch. */
+    orderPlaced (state, { payload: { deviceId, order } }) {
+      const orders = state.devices.find(device => device.deviceId === deviceId)?.orders
+      if (orders && !orders.some(({ id }) => id === order.id)) orders.push(order)
+    },
+    listeningChanged (state, { payload: watchId }) { state.listeningTo = watchId },
+    alarmHushed (state, { payload: { watchId, key, at } }) { state.hushed[watchId] = { key, at } }
+  }
+})
+
+export const { accountChanged, anchorHinted, devicesReceived, orderPlaced, listeningChanged, alarmHushed } = remoteAnchorSlice.actions

@@ -1,0 +1,45 @@
+import { createSlice, original } from '@reduxjs/toolkit'
+
+import { freshSight, isSound, judgeFix, judgeTime, NO_VERDICT, silence } from '../../../lib/anchor/judge.js'
+import { fixReceived } from '../position/slice.js'
+import { queueHandedOver } from '../queue/slice.js'
+
+// The watch that this device keeps: `{id, account, boatId, lat, lon, radiusM, armedBy}`, and its judgement.
+// `toldBoatIds` are the boats for which the server may still show a watch of this device.
+const initialState = { watch: null, verdict: NO_VERDICT, sight: freshSight(0), toldBoatIds: [], standbyBoatId: null }
+
+export const anchorSlice = createSlice({
+  name: 'anchor',
+  initialState,
+  reducers: {
+    watchArmed (state, { payload: { watch, at } }) { Object.assign(state, { watch, verdict: NO_VERDICT, sight: freshSight(at) }) },
+    /** After a restart, the receiver has a minute to find itself. */
+    watchResumed (state, { payload: at }) { state.sight = freshSight(at) },
+    /** `{lat, lon}` or `{radiusM}`. The new circle is judged afresh, so a silenced drag sounds again if it lasts. */
+    circleChanged (state, { payload }) {
+      Object.assign(state.watch, payload)
+      state.sight.run = 0
+      delete state.verdict.silenced.drag
+    },
+    watchEnded (state) { Object.assign(state, { watch: null, verdict: NO_VERDICT }) },
+    alarmSilenced (state, { payload: at }) { state.verdict = silence(original(state).verdict, at) },
+    timeJudged (state, { payload: at }) { Object.assign(state, judgeTime(original(state), at)) },
+    toldBoatsChanged (state, { payload }) { state.toldBoatIds = payload },
+    /** Offers this device to the boat's owner, to be armed from afar. */
+    standBy (state, { payload: boatId }) { state.standbyBoatId = boatId }
+  },
+  extraReducers: builder => builder
+    .addCase(fixReceived, (state, { payload: fix }) => {
+      if (!state.watch) return
+      if (state.watch.lat === null) {
+        if (!isSound(fix)) return
+        Object.assign(state.watch, { lat: fix.point.lat, lon: fix.point.lon })
+      }
+      Object.assign(state, judgeFix(original(state), state.watch, fix))
+    })
+    .addCase(queueHandedOver, () => initialState)
+})
+
+export const {
+  watchArmed, watchResumed, circleChanged, watchEnded, alarmSilenced, timeJudged, toldBoatsChanged, standBy
+} = anchorSlice.actions
