@@ -10,7 +10,8 @@ const IS_MET = {
   chromium: () => process.env.CHROMIUM_PATH || has('chromium'),
   postgresql: () => spawnSync('sh', ['-c', 'ls /usr/lib/postgresql/*/bin/initdb']).status === 0,
   'libxml2-utils': () => !hasData || has('xmllint'),
-  gpsbabel: () => !hasData || has('gpsbabel')
+  gpsbabel: () => !hasData || has('gpsbabel'),
+  'gmt-gshhg-full': () => !hasData || existsSync('/usr/share/gmt-gshhg/binned_GSHHS_f.nc')
 }
 
 export const missingPackages = () => Object.keys(IS_MET).filter(name => !IS_MET[name]())

@@ -99,11 +99,11 @@ export const featureLayers = colors => [
 export function markLayers (colors) {
   const colorOf = (property, names, other) => ['match', ['get', property], ...names.flatMap(name => [name, colors.marks[name]]), other]
   const paintOf = property => colorOf(property, Object.keys(colors.marks), colors.marks.grey)
-  const outlined = { 'text-color': paintOf('colour'), 'text-halo-color': colors.markInk, 'text-halo-width': 0.8 }
+  const outlined = { 'text-color': paintOf('colour'), 'text-halo-color': colors.markInk, 'text-halo-width': 0.6 }
   const part = (name, paint) => fromTiles(`mark-${name}`, 'symbol', 'mark', {
     filter: ['has', name],
     layout: {
-      ...text(['get', name], byZoom(9, 7, 12, 10, 15, 13)),
+      ...text(['get', name], byZoom(9, 8, 11, 11, 15, 14)),
       'text-font': [SYMBOL_FONT],
       'text-allow-overlap': true,
       'text-ignore-placement': name !== 'base'

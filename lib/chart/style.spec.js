@@ -29,6 +29,14 @@ describe.each(Object.keys(CHART_PALETTES))('the %s style', theme => {
   })
 })
 
+test('a toggle hides its own layers, and never the coast', () => {
+  const hiddenBy = hidden => chartStyle('', 'light', { hidden }).layers
+    .filter(({ layout, source }) => source && layout?.visibility === 'none').map(layer => layer['source-layer'])
+  expect(hiddenBy([])).toEqual([])
+  expect(new Set(hiddenBy(['contours', 'zones']))).toEqual(new Set(['contour', 'zone']))
+  expect(hiddenBy(['depths', 'contours', 'soundings', 'marks', 'zones'])).not.toContain('land')
+})
+
 test('day and night differ only in paint, so the portal can switch without reloading the map', () => {
   const skeleton = theme => chartStyle('', theme).layers.map(layer => ({ ...layer, paint: Object.keys(layer.paint ?? {}) }))
   expect(skeleton('dark')).toEqual(skeleton('light'))

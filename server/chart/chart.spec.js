@@ -1,42 +1,20 @@
-import vectorTile from '@mapbox/vector-tile'
 import Pbf from 'pbf'
 
-import { latToY, lonToX } from '../../lib/chart/view.js'
+import { featuresOf, readTile, tileAt } from '../../test/support/chartTiles.js'
 import { sail, startServer } from '../../test/support/server.js'
+import { symbolsByLetter } from './symbols/shapes.js'
 
 let server
 
 beforeAll(async () => { server = await startServer({ publicUrl: 'https://boats.example.org' }) })
 afterAll(() => server.close())
 
-async function readTile (path) {
-  const reply = await fetch(`${server.url}/chart/tiles/${path}.pbf`)
-  return new vectorTile.VectorTile(new Pbf(await reply.arrayBuffer())).layers
-}
-
-const featuresOf = layer => Array.from({ length: layer?.length ?? 0 }, (_, i) => layer.feature(i))
-
-function isInside (rings, x, y) {
-  const crossings = rings.flatMap(ring => ring.slice(1).filter((b, i) => {
-    const a = ring[i]
-    return (a.y > y) !== (b.y > y) && x < a.x + (b.x - a.x) * (y - a.y) / (b.y - a.y)
-  }))
-  return crossings.length % 2 === 1
-}
-
-async function tileAt (lat, lon, z) {
-  const [x, y] = [lonToX(lon) * 2 ** z, latToY(lat) * 2 ** z]
-  const layers = await readTile(`${z}/${Math.floor(x)}/${Math.floor(y)}`)
-  const covers = name => featuresOf(layers[name]).some(shape => isInside(shape.loadGeometry(), x % 1 * 4096, y % 1 * 4096))
-  return { layers, surface: ['lake', 'land', 'water'].find(covers) }
-}
-
 test('points are taken while the first tile is still being made', async () => {
   const skipper = await server.signUp()
   const trip = await server.startTrip(skipper, await server.addBoat(skipper))
   const finished = []
 
-  const tile = readTile('0/0/0').then(() => finished.push('tile'))
+  const tile = readTile(server, '0/0/0').then(() => finished.push('tile'))
   for (const point of sail(3)) await server.upload(skipper, trip, [point])
   finished.push('points')
   await tile
@@ -58,18 +36,18 @@ test.each([
   ['Lake Michigan', 43.5, -87, 'lake'],
   ['the Caspian Sea', 42, 50.5, 'lake']
 ])('%s is drawn as what it is', async (_, lat, lon, surface) => {
-  for (const z of [7, 10]) expect((await tileAt(lat, lon, z)).surface).toBe(surface)
+  for (const z of [7, 10]) expect((await tileAt(server, lat, lon, z)).surface).toBe(surface)
 })
 
 test('an archipelago is many lands, and no polygon has more rings than the maps draw', async () => {
-  const { layers } = await tileAt(60.2, 21.8, 6)
+  const { layers } = await tileAt(server, 60.2, 21.8, 6)
   expect(layers.land.length).toBeGreaterThan(1000)
   const ringCounts = [...featuresOf(layers.land), ...featuresOf(layers.lake)].map(shape => shape.loadGeometry().length)
   expect(Math.max(...ringCounts)).toBeLessThan(500)
 })
 
 test('cities are named from afar, and harbour towns close in', async () => {
-  const namesAt = async (...place) => featuresOf((await tileAt(...place)).layers.place).map(({ properties }) => properties.name)
+  const namesAt = async (...place) => featuresOf((await tileAt(server, ...place)).layers.place).map(({ properties }) => properties.name)
   expect(await namesAt(50.76, -1.3, 10)).toContain('Cowes')
   const fromAfar = await namesAt(50.76, -1.3, 4)
   expect(fromAfar).toContain('London')
@@ -77,7 +55,7 @@ test('cities are named from afar, and harbour towns close in', async () => {
 })
 
 test('meridians and parallels are named as on a chart', async () => {
-  const { layers } = await tileAt(-33.9, -71.9, 9)
+  const { layers } = await tileAt(server, -33.9, -71.9, 9)
   expect(featuresOf(layers.graticule).map(({ properties }) => properties.name)).toEqual(expect.arrayContaining(['072°W', '071°50′W', '33°50′S']))
 })
 
@@ -87,6 +65,26 @@ test('a tile may be cached, and comes unpacked to a client that cannot unpack it
   expect(packed.headers).toMatchObject({ 'content-encoding': 'gzip', 'cache-control': expect.stringContaining('public') })
   expect(plain.headers['content-encoding']).toBeUndefined()
   expect(plain.text).toContain('Berlin')
+})
+
+test('an unchanged tile is not sent again', async () => {
+  const get = headers => server.request('GET', '/chart/tiles/3/4/2.pbf', { headers })
+  expect((await get({ 'if-none-match': (await get({})).headers.etag })).status).toBe(304)
+})
+
+test('the symbol font has every symbol, each within its box', async () => {
+  const reply = await fetch(`${server.url}/chart/glyphs/Chart%20Symbols/0-255.pbf`)
+  const fieldsOf = bytes => new Pbf(bytes).readFields((tag, fields, pbf) => {
+    (fields[tag] ??= []).push(pbf.type === Pbf.Bytes ? pbf.readBytes() : pbf.readVarint())
+  }, {})
+  const glyphs = fieldsOf(fieldsOf(await reply.arrayBuffer())[1][0])[3].map(fieldsOf)
+
+  expect(glyphs.map(glyph => String.fromCharCode(glyph[1][0]))).toEqual(symbolsByLetter().map(([letter]) => letter))
+  for (const { 2: [bitmap], 3: [width] } of glyphs) {
+    const inked = [...bitmap.keys()].filter(i => bitmap[i] > 192)
+    const isOnRim = i => [0, width + 5].includes(i % (width + 6)) || i < width + 6 || i >= bitmap.length - width - 6
+    expect([inked.length > 0, inked.some(isOnRim)]).toEqual([true, false])
+  }
 })
 
 test('the style points at the public address, credits its sources and says what it is not for', async () => {
@@ -108,6 +106,7 @@ test.each([
   ['/chart/tiles/3/-1/0.pbf', 400, /^x /],
   ['/chart/tiles/3/8/0.pbf', 404, /no such tile/],
   ['/chart/style.json?theme=sepia', 400, /light, dark/],
+  ['/chart/glyphs/Chart%20Symbols/256-511.pbf', 404, /no such range/],
   ['/chart/glyphs/Arial/0-255.pbf', 400, /Noto Sans Regular/],
   ['/chart/glyphs/Noto%20Sans%20Regular/..%2F0-255.pbf', 400, /range of 256/],
   ['/chart/glyphs/Noto%20Sans%20Regular/1-256.pbf', 404, /no such range/]

@@ -24,6 +24,8 @@ export function createTiles (currentCatalog) {
         filename: new URL('./tileWorker.js', import.meta.url).href,
         minThreads: 0,
         maxThreads: 1,
+        // A tile's vertices then die young, before a collection has to copy them.
+        resourceLimits: { maxYoungGenerationSizeMb: 96 },
         idleTimeout: WORKER_IDLE_MS
       })
       if (pool.queueSize >= MAX_WAITING_TILES) throw busy()

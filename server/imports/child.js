@@ -46,7 +46,7 @@ function finish (outcome) {
 
 function fail (error) {
   if (error instanceof Refusal) return finish({ cause: error.message })
-  const detail = String(error?.message ?? error).trim()
+  const detail = String(error?.message ?? error).trim().split('\n')[0].replace(/[.:]$/, '')
   // The system's own errors, such as a full disk, are no fault of the file.
   const isSystem = error?.syscall || String(error?.code).startsWith('SQLITE')
   finish({ cause: isSystem ? `It could not be read or stored (${detail}).` : `It is damaged or cut short (${detail}).` })

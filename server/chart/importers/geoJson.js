@@ -11,7 +11,7 @@ const SCALE = 100_000
 const MAX_TEXT = 120
 const KIND_PROPERTIES = ['kind', 'type', 'featurecla', 'seamark:type']
 
-const textOf = value => typeof value === 'string' && value.trim() ? value.trim().slice(0, MAX_TEXT) : undefined
+const textOf = value => (typeof value === 'string' && value.replace(/[\p{Cc}\s]+/gu, ' ').trim().slice(0, MAX_TEXT)) || undefined
 
 // Land taken for a zone would be drawn as water, and a zone taken for land would erase the coast round it: no guessing.
 function layerNamedBy (text) {
@@ -73,7 +73,9 @@ export function readGeoJson (text, name) {
   const polygons = byFeature.flat()
   if (polygons.length === 0) throw new Refusal('It has no polygons. Land and zones must be polygons, not lines.')
   const skipped = byFeature.filter(({ length }) => length === 0).length
-  return { polygons, skipped, coverage: declaredCoverage(root.bbox), credit: textOf(root.attribution) }
+  // A style's attribution is HTML, and the app shows it as text.
+  const credit = textOf(root.attribution)?.replace(/<[^>]*>?|^© */g, '')
+  return { polygons, skipped, coverage: declaredCoverage(root.bbox), credit }
 }
 
 function fill (writer, { polygons, skipped, coverage, credit }) {

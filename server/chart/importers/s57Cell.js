@@ -27,8 +27,9 @@ export async function openCell (path) {
     path: relative(process.cwd(), dirname(require.resolve('gdal3.js/dist/package/gdal3.node.js'))),
     errorHandler: message => message.startsWith('ERROR') && faults.push(message)
   })
-  const refuse = errors => { throw new Refusal(`It cannot be read as S-57 (${[errors].flat()[0]?.message ?? faults[0]}).`) }
-  const { datasets: [cell] } = await gdal.open(resolve(path), ['SPLIT_MULTIPOINT=ON']).catch(refuse)
+  const refuse = errors => { throw new Refusal(`It cannot be read as S-57 (${[errors].flat()[0]?.message ?? faults[0]}).`.replace(/\s+/g, ' ')) }
+  const options = ['SPLIT_MULTIPOINT=ON', `UPDATES=${path.endsWith('.000') ? 'APPLY' : 'NO'}`]
+  const { datasets: [cell] } = await gdal.open(resolve(path), options).catch(refuse)
 
   return async function features (objectClass) {
     if (!cell.info.layers.some(({ name }) => name === objectClass)) return []

@@ -6,7 +6,8 @@ import { lightOf, USUAL_LOOKS } from './marks.js'
 import { readOsmNodes } from './osmPbf.js'
 
 const OTHER_TYPES = ['mooring', 'pile', 'rock', 'wreck', 'obstruction']
-const LIGHT_PREFIXES = ['light', ...Array.from({ length: 20 }, (_, i) => `light:${i + 1}`)]
+// A light has one set of tags, or a numbered one for each sector.
+const SECTOR_KEY = /^seamark:(light(?::\d+)?):(?:colour|character)$/
 
 const listOf = text => text?.split(';').map(word => word.trim())
 
@@ -20,7 +21,8 @@ function typeOf (seamarkType, light) {
 function markOf (tags) {
   const tag = (...path) => tags[['seamark', ...path].join(':')]?.slice(0, 120)
   const kind = tag('type')
-  const light = lightOf(LIGHT_PREFIXES.filter(prefix => tag(prefix, 'colour') || tag(prefix, 'character')).map(prefix => ({
+  const sectors = new Set(Object.keys(tags).flatMap(key => SECTOR_KEY.exec(key)?.[1] ?? []))
+  const light = lightOf([...sectors].sort().map(prefix => ({
     rhythm: tag(prefix, 'character'),
     group: tag(prefix, 'group'),
     colours: listOf(tag(prefix, 'colour')) ?? [],

@@ -17,8 +17,9 @@ export const SCHEMA = `
 
 export const chartsDirIn = dataDir => join(dataDir, 'charts')
 
-// Copied, because a Buffer need not start on a multiple of four.
-const alignedCopy = bytes => new Uint8Array(bytes).buffer
+// A Buffer need not start on a multiple of four.
+const aligned = bytes => bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes)
+const viewAs = (Type, bytes) => new Type(bytes.buffer, bytes.byteOffset, bytes.length / 4)
 
 /** Each part is a flat list of longitudes and latitudes, in steps. */
 export function packParts (parts) {
@@ -33,7 +34,7 @@ export function packParts (parts) {
 }
 
 export function unpackParts (bytes) {
-  const words = new Int32Array(alignedCopy(bytes))
+  const words = viewAs(Int32Array, aligned(bytes))
   const parts = []
   for (let at = 0; at < words.length; at += 1 + words[at]) parts.push(words.subarray(at + 1, at + 1 + words[at]))
   return parts
@@ -41,4 +42,4 @@ export function unpackParts (bytes) {
 
 export const packBlock = depths => deflateSync(depths, { level: 1 })
 
-export const unpackBlock = bytes => new Float32Array(alignedCopy(inflateSync(bytes)))
+export const unpackBlock = bytes => viewAs(Float32Array, aligned(inflateSync(bytes)))

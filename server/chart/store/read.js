@@ -6,7 +6,9 @@ import { BLOCK_SIZE, FORMAT_VERSION, unpackBlock, unpackParts } from './format.j
 const CACHED_BLOCKS = 64
 const SHAPES = `
   select layer, type, properties, parts from boxes cross join shapes using (id)
-  where east >= ? and north >= ? and west <= ? and south <= ? and min_zoom <= ? order by id
+  where east >= ? and north >= ? and west <= ? and south <= ? and min_zoom <= ?
+    and layer not in (select value from json_each(?))
+  order by id
 `
 
 const open = path => new Database(path, { readonly: true, fileMustExist: true })
@@ -30,7 +32,7 @@ export function readAbout (path) {
 export function openChart (path) {
   const db = open(path)
   const about = aboutIn(db)
-  const getShapes = db.prepare(SHAPES)
+  const getShapes = db.prepare(SHAPES).raw()
   const getBlock = db.prepare('select depths from blocks where level = ? and col = ? and row = ?').pluck()
   const blocks = new LRUCache({
     max: CACHED_BLOCKS,
@@ -44,14 +46,15 @@ export function openChart (path) {
   return {
     about,
 
-    /** The `{ layer, type, properties, parts }` that may touch `bounds`. With a `zoom`, only those that show at it. */
-    shapes: (bounds, zoom = Infinity) => getShapes.all(bounds, zoom)
-      .map(({ properties, parts, ...shape }) => ({ ...shape, properties: JSON.parse(properties), parts: unpackParts(parts) })),
+    /** The `{ layer, type, properties, parts }` that may touch `bounds`. A `zoom` leaves out those too small for it. */
+    shapes: (bounds, { zoom = Infinity, without = [] } = {}) => getShapes.all(bounds, zoom, JSON.stringify(without))
+      .map(([layer, type, properties, parts]) => ({ layer, type, properties: JSON.parse(properties), parts: unpackParts(parts) })),
 
     /** The depth in a cell of the grid: negative on land, and NaN where unknown. Each `level` halves the grid. */
     depthM (col, row, level = 0) {
       if (col < 0 || row < 0) return NaN
-      const [blockCol, blockRow] = [Math.floor(col / BLOCK_SIZE), Math.floor(row / BLOCK_SIZE)]
+      const blockCol = Math.floor(col / BLOCK_SIZE)
+      const blockRow = Math.floor(row / BLOCK_SIZE)
       if (last.at[0] !== level || last.at[1] !== blockCol || last.at[2] !== blockRow) {
         const at = [level, blockCol, blockRow]
         last = { at, depths: blocks.memo(at.join(), { context: at }) }

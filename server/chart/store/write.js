@@ -33,9 +33,9 @@ function boxOf (parts) {
   return [west, south, east, north].map(steps => steps / STEPS_PER_DEG)
 }
 
-// The zoom at which a shape is a pixel across, capped so that the least rock shows with the marks.
+// The zoom at which a shape is two pixels across, capped so that the least rock shows with the marks.
 const firstZoomOf = ([west, south, east, north]) =>
-  Math.min(FIRST_POINT_ZOOM, Math.log2(360 / 512 / Math.max(east - west, north - south)))
+  Math.min(FIRST_POINT_ZOOM, Math.log2(2 * 360 / 512 / Math.max(east - west, north - south)))
 
 function createWriter (db) {
   const addShape = db.prepare('insert into shapes (layer, type, properties, parts) values (?, ?, ?, ?)')

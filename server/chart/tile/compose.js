@@ -16,19 +16,27 @@ const HATCH = {
     .flatMap(sum => toLines([[sum + EXTENT, -EXTENT], [-EXTENT, sum + EXTENT]])),
   tags: {}
 }
-// Soundings and piers come this many zooms after the rest of their cell.
-const CLOSE_LAYERS = { sounding: 3, structure: 2, danger: 2 }
+// What would crowd a cell from afar comes this many zooms after the rest of it. So do its unlit marks.
+const CLOSE_ZOOMS = 3
+const CLOSE_LAYERS = ['sounding', 'structure', 'danger']
 
-const plainTags = tags => Object.fromEntries(Object.entries(tags).filter(([, value]) => value || value === 0))
+// The style asks whether a feature has a tag, so empty and false ones are left out.
+function plainTags (properties) {
+  const tags = {}
+  for (const key in properties) if (properties[key] || properties[key] === 0) tags[key] = properties[key]
+  return tags
+}
 
 function shapesIn ({ about, open }, tile) {
+  const isCell = about.kind === 'cell'
+  const isFar = isCell && tile.z < about.minZoom + CLOSE_ZOOMS
   // A cell's areas share their edges, and would part if each were thinned by itself.
-  const toFeature = createProjection(tile, tile.z === MAX_TILE_ZOOM || about.kind === 'cell')
+  const toFeature = createProjection(tile, isCell || tile.z === MAX_TILE_ZOOM)
   const layers = {}
-  for (const shape of open().shapes(boundsOfTile(tile), tile.z)) {
+  for (const shape of open().shapes(boundsOfTile(tile), { zoom: tile.z, without: isFar ? CLOSE_LAYERS : [] })) {
     const { layer, properties } = shape
-    if (tile.z < about.minZoom + CLOSE_LAYERS[layer] || (layer === 'mark' && !showsAt(tile.z, properties))) continue
-    const feature = toFeature({ ...shape, properties: plainTags(layer === 'mark' ? markTags(properties) : properties) })
+    if (layer === 'mark' && (!showsAt(tile.z, properties) || (isFar && !properties.light))) continue
+    const feature = toFeature(shape, plainTags(layer === 'mark' ? markTags(properties) : properties))
     if (feature.geometry.length > 0) (layers[layer] ??= []).push(feature)
   }
   return layers

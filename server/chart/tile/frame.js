@@ -14,7 +14,11 @@ const TOLERANCE = 5
 
 export const square = (from, to) => [[from, from], [to, from], [to, to], [from, to], [from, from]]
 
-export const areaOf = ring => ring.reduce((sum, [x, y], i) => sum + (ring.at(i - 1)[0] * y - x * ring.at(i - 1)[1]) / 2, 0)
+export function areaOf (ring) {
+  let sum = 0
+  for (let i = 0, before = ring.length - 1; i < ring.length; before = i++) sum += ring[before][0] * ring[i][1] - ring[i][0] * ring[before][1]
+  return sum / 2
+}
 
 export const lonAt = ({ z, x }, across) => (x + across / EXTENT) / 2 ** z * 360 - 180
 export const latAt = ({ z, y }, down) => yToLat((y + down / EXTENT) / 2 ** z)
@@ -22,25 +26,35 @@ export const latAt = ({ z, y }, down) => yToLat((y + down / EXTENT) / 2 ** z)
 /** With the buffer. */
 export const boundsOfTile = tile => [lonAt(tile, BOX[0]), latAt(tile, BOX[3]), lonAt(tile, BOX[2]), latAt(tile, BOX[1])]
 
-const round = points => points.map(([x, y]) => [Math.round(x), Math.round(y)])
+const isInBox = point => point[0] >= BOX[0] && point[1] >= BOX[1] && point[0] <= BOX[2] && point[1] <= BOX[3]
+const isSame = (a, b) => a[0] === b[0] && a[1] === b[1]
+
+function round (points) {
+  const rounded = []
+  for (const point of points) {
+    const next = [Math.round(point[0]), Math.round(point[1])]
+    if (rounded.length === 0 || !isSame(next, rounded[rounded.length - 1])) rounded.push(next)
+  }
+  return rounded
+}
 
 /** Rings in the tile's plane, the outline first, as a polygon's geometry: cut to the tile, and wound as tiles want. */
 export function toPolygon (rings) {
   const geometry = []
   for (const [i, whole] of rings.entries()) {
-    const ring = round(clipPolygon(whole, BOX))
+    const ring = round(whole.every(isInBox) ? whole : clipPolygon(whole, BOX))
     const area = areaOf(ring)
     if (area === 0 && i === 0) break
     if (area === 0) continue
-    if (String(ring[0]) !== String(ring.at(-1))) ring.push(ring[0])
+    if (!isSame(ring[0], ring.at(-1))) ring.push(ring[0])
     geometry.push((area > 0) === (i === 0) ? ring : ring.reverse())
   }
   return geometry
 }
 
-export const toLines = points => clipPolyline(points, BOX).map(round)
+export const toLines = points => clipPolyline(points, BOX).map(round).filter(line => line.length > 1)
 
-/** Gives `toFeature(shape)`, for the store's shapes. A feature's geometry is empty if nothing of it is in the tile. */
+/** Gives `toFeature(shape, tags)`, for the store's shapes. A feature's geometry is empty if nothing of it is in the tile. */
 export function createProjection (tile, isFullDetail) {
   const size = 2 ** tile.z * EXTENT
   const [west, south, east, north] = boundsOfTile(tile).map(deg => deg * STEPS_PER_DEG)
@@ -53,7 +67,8 @@ export function createProjection (tile, isFullDetail) {
   function project (part) {
     const points = [toPoint(part[0], part[1])]
     for (let i = 2, kept = 0; i < part.length; i += 2) {
-      const [lon, lat] = [part[i], part[i + 1]]
+      const lon = part[i]
+      const lat = part[i + 1]
       if (i + 2 < part.length) {
         if (sidesOf(part[kept], part[kept + 1]) & sidesOf(lon, lat) & sidesOf(part[i + 2], part[i + 3])) continue
         // Land that was cut along a whole degree must still meet its other half.
@@ -66,7 +81,7 @@ export function createProjection (tile, isFullDetail) {
     return points
   }
 
-  return function toFeature ({ type, parts, properties: tags }) {
+  return function toFeature ({ type, parts }, tags) {
     if (type === 'Polygon') return { type: POLYGON, geometry: toPolygon(parts.map(project)), tags }
     if (type === 'LineString') return { type: LINE, geometry: toLines(project(parts[0])), tags }
     // The maps draw a symbol from the tile that it stands in.

@@ -15,10 +15,13 @@ const tracer = contours().size([SIZE, SIZE])
 
 // Between four cells. Where some of them are unknown, it is known as far as half way to those.
 function depthAt (chart, level, col, row) {
-  const [left, top] = [Math.floor(col), Math.floor(row)]
-  let [sum, weights] = [0, 0]
+  const left = Math.floor(col)
+  const top = Math.floor(row)
+  let sum = 0
+  let weights = 0
   for (let corner = 0; corner < 4; corner++) {
-    const [right, down] = [corner & 1, corner >> 1]
+    const right = corner & 1
+    const down = corner >> 1
     const depthM = chart.depthM(left + right, top + down, level)
     if (Number.isNaN(depthM)) continue
     const weight = (right ? col - left : 1 - col + left) * (down ? row - top : 1 - row + top)
@@ -63,18 +66,22 @@ function runsOf (ring, depths) {
 export function gridDepths (charts, tile) {
   const depths = new Float64Array(SIZE * SIZE).fill(NaN)
   for (const open of charts) sample(depths, open(), tile)
-  const known = depths.filter(depthM => !Number.isNaN(depthM))
-  const [shallowestM, deepestM] = [Math.min(...known), Math.max(...known)]
+  let [shallowestM, deepestM] = [Infinity, -Infinity]
+  for (const depthM of depths) {
+    if (depthM < shallowestM) shallowestM = depthM
+    if (depthM > deepestM) deepestM = depthM
+  }
   const traced = new Map()
   function deeperThan (depthM) {
     if (!traced.has(depthM)) traced.set(depthM, tracer.contour(depths, depthM).coordinates)
     return traced.get(depthM)
   }
 
-  const bands = DEPTH_BANDS_M.filter((minM, i) => (i === 0 ? known.length > 0 : minM <= deepestM) && !(DEPTH_BANDS_M[i + 1] <= shallowestM))
+  const floorOf = minM => minM === 0 ? -Number.MAX_SAFE_INTEGER : minM
+  const bands = DEPTH_BANDS_M.filter((minM, i) => floorOf(minM) <= deepestM && shallowestM < (DEPTH_BANDS_M[i + 1] ?? Infinity))
   const lines = CONTOURS_M.filter(depthM => depthM > shallowestM && depthM <= deepestM && depthM >= shallowestContourM(tile.z))
   return {
-    depth: bands.flatMap(minM => deeperThan(minM === 0 ? -Number.MAX_SAFE_INTEGER : minM)
+    depth: bands.flatMap(minM => deeperThan(floorOf(minM))
       .map(rings => ({ type: POLYGON, geometry: toPolygon(rings.map(toTile)), tags: { minM } }))),
     contour: lines.map(depthM => ({
       type: LINE,

@@ -74,7 +74,8 @@ export function createVacancy () {
     /** What is left of these features. */
     fit: features => vacancy.isGone
       ? []
-      : features.map(feature => ({ ...feature, geometry: geometryLeft(feature) })).filter(({ geometry }) => geometry.length > 0)
+      : features.map(feature => ({ type: feature.type, geometry: geometryLeft(feature), tags: feature.tags }))
+        .filter(({ geometry }) => geometry.length > 0)
   }
   return vacancy
 }
