@@ -30,12 +30,12 @@ function sail (part, { tackY, foot, base, head }, trimDeg) {
     const rest = 1 - (step + 0.5) / SAIL_SLABS
     const at = (aft, aside) => [aft * sin + aside * cos, tackY * rest - aft * cos + aside * sin]
     const chord = foot * rest ** 0.85
-    return slab(part, [at(0, 0.004), at(chord, 0.004), at(chord, -0.004), at(0, -0.004)], heightAt(step), heightAt(step + 1))
+    return slab(part, [at(0, 0.007), at(chord, 0.007), at(chord, -0.007), at(0, -0.007)], heightAt(step), heightAt(step + 1))
   })
 }
 
 /** The sails lie to leeward where the wind was recorded, and amidships where it was not. */
-const trimOf = twaDeg => twaDeg == null ? 0 : -wrapLon(twaDeg) * 0.42
+const trimOf = twaDeg => twaDeg == null ? 0 : -wrapLon(twaDeg) * 0.16
 
 /** GeoJSON for `modelLayers`: a boat `lengthM` long at `{ lat, lon }`, pointing along `headingDeg`. */
 export function boatModel ({ lat, lon }, { headingDeg, twaDeg, lengthM }) {
@@ -46,7 +46,7 @@ export function boatModel ({ lat, lon }, { headingDeg, twaDeg, lengthM }) {
   const slabs = [
     ...FIXED_SLABS,
     ...sail('mainsail', { tackY: 0, foot: 0.46, base: BOOM, head: MASTHEAD }, trimOf(twaDeg)),
-    ...sail('jib', { tackY: 0.45, foot: 0.4, base: DECK + 0.03, head: 0.85 * MASTHEAD }, 0.6 * trimOf(twaDeg))
+    ...sail('jib', { tackY: 0.45, foot: 0.4, base: DECK + 0.03, head: 0.85 * MASTHEAD }, 0.4 * trimOf(twaDeg))
   ]
 
   return {

@@ -6,7 +6,7 @@ import { FollowCamera } from '../chart/index.js'
 const PITCH_DEG = 60
 const ZOOM = 14
 // From dead astern the sails would be edge-on.
-const QUARTER_DEG = 50
+const QUARTER_DEG = 65
 // The boat may yaw this far before the camera turns, or a noisy course would shake the whole chart.
 const SLACK_DEG = 15
 const TURN = { everyMs: 50, share: 0.06, leastDeg: 0.1 }
