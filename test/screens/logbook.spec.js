@@ -1,0 +1,63 @@
+import { fireEvent, logTrip, openApp, phone, press, screen, see, server, waitFor } from './support/index.jsx'
+import { cameraStops, loadMap, moveCamera, shapeOf } from './support/mapbox.js'
+
+import { selectRecordingTrip, startRecording } from '../../src/store/recording/index.js'
+import { writeGpx } from '../support/gpx.js'
+
+jest.mock('../../src/device/mapToken.js', () => ({ MAPBOX_TOKEN: 'pk.test' }))
+
+let skipper, boat
+
+beforeEach(async () => {
+  skipper = await server.signUp()
+  boat = await server.addBoat(skipper)
+})
+
+const scrubTo = seconds => fireEvent(screen.getByLabelText('Time'), 'valueChange', seconds)
+
+test('a picked file is imported and can be shared again as GPX, and one without times says so', async () => {
+  await openApp({ as: skipper, url: 'btr://app/trips' })
+  await press('Import GPX')
+  phone.user.fileToPick = { name: 'plan.gpx', text: '<gpx><trk><trkseg><trkpt lat="54" lon="10"/></trkseg></trk></gpx>' }
+  await press('Import GPX')
+  await see(/has no times/)
+
+  const points = [0, 1].map(i => ({ t: Date.UTC(2019, 6, 1, 12 + i), lat: 54 + i / 10, lon: 10 }))
+  phone.user.fileToPick = { name: 'log.gpx', text: writeGpx({ name: 'To Ærø' }, points) }
+  await press('Import GPX')
+  await see('1 trip imported')
+  await press(/1 Jul 2019, 6.00 nm/)
+  await press('Export')
+  await press(/^GPX/)
+  await waitFor(() => expect(phone.user.shared).toEqual([
+    { name: expect.stringMatching(/\.gpx$/), text: expect.stringContaining('<desc>To Ærø</desc>') }
+  ]))
+})
+
+test('the replay scrubs, and in 3D the native map gets a solid boat to follow', async () => {
+  const trip = await logTrip(server, skipper, boat)
+  await openApp({ as: skipper, url: `btr://app/trips/${trip.id}/replay` })
+  await press('Pause')
+  await loadMap()
+  moveCamera({ zoom: 12, isGesture: false })
+  scrubTo(1800)
+  await screen.findByLabelText('Marlin at 54°36.000′N 010°18.000′E')
+  await screen.findByLabelText('SOG 6.0 kn')
+
+  await press('3D view')
+  await waitFor(() => expect(cameraStops().at(-1)).toEqual({ lat: 54.6, lon: 10.3 }))
+  await waitFor(() => expect(shapeOf(`model-${trip.id}`).map(({ properties }) => properties.part)).toContain('mainsail'))
+})
+
+test('a trip that has not left the phone replays without a connection', async () => {
+  const store = await openApp({ as: skipper, url: 'btr://app/trips' })
+  await see('No trips yet')
+  phone.radio.switchTo('airplane')
+  await store.dispatch(startRecording({ boatId: boat.id, mode: 'race' }))
+  await phone.wait(10_000)
+  await waitFor(() => expect(selectRecordingTrip(store.getState()).pointCount).toBeGreaterThan(5))
+
+  await press(/recording/)
+  await press('Replay')
+  await screen.findByLabelText(/^SOG \d/)
+})
