@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
+import { DAY_MS, HOUR_MS, toIso } from '../../lib/time.js'
 import { startGateway } from '../support/gateway.js'
 import { rmc, withChecksum } from '../support/nmea.js'
 import { sail, startServer } from '../support/server.js'
@@ -31,6 +32,8 @@ const toGpx = points => `<gpx version="1.1"><trk><trkseg>${
   points.map(({ t, lat, lon }) => `<trkpt lat="${lat}" lon="${lon}">${t ? `<time>${t}</time>` : ''}</trkpt>`).join('')
 }</trkseg></trk></gpx>`
 
+const misdate = (points, indexes, ms) => points.map((point, i) => indexes.includes(i) ? { ...point, t: toIso(ms + i) } : point)
+
 const replay = (file, args, as = skipper) =>
   startTrack({ server, as, boat, args: ['--data', folder, '--mode', 'race', '--replay', file, ...args] })
 const trips = () => server.api(skipper, 'GET', `/boats/${boat.id}/trips`)
@@ -43,6 +46,19 @@ test('a replay that is killed goes on where it stopped, in the same trip', async
 
   expect(await replay(file, ['--speed', 'max']).exited).toMatchObject({ code: 0, stdout: expect.stringContaining('6,000 points, 10.0') })
   expect(await trips()).toMatchObject([{ state: 'closed', pointCount: 6000, startAt: new Date(START).toISOString() }])
+})
+
+test.each([
+  ['its tracks out of order', points => [...points.slice(20), ...points.slice(0, 20)], 40],
+  ['a first time of 1970', points => misdate(points, [0], 0), 39],
+  ['a last time next year', points => misdate(points, [39], START + 400 * DAY_MS), 39],
+  ['two times in a row next year', points => misdate(points, [20, 21], START + 400 * DAY_MS), 38]
+])('a GPX file with %s gives one trip of the true length', async (name, spoil, pointCount) => {
+  const points = sail(2400, { startAt: START }).filter((point, i) => i % 60 === 0)
+  await replay(writeLog(toGpx(spoil(points))), ['--speed', 'max']).exited
+  const [trip, ...others] = await trips()
+  expect([trip.pointCount, others]).toEqual([pointCount, []])
+  expect(Date.parse(trip.endAt) - Date.parse(trip.startAt)).toBeLessThan(HOUR_MS)
 })
 
 test('a replay at full speed that is shifted to now ends at the present', async () => {

@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals'
+
 import { sail, startServer } from '../../../test/support/server.js'
 import { createTestApp } from '../../../test/support/testDevice.js'
 import { selectBoats } from '../apis/boats.js'
@@ -5,6 +7,7 @@ import { selectLiveConnection } from '../live/index.js'
 import { wantLocation } from '../position/index.js'
 import { checkReadiness } from '../readiness/index.js'
 import { startRecording, stopRecording } from '../recording/index.js'
+import { ticked } from '../time/index.js'
 import { selectActiveEntry, selectBoatIdAboard, selectTripElsewhere } from './index.js'
 
 let server, skipper, boat, app
@@ -82,4 +85,16 @@ test('without a fix, a newer report of the boat beats the phone’s last known p
 
   await open('android', { storage: app.storage })
   expect(shown()).toMatchObject({ position: { lon: 20 }, staleMs: expect.any(Number), trip: { state: 'closed' } })
+})
+
+test('what is worked out anew each second is not kept', async () => {
+  await open('android')
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {})
+  for (let second = 0; second < 1100; second++) {
+    app.dispatch(ticked(app.clock.now += 1000))
+    app.select(selectActiveEntry)
+  }
+  // Reselect's own check for a cache that only grows.
+  expect(warn).not.toHaveBeenCalled()
+  warn.mockRestore()
 })
