@@ -13,7 +13,7 @@ const DROPPED_AT = Date.parse('2019-09-13T17:36:00Z')
 const fixesOf = name => readNmea(readFileSync(dataPath(`boat/tracks/${name}`), 'latin1')).readings
   .filter(({ kind, t }) => kind === 'fix' && t >= DROPPED_AT)
 
-/** Plays both logs to the real store, with its clock ticking between fixes. Resolves to the alarms, as [kind, time]. */
+/** Plays both logs to the real store, with its clock ticking between fixes. Resolves to [kind, time] of each alarm up to a drag. */
 async function spendNight (radiusM) {
   const fixes = ['anchor-evening.nmea', 'anchor-morning.nmea'].flatMap(fixesOf)
   const app = await createTestApp({ clock: { now: DROPPED_AT }, services: RECORDER_SERVICES })
@@ -27,6 +27,7 @@ async function spendNight (radiusM) {
     while (app.clock.now + 10_000 < fix.t) app.dispatch(ticked(app.clock.now += 10_000))
     app.clock.now = fix.t
     await app.fix({ ...fix, accuracyM: null })
+    if ([...alarms.values()].includes('drag')) break
   }
   const watch = app.select(selectOwnWatch)
   await app.dispose()

@@ -15,7 +15,7 @@ async function anchor (phoneOptions, beforeSleep) {
   expect(await act('dropAnchor', { boatId: boat.id, radiusM: 30, armedBy: 'phone' })).toEqual({})
   await beforeSleep?.(aboard)
   await phone.wait(15 * SECOND_MS)
-  phone.radio.switchTo('off')
+  phone.radio.switchTo('airplane')
   phone.speaker.isSwitchSilent = true
   await phone.switchScreenOff()
 

@@ -6,8 +6,6 @@ import { selectIsLeading } from '../queue/selectors.js'
 import { selectDeviceId } from '../settings/slice.js'
 import { KEEPS_LAST_RESULT, selectNow } from '../time/index.js'
 
-const NONE = []
-
 export const isInContact = ({ contactAt }, nowMs) => nowMs - contactAt < CONTACT_LASTS_MS
 
 // Another tab of this browser has the same id, and is as good as another device.
@@ -33,14 +31,8 @@ function toWatch ({ boatId, deviceId, deviceName, contactAt, reportId, watch, or
 export const selectRemoteWatches = createSelector([selectOtherDevices], devices => devices.flatMap(toWatch))
 
 /** The boat's own devices that can be armed now. */
-export const selectStandbyDevices = createSelector(
-  [selectOtherDevices, selectNow, (state, boatId) => boatId],
-  (devices, nowMs, boatId) => {
-    const ready = devices.filter(device => device.boatId === boatId && device.isStandingBy && isInContact(device, nowMs))
-    return ready.length > 0 ? ready : NONE
-  },
-  KEEPS_LAST_RESULT
-)
+export const selectStandbyDevices = (state, boatId) =>
+  selectOtherDevices(state).filter(device => device.boatId === boatId && device.isStandingBy && isInContact(device, selectNow(state)))
 
 /** Crew see a watch and hear its alarm, but cannot change it. */
 export const selectMayOrder = (state, { boatId, deviceId }) => !deviceId || selectBoats(state)?.find(({ id }) => id === boatId)?.role !== 'viewer'

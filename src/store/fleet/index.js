@@ -5,6 +5,7 @@ import { presenceOf } from '../../../lib/presence.js'
 import { MODES } from '../../../lib/track/point.js'
 import { selectOwnWatch } from '../anchor/selectors.js'
 import { selectActiveBoat, selectBoats } from '../apis/boats.js'
+import { selectGoal } from '../following/slice.js'
 import { selectBoatStatus, selectBoatStatuses, selectServerOffsetMs } from '../live/index.js'
 import { selectFix, selectLastKnownPosition } from '../position/index.js'
 import { selectIsLeading, selectLocalTrips } from '../queue/index.js'
@@ -25,14 +26,14 @@ export function selectTripElsewhere (state, boatId) {
 /**
  * The boat that this device is taken to be aboard, or null: the one it records or keeps anchor watch on, or else a
  * phone's active boat while nothing records that.
- * A browser may well be at home, so its location is never the boat's unless it is on such duty.
+ * A browser may well be at home, so its location is never the boat's unless it is on such duty or follows a route.
  */
 export function selectBoatIdAboard (state) {
   const duty = selectPlan(state) ?? selectOwnWatch(state)
   if (duty) return duty.boatId
   const boat = selectActiveBoat(state)
-  const isPhone = !!selectReadiness(state)?.canRunInBackground
-  return isPhone && boat?.role === 'owner' && !selectTripElsewhere(state, boat.id) ? boat.id : null
+  const mayBeAboard = !!selectReadiness(state)?.canRunInBackground || selectGoal(state)?.boatId === boat?.id
+  return mayBeAboard && boat?.role === 'owner' && !selectTripElsewhere(state, boat.id) ? boat.id : null
 }
 
 const selectOwnPosition = createSelector(

@@ -12,6 +12,7 @@ import { Banner, Button, ConfirmDialog, Divider, Figure, FormDialog, Row, Screen
 import { AnchorChart } from './AnchorChart.jsx'
 
 const SOURCES = { phone: 'Armed from the phone', map: 'Armed from the map', device: 'Armed by the boat’s own device' }
+const DRAG_HINT = '\nDrag the point A to where the anchor lies.'
 
 function ListenRow ({ watch }) {
   const dispatch = useDispatch()
@@ -57,7 +58,7 @@ export function Watching ({ watch }) {
         <AnchorChart watch={watch} name={name ?? 'The boat'} staleMs={isCurrent ? null : ageMs} onMove={mayOrder && (place => order({ kind: 'change', ...place }))} />
       )}
       <Divider />
-      <Row icon='anchor' title={SOURCES[watch.armedBy]} detail={watch.lat !== null && formatPosition(watch)} />
+      <Row icon='anchor' title={SOURCES[watch.armedBy]} detail={watch.lat !== null && formatPosition(watch) + (mayOrder ? DRAG_HINT : '')} />
       {watch.deviceId
         ? <Row icon='access-point' title={`Kept by ${watch.deviceName}`} detail={`Last contact ${formatDuration(ageMs)} ago`} />
         : <Row icon='cellphone' title='Kept by this device' detail='It must stay aboard. It needs no network.' />}

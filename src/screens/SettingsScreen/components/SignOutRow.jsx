@@ -6,6 +6,7 @@ import { selectIsKeepingWatch } from '../../../store/anchor/index.js'
 import { selectRefusedCount, selectWaitingCount } from '../../../store/queue/index.js'
 import { selectPlan } from '../../../store/recording/index.js'
 import { signOut } from '../../../store/session/index.js'
+import { selectUnsentCount } from '../../../store/synced/index.js'
 import { Banner, ConfirmDialog, Row } from '../../../ui/index.js'
 
 function SignOutDialog ({ onDismiss }) {
@@ -13,6 +14,7 @@ function SignOutDialog ({ onDismiss }) {
   const isRecording = useSelector(selectPlan) !== null
   const isKeepingWatch = useSelector(selectIsKeepingWatch)
   const unsent = useSelector(selectWaitingCount) + useSelector(selectRefusedCount)
+  const unsynced = useSelector(selectUnsentCount)
 
   return (
     <ConfirmDialog
@@ -32,6 +34,14 @@ function SignOutDialog ({ onDismiss }) {
           icon='cloud-upload-outline'
           title={`${formatCount(unsent, 'point')} not uploaded yet`}
           message='They stay on this device, and nobody sees them until you sign in here again.'
+        />
+      )}
+      {unsynced > 0 && (
+        <Banner
+          tone='caution'
+          icon='cloud-sync-outline'
+          title={`${formatCount(unsynced, 'change')} not synced yet`}
+          message='Changes to routes and waypoints wait on this device until you sign in here again.'
         />
       )}
     </ConfirmDialog>
