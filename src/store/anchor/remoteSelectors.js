@@ -4,7 +4,7 @@ import { CONTACT_LASTS_MS } from '../../../lib/anchor/watch.js'
 import { selectBoats } from '../apis/boats.js'
 import { selectIsLeading } from '../queue/selectors.js'
 import { selectDeviceId } from '../settings/slice.js'
-import { KEEPS_LAST_RESULT, selectNow } from '../time/index.js'
+import { selectNow } from '../time/index.js'
 
 export const isInContact = ({ contactAt }, nowMs) => nowMs - contactAt < CONTACT_LASTS_MS
 
