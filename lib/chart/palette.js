@@ -30,7 +30,7 @@ export const CHART_PALETTES = {
     ownBoat: '#0B4F8A',
     otherBoat: '#0A7268',
     deck: '#E9DCC0',
-    mainsail: '#F3E3BC',
+    mainsail: '#FFFFFF',
     jib: '#F2B65A',
     target: '#2F4A3C',
     caution: '#A85F00',
