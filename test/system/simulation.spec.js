@@ -5,7 +5,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 import { HOUR_MS } from '../../lib/time.js'
 import { retryUpload, selectLocalTrips } from '../../src/store/queue/index.js'
 import { decodePage } from '../../src/store/queue/pageFormat.js'
-import { selectPlan, startRecording, stopRecording } from '../../src/store/recording/index.js'
+import { continueRecording, selectLastEnd, selectPlan, startRecording, stopRecording } from '../../src/store/recording/index.js'
 import { RECORDER_SERVICES } from '../../src/store/services.js'
 import { selectIsSignedIn } from '../../src/store/session/index.js'
 import { seededRandom } from '../support/passage.js'
@@ -84,6 +84,9 @@ test.each(SEEDS)('schedule %d delivers each stored point once, and a kill costs 
   async function sail (seconds) {
     if (!phone.app.select(selectPlan)) await phone.app.dispatch(startRecording({ boatId, mode: 'race' }))
     for (let i = 0; i < seconds && !phone.run.isDead; i++) {
+      // A stop that reached the server but not the disk takes effect after the next launch, and says so.
+      if (phone.app.select(selectLastEnd)) await phone.app.dispatch(continueRecording())
+      if (phone.run.isDead) return
       await phone.app.sail(1)
       given.add(phone.app.clock.now)
       if (phone.isFull) givenToFullDisk.add(phone.app.clock.now)
