@@ -1,0 +1,2 @@
+// A browser does not wake a closed page.
+export const wakeUps = { schedule () {} }

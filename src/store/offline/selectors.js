@@ -1,0 +1,35 @@
+import { boundsHold } from '../../../lib/chart/view.js'
+import { AREAS } from '../../../lib/offline/area.js'
+import { DAY_MS } from '../../../lib/time.js'
+import { selectItems } from '../synced/selectors.js'
+import { selectNow } from '../time/index.js'
+
+export const selectAreas = state => selectItems(state, AREAS)
+
+/** This device's finished copy of an area: `{ name, bbox, revision, sizeMb, downloadedAt }`. */
+export const selectCopy = (state, id) => state.offline.held[id]?.copy
+export const selectFailure = (state, id) => state.offline.failures[id]
+export const selectPercent = ({ offline: { progress } }, id) => progress?.id === id ? progress.percent : null
+export const selectIsAsked = (state, id) => state.offline.asked.includes(id)
+export const selectHasCopies = state => Object.values(state.offline.held).some(({ copy }) => copy)
+
+/** A copy dated ahead of the clock has an unknown age. */
+export const isStale = (copy, now) => Math.abs(now - copy.downloadedAt) >= DAY_MS
+
+/** 'queued', 'downloading', 'ready', 'stale' or 'failed'. */
+export function selectAreaState (state, id) {
+  const copy = selectCopy(state, id)
+  if (selectPercent(state, id) !== null) return 'downloading'
+  if (selectFailure(state, id)) return 'failed'
+  if (!copy || selectIsAsked(state, id)) return 'queued'
+  return isStale(copy, selectNow(state)) ? 'stale' : 'ready'
+}
+
+/** While the server is out of reach, the newest copy that holds `position`. */
+export function selectCopyInUse ({ offline: { held, isServerLost } }, position) {
+  if (!isServerLost || !position) return undefined
+  return Object.values(held)
+    .map(({ copy }) => copy)
+    .filter(copy => copy && boundsHold(copy.bbox, position))
+    .sort((a, b) => b.downloadedAt - a.downloadedAt)[0]
+}

@@ -1,0 +1,42 @@
+/* global BUILD */
+// Lets the portal and its offline areas open without a network. offlinePortal.js puts BUILD before this file.
+// It stores only the portal's own files, and never sees to a request of the API.
+
+const PAGE = '/app/'
+const CACHE = `portal/${BUILD.version}`
+const PATIENCE_MS = 4000
+
+self.addEventListener('install', event => {
+  event.waitUntil(caches.open(CACHE).then(cache => cache.addAll([PAGE, ...BUILD.files])).then(() => self.skipWaiting()))
+})
+
+async function takeOver () {
+  for (const key of await caches.keys()) if (key.startsWith('portal/') && key !== CACHE) await caches.delete(key)
+  await self.clients.claim()
+}
+
+self.addEventListener('activate', event => event.waitUntil(takeOver()))
+
+const ownFile = path => caches.match(path, { cacheName: CACHE, ignoreVary: true })
+
+/** The server's answer, unless it fails or is slow and there is a copy. */
+async function freshOr (request, finding) {
+  const copy = await finding
+  if (!copy) return fetch(request)
+  const fresh = fetch(request).then(reply => reply.status < 500 ? reply : copy, () => copy)
+  return Promise.race([fresh, new Promise(resolve => setTimeout(resolve, PATIENCE_MS, copy))])
+}
+
+self.addEventListener('fetch', event => {
+  const { request } = event
+  const { origin, pathname } = new URL(request.url)
+  if (request.method !== 'GET' || origin !== self.location.origin) return
+
+  if (request.mode === 'navigate') {
+    event.respondWith(freshOr(request, ownFile(PAGE)))
+  } else if (BUILD.files.includes(pathname)) {
+    event.respondWith(ownFile(pathname).then(copy => copy ?? fetch(request)))
+  } else if (/^\/chart\/(tiles|glyphs)\//.test(pathname) && request.cache !== 'no-cache') {
+    event.respondWith(freshOr(request, caches.match(pathname)))
+  }
+})
