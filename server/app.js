@@ -15,6 +15,7 @@ import { links } from './links/index.js'
 import { live } from './live/index.js'
 import { logbook } from './logbook/index.js'
 import { mail } from './mail/index.js'
+import { offline } from './offline/index.js'
 import { passwords } from './passwords/index.js'
 import { points } from './points/index.js'
 import { routes } from './routes/index.js'
@@ -40,6 +41,7 @@ const DOMAINS = [
   logbook,
   synced,
   routes,
+  offline,
   mail,
   passwords,
   crew,

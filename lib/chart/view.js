@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, RAD_PER_DEG, unwrapLon, wrapLon } from '../geo.js'
+import { distanceM, EARTH_RADIUS_M, RAD_PER_DEG, unwrapLon, wrapLon } from '../geo.js'
 
 // Web Mercator as both map libraries use it. Bounds are [w, s, e, n], with e > 180 across the antimeridian.
 
@@ -56,6 +56,15 @@ export function boundsContain ([west, south, east, north], [innerWest, innerSout
 
 export const boundsHold = ([west, south, east, north], { lat, lon }) =>
   lat >= south && lat <= north && (lon < west ? lon + 360 : lon) <= east
+
+/** Those of `places` that are in or near the view, in their order. Of more than `limit`, the nearest to its middle. */
+export function nearestInView (places, { bounds, center }, limit) {
+  const around = growBounds(bounds, 0.25)
+  const near = places.filter(place => boundsHold(around, place))
+  if (near.length <= limit) return near
+  const reachM = near.map(place => distanceM(place, center)).sort((a, b) => a - b)[limit - 1]
+  return near.filter(place => distanceM(place, center) <= reachM).slice(0, limit)
+}
 
 /** The centre and zoom that show all of `bounds` in an area of that many pixels. */
 export function fitBounds ([west, south, east, north], { width, height }, maxZoom) {

@@ -90,7 +90,7 @@ export function toGpxTrackPoints (points) {
 
 export const GPX_TRACK_TAIL = `</trkseg></trk>\n${TAIL}`
 
-/** A whole file for a route `{name, points: [{lat, lon, name?, t?}]}`. */
+/** A whole file for a route `{name, points: [{lat, lon, name?, t?}]}`, with `t` in ms or ISO. */
 export const toGpxRoute = ({ name, points }) =>
   `${HEAD}<rte>${element('name', name)}\n${points.map(point => place('rtept', point)).join('')}</rte>\n${TAIL}`
 

@@ -6,7 +6,7 @@ import { useChart } from './chartContext.js'
 
 const ARRIVAL_MS = 500
 /** Shows a few miles around a boat. */
-const BOAT_ZOOM = 10.3
+export const BOAT_ZOOM = 10.3
 /** Further out than this, going to a boat also zooms in. */
 const FAR_ZOOM = 7
 const MAX_FIT_ZOOM = 15

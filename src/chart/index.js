@@ -1,6 +1,6 @@
 export { ChartBoat } from './ChartBoat.jsx'
 export { ChartButton } from './ChartButton.jsx'
-export { FitCamera, FollowCamera } from './ChartCamera.jsx'
+export { BOAT_ZOOM, FitCamera, FollowCamera } from './ChartCamera.jsx'
 export { useChart, useChartColors, useChartLongPress, useChartPress } from './chartContext.js'
 export { ChartHandle } from './ChartHandle.jsx'
 export { ChartTrack } from './ChartTrack.jsx'

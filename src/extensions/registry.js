@@ -18,6 +18,7 @@ import { waypoints } from './waypoints.jsx'
  * - `Legend`, beside the scale.
  *
  * Each gets `camera`, as useCameraMode gives it, and selects its own data.
+ * What an overlay puts into offline areas is listed in offlineContents.js.
  */
 const EXTENSIONS = [
   chartLayers,

@@ -16,6 +16,8 @@ import { startGatewayFeed } from './gateway/feed.js'
 import { startHints } from './launch/hints.js'
 import { startAccountFeed } from './live/accountFeed.js'
 import { startLinkFeed } from './live/linkFeed.js'
+import { startChartProbe } from './offline/probe.js'
+import { startAreaUpkeep } from './offline/upkeep.js'
 import { startLocationWatch } from './position/locationWatch.js'
 import { startLeadership } from './queue/leadership.js'
 import { startUploader } from './queue/uploader.js'
@@ -56,6 +58,8 @@ export const APP_SERVICES = [
   startBoatList,
   startPreferenceSync,
   startSync,
+  startAreaUpkeep,
+  startChartProbe,
   startRouteProgress,
   startGatewayAddressSync,
   startAlerts,

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs'
 
+import { GPX_MIME_TYPE } from '../../../lib/gpx/write.js'
 import { toIso } from '../../../lib/time.js'
 import { EXPORT_FORMATS } from '../../../lib/track/fileFormats.js'
 import { selectBoats } from '../apis/boats.js'
@@ -8,9 +9,12 @@ import { selectAccessToken, selectServerUrl } from '../session/selectors.js'
 import { UNREACHABLE } from '../session/serverClient.js'
 import { readWholeTrip } from './wholeTrip.js'
 
+const toFileName = text => text.replace(/[\s/\\:*?"<>|]+/g, '-')
+const toFailure = ({ message }) => ({ error: { code: 'not_saved', message: `The file could not be written: ${message}` } })
+
 function describeFile (boatName, { startAt }, format) {
   return {
-    name: `${boatName} ${dayjs(startAt).format('YYYY-MM-DD HHmm')}.${format}`.replace(/[\s/\\:*?"<>|]+/g, '-'),
+    name: toFileName(`${boatName} ${dayjs(startAt).format('YYYY-MM-DD HHmm')}.${format}`),
     mimeType: EXPORT_FORMATS[format].mimeType
   }
 }
@@ -49,6 +53,9 @@ export const exportTrip = (trip, format) => async (dispatch, getState, context) 
   const job = { file: describeFile(boatName, trip, format), format, boatName }
   const local = selectLocalTrips(getState()).find(({ id }) => id === trip.id)
   if (!local) return downloadFromServer(context, trip, job)
-  return saveFromDevice(context, { ...local, note: trip.note }, job)
-    .catch(({ message }) => ({ error: { code: 'not_saved', message: `The file could not be written: ${message}` } }))
+  return saveFromDevice(context, { ...local, note: trip.note }, job).catch(toFailure)
 }
+
+/** Hands the user a GPX file that is already made. Resolves to `{error}`, which is absent on success. */
+export const exportGpx = (name, text) => (dispatch, getState, { device }) =>
+  device.files.save({ name: toFileName(`${name}.gpx`), mimeType: GPX_MIME_TYPE, chunks: [text] }).then(() => ({}), toFailure)

@@ -24,7 +24,7 @@ export async function runRound ({ device, getState, server, itemRows }, account)
 
   async function get (path, params) {
     const { data, error } = await request({ path, params })
-    if (error) throw error
+    if (error || !Array.isArray(data?.items ?? data)) throw error ?? UNREACHABLE
     return data
   }
 

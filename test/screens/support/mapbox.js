@@ -37,3 +37,8 @@ export const cameraStops = () => NativeModules.RNMBXCameraModule.updateCameraSto
 
 /** The features of the source with this id. */
 export const shapeOf = id => JSON.parse(nativeViews('RNMBXShapeSource').find(({ props }) => props.id === id).props.shape).features
+
+/** `kind` is 'press' or 'longPress'. */
+export function pressChart ({ lat, lon }, kind = 'press') {
+  fireEvent(nativeMap(), kind, { nativeEvent: { payload: { geometry: { coordinates: [lon, lat] } } } })
+}

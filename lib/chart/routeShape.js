@@ -1,0 +1,54 @@
+import { destination, M_PER_NM, unwrapLon } from '../geo.js'
+import { legsOf } from '../routes/legs.js'
+
+/** A great circle curves on the chart, so a long leg is drawn in steps. */
+const STEP_NM = 20
+
+const feature = (kind, type, coordinates) => ({ type: 'Feature', properties: { kind }, geometry: { type, coordinates } })
+const isKind = kind => ['==', ['get', 'kind'], kind]
+
+function line (kind, points) {
+  if (points.length < 2) return []
+  const coordinates = [[points[0].lon, points[0].lat]]
+  const add = ({ lat, lon }) => coordinates.push([unwrapLon(lon, coordinates.at(-1)[0]), lat])
+  for (const { from, to, distanceNm, bearingDeg } of legsOf(points)) {
+    for (let nm = STEP_NM; nm < distanceNm; nm += STEP_NM) add(destination(from, bearingDeg, nm * M_PER_NM))
+    add(to)
+  }
+  return [feature(kind, 'LineString', coordinates)]
+}
+
+/** A route as GeoJSON. While it is followed, `nextIndex` is the point ahead, and the legs that are sailed fade. */
+export function routeShape (points, nextIndex = null) {
+  const sailedCount = nextIndex ?? 0
+  return {
+    type: 'FeatureCollection',
+    features: [
+      ...line('sailed', points.slice(0, sailedCount)),
+      ...line('ahead', points.slice(Math.max(0, sailedCount - 1))),
+      ...points.map(({ lat, lon }, i) => feature(i === nextIndex ? 'next' : 'point', 'Point', [lon, lat]))
+    ]
+  }
+}
+
+/** The direct way from the boat to the next point. */
+export const bearingShape = (boat, next) => ({ type: 'FeatureCollection', features: line('bearing', [boat, next]) })
+
+export function routeLayers ({ route, paper }) {
+  const stroke = (kind, paint) =>
+    ({ id: kind, type: 'line', filter: isKind(kind), layout: { 'line-join': 'round' }, paint: { 'line-color': route, ...paint } })
+  const dot = (kind, radius, color, rimColor) => ({
+    id: kind,
+    type: 'circle',
+    filter: isKind(kind),
+    paint: { 'circle-radius': radius, 'circle-color': color, 'circle-stroke-color': rimColor, 'circle-stroke-width': 2 }
+  })
+
+  return [
+    stroke('sailed', { 'line-width': 1.5, 'line-opacity': 0.45 }),
+    stroke('ahead', { 'line-width': 3 }),
+    stroke('bearing', { 'line-width': 2, 'line-dasharray': [1, 1.5] }),
+    dot('point', 3.5, paper, route),
+    dot('next', 7, route, paper)
+  ]
+}

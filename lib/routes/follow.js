@@ -1,0 +1,70 @@
+// Progress along a route is a leg `{ index, from, to }`: `to` is the point at `index`, and `from` is the point before
+// it, or where the boat was when it made for `to`.
+import { bearingDeg, distanceM, distanceNm, RAD_PER_DEG } from '../geo.js'
+import { HOUR_MS } from '../time.js'
+import { legsOf, lengthNm } from './legs.js'
+
+const ARRIVAL_M = 50
+const ON_ROUTE_M = 500
+const MIN_SOG_KN = 0.5
+
+const isSamePlace = (a, b) => !!a && a.lat === b.lat && a.lon === b.lon
+const isAt = (point, boat) => distanceM(point, boat) <= ARRIVAL_M
+
+/** The angle at `corner` between the ways to `a` and to `b`, in radians. */
+const angleAt = (corner, a, b) => (bearingDeg(corner, a) - bearingDeg(corner, b)) * RAD_PER_DEG
+
+const isPastAbeam = ({ from, to }, boat) => !isSamePlace(from, to) && Math.cos(angleAt(to, from, boat)) < 0
+
+function isAlongside ({ from, to }, boat) {
+  const offTrackM = distanceM(to, boat) * Math.abs(Math.sin(angleAt(to, from, boat)))
+  const isBetween = !isPastAbeam({ from, to }, boat) && !isPastAbeam({ from: to, to: from }, boat)
+  return !isSamePlace(from, to) && isBetween && offTrackM <= ON_ROUTE_M
+}
+
+/** The leg straight from the boat to the point at `index`. */
+export const legTo = (points, index, { lat, lon }) => ({ index, from: { lat, lon }, to: points[index] })
+
+// A boat that is on the route already is not sent back to its start. The first leg that fits counts, and the start
+// before any, since a round trip ends where it began.
+function join (points, boat) {
+  const isAtStart = distanceM(points[0], boat) <= ON_ROUTE_M
+  const candidates = legsOf(isAtStart ? points.slice(0, 2) : points)
+  const index = candidates.findIndex(leg => isAlongside(leg, boat)) + 1
+  return index > 0 ? { index, from: points[index - 1], to: points[index] } : legTo(points, 0, boat)
+}
+
+// The route may have been edited: its next point may have another number by now, or be moved or gone.
+function resume (points, leg, boat) {
+  if (!leg) return join(points, boat)
+  if (isSamePlace(points[leg.index], leg.to)) return leg
+  const index = points.findIndex((point, i) => i >= leg.index - 1 && isSamePlace(point, leg.to))
+  if (index >= 0) return { ...leg, index }
+  const joined = join(points, boat)
+  return joined.index > 0 ? joined : legTo(points, Math.min(leg.index, points.length - 1), boat)
+}
+
+/**
+ * The leg to sail with the boat at `boat`: `leg` itself until its point is reached or passed abeam. Pass null at first.
+ * The last point is never left behind, so that a boat that misses it is led back.
+ */
+export function advance (points, leg, boat) {
+  let current = resume(points, leg, boat)
+  while (current.index < points.length - 1 && (isAt(current.to, boat) || isPastAbeam(current, boat))) {
+    current = { index: current.index + 1, from: current.to, to: points[current.index + 1] }
+  }
+  return current
+}
+
+/** Bearing and distance to the point at `index`, and distance and time to the last. `remainingMs` needs way on. */
+export function measure (points, index, boat) {
+  const nextNm = distanceNm(boat, points[index])
+  const remainingNm = nextNm + lengthNm(points.slice(index))
+  return {
+    bearingDeg: bearingDeg(boat, points[index]),
+    nextNm,
+    remainingNm,
+    remainingMs: boat.sogKn >= MIN_SOG_KN ? remainingNm / boat.sogKn * HOUR_MS : null,
+    hasArrived: index === points.length - 1 && isAt(points[index], boat)
+  }
+}

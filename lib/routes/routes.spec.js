@@ -1,0 +1,102 @@
+import geographiclib from 'geographiclib-geodesic'
+
+import { routeShape } from '../chart/routeShape.js'
+import { formatPosition } from '../format.js'
+import { destination, M_PER_NM } from '../geo.js'
+import { HOUR_MS } from '../time.js'
+import { advance, legTo, measure } from './follow.js'
+import { legsOf } from './legs.js'
+import { parsePosition } from './parsePosition.js'
+import { SYMBOLS } from './symbols.js'
+
+const ORIGIN = { lat: 54.5, lon: 10.25 }
+/** So many miles east and north of the origin. */
+const at = (eastNm, northNm) => destination(destination(ORIGIN, 0, northNm * M_PER_NM), 90, eastNm * M_PER_NM)
+const DOG_LEG = [at(0, 0), at(0, 2), at(2, 2)]
+
+const indexesAlong = (points, places) => {
+  let leg = null
+  return places.map(boat => (leg = advance(points, leg, boat)).index)
+}
+
+describe('legs', () => {
+  test('agree with GeographicLib within 0.6 % in distance and 0.2° in bearing, from 100 m to 3,000 nm', () => {
+    for (let lat = -80; lat <= 80; lat += 10) {
+      for (let courseDeg = 0; courseDeg < 360; courseDeg += 15) {
+        for (const rangeM of [100, 20_000, 600_000, 3000 * M_PER_NM]) {
+          const { lat2, lon2 } = geographiclib.Geodesic.WGS84.Direct(lat, 179.9, courseDeg, rangeM)
+          const [{ distanceNm, bearingDeg }] = legsOf([{ lat, lon: 179.9 }, { lat: lat2, lon: lon2 }])
+          expect(Math.abs(distanceNm * M_PER_NM / rangeM - 1)).toBeLessThan(0.006)
+          expect(Math.abs((bearingDeg - courseDeg + 540) % 360 - 180)).toBeLessThan(0.2)
+        }
+      }
+    }
+  })
+
+  test('across 180° are drawn short', () => {
+    const [line] = routeShape([{ lat: -17, lon: 179.9 }, { lat: -17, lon: -179.9 }]).features
+    expect(line.geometry.coordinates).toEqual([[179.9, -17], [expect.closeTo(180.1), -17]])
+  })
+
+  test('across an ocean are drawn as the great circle that is measured', () => {
+    const [line] = routeShape([{ lat: 45, lon: -60 }, { lat: 45, lon: -10 }]).features
+    expect(Math.max(...line.geometry.coordinates.map(([, lat]) => lat))).toBeCloseTo(47.8, 1)
+  })
+})
+
+describe('following', () => {
+  test('advances when a point is reached', () => {
+    expect(indexesAlong(DOG_LEG, [at(0, -1), at(0, -0.02), at(0, 1.9), at(0, 1.98)])).toEqual([0, 1, 1, 2])
+  })
+
+  test('advances when a point is passed abeam, and never goes back', () => {
+    expect(indexesAlong(DOG_LEG, [at(0, 0), at(-0.8, 1.95), at(-0.8, 2.05), at(0, 1)])).toEqual([1, 1, 2, 2])
+  })
+
+  test('catches up on several points after a gap in the fixes', () => {
+    expect(indexesAlong([0, 1, 2, 3].map(nm => at(0, nm)), [at(0, 0), at(0.1, 2.5)])).toEqual([1, 3])
+  })
+
+  test('joins a route where the boat is on it, and from elsewhere leads to its start', () => {
+    expect([at(1, 2.1), at(5, 5)].map(boat => advance(DOG_LEG, null, boat).index)).toEqual([2, 0])
+  })
+
+  test('does not end a round trip at its start', () => {
+    expect(indexesAlong([...DOG_LEG, at(0, 0)], [at(0.1, 0.05), at(0, 2), at(2, 2), at(0, 0)])).toEqual([1, 2, 3, 3])
+  })
+
+  test('leads back to a finish that was missed', () => {
+    const boat = at(3, 2)
+    const { index } = advance(DOG_LEG, legTo(DOG_LEG, 2, at(0, 2)), boat)
+    expect(measure(DOG_LEG, index, boat)).toMatchObject({ hasArrived: false, bearingDeg: expect.closeTo(270, 0) })
+    expect(measure(DOG_LEG, index, at(2, 2.01)).hasArrived).toBe(true)
+  })
+
+  test('keeps its point when the route is edited', () => {
+    const leg = legTo(DOG_LEG, 1, at(1, 0.5))
+    const indexIn = points => advance(points, leg, at(1, 0.5)).index
+    expect([indexIn([at(0, -1), ...DOG_LEG]), indexIn(DOG_LEG.slice(1)), indexIn([at(0, 0), at(0, 3), at(2, 2)])]).toEqual([2, 0, 1])
+  })
+
+  test('gives the time to go from 0.5 kn on', () => {
+    const figuresAt = sogKn => measure(DOG_LEG, 1, { ...at(0, 1), sogKn })
+    expect(figuresAt(6)).toMatchObject({ nextNm: expect.closeTo(1), remainingNm: expect.closeTo(3) })
+    expect(figuresAt(0.5).remainingMs / HOUR_MS).toBeCloseTo(6)
+    expect([0.49, null].map(sogKn => figuresAt(sogKn).remainingMs)).toEqual([null, null])
+  })
+})
+
+test('the 20 symbols differ in picture, name and GPX name', () => {
+  expect(['icon', 'title', 'gpxName'].map(key => new Set(SYMBOLS.map(symbol => symbol[key])).size)).toEqual([20, 20, 20])
+})
+
+describe('a typed position', () => {
+  test.each([formatPosition({ lat: -54.502, lon: -10.25 }), '54 30,12 s 10 15 w', '54°30\'7.2"S, 10°15\'0"W', '-54.502, -10.25'])(
+    'is read from %s',
+    text => expect(parsePosition(text)).toEqual({ lat: expect.closeTo(-54.502, 6), lon: expect.closeTo(-10.25, 6) })
+  )
+
+  test.each(['', 'Kiel', '91, 10', '54 61 N 10 E', '54 30 10 15', '54,5 10,2'])('is refused for "%s"', text => {
+    expect(parsePosition(text)).toBeNull()
+  })
+})

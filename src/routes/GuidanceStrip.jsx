@@ -1,0 +1,103 @@
+import dayjs from 'dayjs'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { distanceFigure, formatCourse, formatDuration, UNITS, UNKNOWN } from '../../lib/format.js'
+import { selectBoatIdAboard, selectServerNow } from '../store/fleet/index.js'
+import { selectGoal, selectGuidance, steerFor, stopFollowing } from '../store/following/index.js'
+import { requestReadiness, selectCanLocate } from '../store/readiness/index.js'
+import { selectUnits } from '../store/settings/index.js'
+import { useStyles, useTheme } from '../styles/index.js'
+import { Button, ConfirmDialog, Figure, IconButton, Text } from '../ui/index.js'
+
+function describeProgress ({ points, index, figures }) {
+  if (!figures) return 'No current position'
+  if (figures.hasArrived) return 'Arrived'
+  const time = figures.remainingMs !== null && `${formatDuration(figures.remainingMs)} to go`
+  return [points.length > 1 && `To point ${index + 1} of ${points.length}`, time].filter(Boolean).join(' · ') || 'No ETA at this speed'
+}
+
+function Eta ({ figures, ...figure }) {
+  const now = dayjs(useSelector(selectServerNow))
+  const eta = figures?.remainingMs == null ? null : now.add(figures.remainingMs, 'ms')
+  const days = eta?.startOf('day').diff(now.startOf('day'), 'day')
+  return <Figure label={days > 0 ? `ETA +${days} d` : 'ETA'} value={eta?.format('HH:mm') ?? UNKNOWN} {...figure} />
+}
+
+function Figures ({ figures, isRoute }) {
+  const styles = useStyles(stylesFor)
+  const units = useSelector(selectUnits)
+  const distance = nm => ({ size: 'small', value: distanceFigure(nm, units), unit: UNITS[units].distance, style: styles.distance })
+
+  return (
+    <View style={styles.figures}>
+      <Figure size='small' label='Bearing' value={formatCourse(figures?.bearingDeg)} style={styles.figure} />
+      {isRoute && <Figure label='Next' {...distance(figures?.nextNm)} />}
+      <Figure label={isRoute ? 'Remaining' : 'Distance'} {...distance(figures?.remainingNm)} />
+      <Eta size='small' figures={figures} style={styles.figure} />
+    </View>
+  )
+}
+
+/** Above the chart while a route or a waypoint is followed: where to steer, how far it is, and when the boat is there. */
+export function GuidanceStrip () {
+  const dispatch = useDispatch()
+  const { colors } = useTheme()
+  const styles = useStyles(stylesFor)
+  const { left, right } = useSafeAreaInsets()
+  const guidance = useSelector(selectGuidance)
+  const needsLocation = useSelector(state => selectBoatIdAboard(state) === selectGoal(state)?.boatId && !selectCanLocate(state))
+  const [isAsking, setIsAsking] = useState(false)
+  if (!guidance) return null
+
+  const { item, points, index, figures } = guidance
+  const isRoute = points.length > 1
+  const stop = () => dispatch(stopFollowing())
+  const step = to => ({ color: colors.onSurface, disabled: !points[to], onPress: () => dispatch(steerFor(to)) })
+
+  return (
+    <View style={[styles.band, { paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.head}>
+        <View style={styles.titles}>
+          <Text variant='titleSmall' numberOfLines={1} style={styles.name}>{isRoute ? item.name : `Go to ${item.name}`}</Text>
+          <Text variant='bodySmall' style={styles.progress}>{describeProgress(guidance)}</Text>
+        </View>
+        {needsLocation && <Button kind='text' label='Allow location' onPress={() => dispatch(requestReadiness('location'))} />}
+        {isRoute && !!figures && (
+          <>
+            <IconButton icon='skip-previous' label='Previous point' {...step(index - 1)} />
+            <IconButton icon='skip-next' label='Skip this point' {...step(index + 1)} />
+          </>
+        )}
+        <IconButton
+          icon='close'
+          label='Stop following'
+          color={colors.onSurface}
+          onPress={isRoute && !figures?.hasArrived ? () => setIsAsking(true) : stop}
+        />
+      </View>
+      <Figures figures={figures} isRoute={isRoute} />
+      {isAsking && (
+        <ConfirmDialog title={`Stop following “${item.name}”?`} confirmLabel='Stop' onConfirm={stop} onDismiss={() => setIsAsking(false)} />
+      )}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors, isWide, space }) => ({
+  band: {
+    ...isWide && { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+    borderBottomWidth: 2,
+    borderColor: colors.tertiary,
+    backgroundColor: colors.raised
+  },
+  head: { ...isWide && { width: 400 }, flexDirection: 'row', alignItems: 'center', paddingLeft: space(2), paddingRight: space(0.5) },
+  titles: { flex: 1 },
+  name: { color: colors.tertiary },
+  progress: { color: colors.onSurfaceVariant },
+  figures: { ...isWide && { width: 440, paddingTop: space(0.5) }, flexDirection: 'row', paddingLeft: space(2), paddingBottom: space(0.5) },
+  figure: { flex: 4 },
+  distance: { flex: 5 }
+})

@@ -1,0 +1,62 @@
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectActiveBoat, selectBoats } from '../../store/apis/boats.js'
+import { selectItem, selectSync } from '../../store/synced/index.js'
+import { ConfirmDialog, EmptyState, Screen, Skeleton } from '../../ui/index.js'
+import { EditorChart } from './components/EditorChart.jsx'
+import { EditorPanel } from './components/EditorPanel.jsx'
+import { SaveDialog } from './components/SaveDialog.jsx'
+import { useDraft } from './useDraft.js'
+
+function Editor ({ route, boat, opening, navigation }) {
+  const draft = useDraft(route.points)
+  const [isNaming, setIsNaming] = useState(false)
+  const [isSaved, setIsSaved] = useState(false)
+  const [leaving, setLeaving] = useState(null)
+  const isOwner = boat.role === 'owner'
+
+  usePreventRemove(draft.isChanged && !isSaved, ({ data }) => setLeaving(data.action))
+  useEffect(() => { if (isSaved) navigation.popTo('Routes') }, [isSaved, navigation])
+
+  return (
+    <Screen title={route.name ?? 'New route'} subtitle={isOwner ? boat.name : `${boat.name} · read-only`} isFilled>
+      <EditorChart
+        draft={draft}
+        isEditable={isOwner}
+        opening={opening}
+        footer={<EditorPanel draft={draft} isEditable={isOwner} onCancel={navigation.goBack} onSave={() => setIsNaming(true)} />}
+      />
+      {isNaming && <SaveDialog route={route} draft={draft} onSaved={() => setIsSaved(true)} onDismiss={() => setIsNaming(false)} />}
+      {leaving && (
+        <ConfirmDialog
+          title='Discard the changes?'
+          confirmLabel='Discard'
+          cancelLabel='Keep editing'
+          isDanger
+          onConfirm={() => navigation.dispatch(leaving)}
+          onDismiss={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+/** Draws a new route, or with `routeId` opens a saved one. `lat`, `lon` and `zoom` say where a new one's chart opens. */
+export default function RouteEditorScreen ({ navigation, route: { params = {} } }) {
+  const saved = useSelector(state => selectItem(state, params.routeId))
+  const boat = useSelector(state => saved ? selectBoats(state)?.find(({ id }) => id === saved.boatId) : selectActiveBoat(state))
+  const isKnown = useSelector(state => !!selectSync(state).error || (!!selectSync(state).syncedAt && !!selectBoats(state)))
+
+  // Held from here on, so that a change on another device cannot take the user's work away.
+  const [held, setHeld] = useState(null)
+  const route = params.routeId ? saved?.points && saved : boat?.role === 'owner' && { boatId: boat.id, points: [] }
+  if (!held && route && boat) setHeld({ route, boat })
+  if (held) return <Editor {...held} opening={params} navigation={navigation} />
+
+  const reason = params.routeId
+    ? { title: 'No such route', message: 'It has been deleted, or has not reached this device yet.' }
+    : { title: 'No boat of your own', message: 'Only a boat’s owner can draw its routes.' }
+  return <Screen title='Route'>{isKnown ? <EmptyState icon='vector-polyline' {...reason} /> : <Skeleton />}</Screen>
+}

@@ -1,0 +1,33 @@
+import { useSelector } from 'react-redux'
+
+import { formatCount, formatDistance } from '../../../../lib/format.js'
+import { lengthNm } from '../../../../lib/routes/legs.js'
+import { useFollow } from '../../../routes/index.js'
+import { selectGoal } from '../../../store/following/index.js'
+import { selectUnits } from '../../../store/settings/index.js'
+import { useTheme } from '../../../styles/index.js'
+import { UnsentTag } from '../../../synced/index.js'
+import { Button, Row, Tag } from '../../../ui/index.js'
+
+export function RouteRow ({ route, onPress }) {
+  const { colors } = useTheme()
+  const units = useSelector(selectUnits)
+  const isFollowed = useSelector(state => selectGoal(state)?.itemId === route.id)
+  const follow = useFollow()
+  const { name, kind, points } = route
+  const facts = [formatDistance(lengthNm(points), units), formatCount(points.length, 'point'), kind === 'weather' && 'weather route']
+
+  return (
+    <Row
+      icon={kind === 'weather' ? 'weather-windy' : 'vector-polyline'}
+      iconColor={colors.tertiary}
+      title={name}
+      detail={facts.filter(Boolean).join(' · ')}
+      right={isFollowed && <Tag tone='ok' icon='navigation-variant' label='Following' style={{ alignSelf: 'center' }} />}
+      actions={!isFollowed && <Button kind='text' label='Follow' accessibilityLabel={`Follow ${name}`} onPress={() => follow(route)} />}
+      onPress={onPress}
+    >
+      <UnsentTag item={route} />
+    </Row>
+  )
+}

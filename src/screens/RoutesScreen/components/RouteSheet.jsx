@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+
+import { toGpxRoute } from '../../../../lib/gpx/write.js'
+import { useFollow, useGpxExport } from '../../../routes/index.js'
+import { DeleteItemDialog } from '../../../synced/index.js'
+import { Button, Row, Sheet } from '../../../ui/index.js'
+
+export function RouteSheet ({ route, isOwner, onDismiss }) {
+  const navigation = useNavigation()
+  const follow = useFollow()
+  const save = useGpxExport()
+  const [isDeleting, setIsDeleting] = useState(false)
+  if (isDeleting) return <DeleteItemDialog collection='routes' item={route} onDismiss={onDismiss} />
+
+  function open () {
+    onDismiss()
+    navigation.navigate('RouteEditor', { routeId: route.id })
+  }
+
+  return (
+    <Sheet
+      title={route.name}
+      footer={<Button kind='main' icon='navigation-variant' label='Follow' onPress={() => follow(route)} />}
+      onDismiss={onDismiss}
+    >
+      <Row icon={isOwner ? 'pencil-outline' : 'map-outline'} title={isOwner ? 'View or edit' : 'View'} isLink onPress={open} />
+      <Row icon='tray-arrow-down' title='Export GPX' onPress={() => save(route.name, toGpxRoute(route))} />
+      {isOwner && <Row icon='delete-outline' title='Delete' isDanger onPress={() => setIsDeleting(true)} />}
+    </Sheet>
+  )
+}

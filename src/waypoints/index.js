@@ -1,0 +1,2 @@
+export { WaypointMarks } from './WaypointMarks.jsx'
+export { WaypointSheet } from './WaypointSheet.jsx'
