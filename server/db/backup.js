@@ -6,8 +6,9 @@ import { dirname, join } from 'node:path'
 
 import Database from 'better-sqlite3'
 
-import { copyDatabase } from './copy.js'
-import { openDatabase, sqliteFileIn } from './open.js'
+import { copyDatabase, refuseIfFilled } from './copy.js'
+import { migrate, readVersion } from './migrate.js'
+import { sqliteFileIn, withDatabase } from './open.js'
 
 function withSqlite (file, use) {
   const sqlite = new Database(file, { fileMustExist: true, timeout: 2000 })
@@ -27,16 +28,18 @@ async function withScratchDir (parent, use) {
   }
 }
 
-async function copyBetween (sourceConfig, targetConfig) {
-  const source = await openDatabase(sourceConfig)
-  let target
-  try {
-    target = await openDatabase(targetConfig)
-    await copyDatabase(source.db, target.db)
-  } finally {
-    await target?.close()
-    await source.close()
-  }
+/** The copy has the source's version, so that an upgrade can be undone. Its server migrates it at start. */
+function copyBetween (sourceConfig, targetConfig) {
+  return withDatabase(sourceConfig, source => withDatabase(targetConfig, async target => {
+    const [version, targetVersion] = [await readVersion(source), await readVersion(target)]
+    if (version.length === 0) throw new Error('The database to be copied is empty. Check DATABASE_URL and --data.')
+    if (targetVersion.length > 0) await refuseIfFilled(target)
+    if (targetVersion.some(name => !version.includes(name))) {
+      throw new Error('A newer version of btr has set up the PostgreSQL database. Use one without tables.')
+    }
+    await migrate(target, version)
+    await copyDatabase(source, target)
+  }))
 }
 
 /** `write(dir)` makes a database in a scratch folder. It takes the name `file` only once it is whole and on disk. */
@@ -88,7 +91,7 @@ export async function backUp ({ databaseUrl, dataDir }, file) {
 export async function restore ({ databaseUrl, dataDir }, file) {
   checkBackup(file)
   if (databaseUrl) {
-    // Opening a database migrates it, and the backup must stay as it is.
+    // Opening a database changes its journal mode, and the backup must stay as it is.
     return withScratchDir(tmpdir(), async dir => {
       await copyFile(file, sqliteFileIn(dir))
       await copyBetween({ dataDir: dir }, { databaseUrl })

@@ -52,13 +52,17 @@ async function copyTable (from, to, table) {
   }
 }
 
+export async function refuseIfFilled (target) {
+  if (await target.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+    throw new Error('The PostgreSQL database holds accounts already. Use an empty one.')
+  }
+}
+
 /** Copies one snapshot of `source` into `target`, which must hold no accounts. It copies all or nothing. */
 export function copyDatabase (source, target) {
   const snapshot = source.withoutPlugins().transaction().setIsolationLevel('repeatable read')
   return snapshot.execute(from => target.withoutPlugins().transaction().execute(async to => {
-    if (await to.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
-      throw new Error('The PostgreSQL database holds accounts already. Use an empty one.')
-    }
+    await refuseIfFilled(to)
     const tables = await tablesInOrder(engineOf(from) === 'sqlite' ? from : to)
     for (const table of tables.toReversed()) await to.deleteFrom(table).execute()
     for (const table of tables) await copyTable(from, to, table)

@@ -32,3 +32,13 @@ export async function openDatabase (config) {
   }
   return database
 }
+
+/** Runs `use(db)` on a database as it is. A server of another version may be using it, so it is not migrated. */
+export async function withDatabase (config, use) {
+  const { db, close } = await connect(config)
+  try {
+    return await use(db)
+  } finally {
+    await close()
+  }
+}

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs'
 
 import { DAY_MS } from '../../lib/time.js'
 import { findUserByEmail } from '../accounts/users.js'
-import { openDatabase, sqliteFileIn } from '../db/open.js'
+import { sqliteFileIn, withDatabase } from '../db/open.js'
 import { createReset } from './resets.js'
 
 /** Resolves to a reset link for the operator to pass on. It lasts a day, and the server may be running. */
@@ -10,13 +10,10 @@ export async function makeResetUrl (config, email) {
   if (!config.databaseUrl && !existsSync(sqliteFileIn(config.dataDir))) {
     throw new Error(`There is no database in ${config.dataDir}. Name the server's data folder with --data.`)
   }
-  const { db, close } = await openDatabase(config)
-  try {
+  return withDatabase(config, async db => {
     const user = await findUserByEmail(db, email)
     if (!user) throw new Error(`There is no account for ${email}.`)
     const publicUrl = config.publicUrl ?? `http://${config.host}:${config.port}`
     return (await createReset(db, { userId: user.id, publicUrl, now: Date.now(), lifeMs: DAY_MS })).url
-  } finally {
-    await close()
-  }
+  })
 }

@@ -3,6 +3,9 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
+import Database from 'better-sqlite3'
+import pg from 'pg'
+
 import { startFleet } from '../support/fleetUnderLoad.js'
 import { HAS_POSTGRES, startPostgres } from '../support/postgres.js'
 import { createDatabase } from '../support/serverDatabase.js'
@@ -56,7 +59,9 @@ test('a file that is no backup is refused', async () => {
   expect(await btr(['restore', inFolder('notes'), '--data', inFolder('new')])).toMatch(/not a backup/)
 })
 
-;(HAS_POSTGRES ? test : test.skip)('an installation moves to PostgreSQL, and its backup restores to either database', async () => {
+const testOnPostgres = HAS_POSTGRES ? test : test.skip
+
+testOnPostgres('an installation moves to PostgreSQL, and its backup restores to either database', async () => {
   const postgres = await startPostgres()
   try {
     const expectSameIn = await startInstallation()
@@ -75,6 +80,35 @@ test('a file that is no backup is refused', async () => {
     await expectSameIn({ dataDir: inFolder('new') })
   } finally {
     await server.stop()
+    postgres.stop()
+  }
+})
+
+testOnPostgres('a newer btr leaves the database of an older server as it is', async () => {
+  const postgres = await startPostgres()
+  const env = { DATABASE_URL: postgres.url }
+  const client = new pg.Client({ connectionString: postgres.url })
+  const MIGRATIONS = 'select name from kysely_migration order by name'
+  try {
+    server = await startServerProcess({ databaseUrl: postgres.url, dataDir: inFolder('data') })
+    const { email } = await server.signUp()
+    await server.stop()
+    await client.connect()
+    await client.query(`alter table boats drop gateway_host, drop gateway_port;
+      delete from kysely_migration where name = '100-gateway'`)
+    const { rows: older } = await client.query(MIGRATIONS)
+
+    expect(await btr(['backup', inFolder('backup')], env)).toBeNull()
+    expect(await btr(['reset-password', email], env)).toBeNull()
+    expect(await btr(['restore', inFolder('backup')], env)).toMatch(/holds accounts already/)
+    expect((await client.query(MIGRATIONS)).rows).toEqual(older)
+
+    // So the older btr can restore it, if the upgrade has to be undone.
+    const backup = new Database(inFolder('backup'))
+    expect(backup.prepare(MIGRATIONS).all()).toEqual(older)
+    backup.close()
+  } finally {
+    await client.end()
     postgres.stop()
   }
 })
