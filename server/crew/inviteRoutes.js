@@ -3,7 +3,7 @@ import { toIso } from '../../lib/time.js'
 import { normalizeEmail } from '../accounts/users.js'
 import { BOAT } from '../boats/index.js'
 import { notFound } from '../http/errors.js'
-import { serveLinkPage } from '../http/linkPage.js'
+import { LINK_RATE_LIMIT, serveLinkPage } from '../http/linkPage.js'
 import { FLAG, NO_CONTENT, TEXT, list, object } from '../http/schemas.js'
 import { inviteLetter } from '../mail/letters.js'
 import { acceptInvite, listInvites, renewInvite, requireInvite } from './invites.js'
@@ -59,7 +59,7 @@ export function inviteRoutes (app) {
   })
 
   app.get('/invites/:token', {
-    config: { access: 'anyone' },
+    config: { access: 'anyone', rateLimit: LINK_RATE_LIMIT },
     schema: {
       summary: 'Who invites to which boat',
       response: { 200: object({ boatName: TEXT, ownerName: TEXT, expiresAt: TEXT }) }

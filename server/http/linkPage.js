@@ -1,4 +1,8 @@
+import { LIMITS } from '../limits.js'
 import { ApiError } from './errors.js'
+
+/** For the `config.rateLimit` of a route that a link opens. It counts for each route and address. */
+export const LINK_RATE_LIMIT = { max: LIMITS.linkRequestsPerAddressPerMinute, timeWindow: '1 minute' }
 
 const SITE = 'Boat Tracker'
 const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' }
@@ -21,7 +25,8 @@ const headOf = ({ title, description }) => [
  * robots.txt leaves these paths open: chat apps obey it, and a search engine must fetch a page to see its noindex.
  */
 export function serveLinkPage (app, prefix, describe) {
-  app.get(`/${prefix}/:token`, { config: { access: 'anyone' }, schema: { hide: true } }, async ({ params }, reply) => {
+  const config = { access: 'anyone', rateLimit: LINK_RATE_LIMIT }
+  app.get(`/${prefix}/:token`, { config, schema: { hide: true } }, async ({ params }, reply) => {
     const words = await describe(params.token).catch(error => {
       if (!(error instanceof ApiError && [404, 410].includes(error.statusCode))) throw error
       reply.code(error.statusCode)

@@ -57,4 +57,15 @@ function hidingFeed (view, aliases) {
 }
 
 /** `{ status(), show(message) }` for the sockets of a link. It holds until one of the boat's trips changes. */
-export const feedOf = async view => (view.isHiding ? hidingFeed : plainFeed)(view, await view.readAliases())
+export async function feedOf (view) {
+  const aliases = await view.readAliases()
+  const { status, show } = (view.isHiding ? hidingFeed : plainFeed)(view, aliases)
+  return {
+    show,
+    // An upload alone can bring an abandoned trip back into the link, and a status is the only word of that.
+    async status () {
+      for (const [tripId, alias] of await view.readAliases()) aliases.set(tripId, alias)
+      return status()
+    }
+  }
+}

@@ -1,4 +1,4 @@
-import { serveLinkPage } from '../http/linkPage.js'
+import { LINK_RATE_LIMIT, serveLinkPage } from '../http/linkPage.js'
 import { FLAG, TEXT, list, object, orNull } from '../http/schemas.js'
 import { BOAT_STATUS } from '../live/status.js'
 import { POINT, POINTS_QUERY, toRange } from '../points/schemas.js'
@@ -17,8 +17,7 @@ const SUMMARY = object({
   now: TEXT
 })
 
-// For each route and address. A clubhouse full of spectators shares one.
-const config = { access: 'link', rateLimit: { max: 6000, timeWindow: '1 minute' } }
+const config = { access: 'link', rateLimit: LINK_RATE_LIMIT }
 
 const withTripId = query => object({ ...query.properties, tripId: TEXT })
 

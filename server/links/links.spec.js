@@ -127,6 +127,45 @@ describe('a link that follows the boat', () => {
     expect(await read(link)).toMatchObject({ trips: [{ startAt: trip.startAt }], position: null })
   })
 
+  describe('made after a recording was left open and others followed', () => {
+    let link
+
+    beforeEach(async () => {
+      await server.upload(owner, trip, lately(3, { lat: 57, startAt: server.clock.now() - 9 * MINUTE_MS }))
+      server.clock.advance(1000)
+      const later = await server.startTrip(owner, boat, { startAt: fromNow(-2 * MINUTE_MS), endAt: fromNow(-MINUTE_MS) })
+      await server.upload(owner, later, sail(3, { startAt: Date.parse(later.startAt) }))
+      link = await follow()
+      server.clock.advance(MINUTE_MS)
+    })
+
+    test.each([
+      ['the next trip takes over', () => server.startTrip(owner, boat, { takeOver: true })],
+      ['the skipper closes it', () => server.closeTrip(owner, trip)]
+    ])('does not show that recording when %s', async (_, close) => {
+      await close()
+      expect((await read(link)).trips.map(({ startAt }) => startAt)).not.toContain(trip.startAt)
+    })
+
+    test('is live as soon as that recording goes on', async () => {
+      const socket = await watch(link)
+      await server.upload(owner, trip, lately(1, { lat: 57.1 }))
+      await socket.next('status', ({ boats }) => boats[0].position?.lat === 57.1)
+      server.clock.advance(MINUTE_MS)
+      await server.upload(owner, trip, lately(1, { lat: 57.101 }))
+      await socket.next('positions', ({ positions }) => positions[0].lat === 57.101)
+      socket.close()
+    })
+  })
+
+  test('keeps a trip that is stopped just after it was made', async () => {
+    await server.upload(owner, trip, lately(3, { startAt: server.clock.now() - MINUTE_MS }))
+    const link = await follow()
+    server.clock.advance(1000)
+    await server.closeTrip(owner, trip)
+    expect((await read(link)).trips).toMatchObject([{ state: 'closed' }])
+  })
+
   test('outlives a false start that is deleted, as a link to that one trip does not', async () => {
     const [following, single] = [await share({ followNextTrips: true, expiresAt: fromNow(HOUR_MS) }), await share()]
     const socket = await watch(single)
@@ -189,6 +228,11 @@ describe('the page of a link', () => {
     const { headers } = await server.request('GET', `/s/${(await share()).token}`)
     expect(headers).toMatchObject({ 'x-robots-tag': 'noindex, nofollow', 'referrer-policy': 'no-referrer', 'cache-control': 'no-store' })
     expect((await server.request('GET', '/robots.txt')).text).not.toMatch(/Disallow: \/(s\/?)?$/m)
+  })
+
+  test('has the rate limit of a link\'s other routes', async () => {
+    const { headers } = await server.request('GET', `/s/${(await share()).token}`)
+    expect(headers['x-ratelimit-limit']).toBe('6000')
   })
 
   test.each(['s', 'i', 'r'])('is still the portal at a dead /%s/ link, and says so', async prefix => {

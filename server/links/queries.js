@@ -1,6 +1,6 @@
 import { ApiError, invalid } from '../http/errors.js'
 import { newToken } from '../tokens.js'
-import { IS_ABANDONED, selectTrips, toTrip } from '../trips/queries.js'
+import { IS_ABANDONED, IS_SUPERSEDED, selectTrips, toTrip } from '../trips/queries.js'
 
 const MAX_LINKS_PER_BOAT = 1000
 const MAX_TRIPS_PER_LINK = 200
@@ -47,11 +47,13 @@ export async function insertLink (app, { boatId, tripId, followNextTrips, expire
 
 /** The Trips of a link, newest first. If it follows the boat: its own, and recordings not yet over when it was made. */
 export async function listLinkTrips (db, { boatId, onlyTripId, firstTripId, createdAt }) {
-  const isShared = row => onlyTripId
-    ? row('trips.id', '=', onlyTripId)
-    : row('trips.id', '=', firstTripId)
-      .or(row('endAt', 'is', null).and(row.or([row.not(IS_ABANDONED), row('lastPointAt', '>', createdAt)])))
-      .or(row('endAt', '>', createdAt).and('isImported', '=', 0))
+  // An old recording that was left open gets its end when it is closed, so that alone does not tell.
+  const wasNotOver = row => row.and([
+    row('isImported', '=', 0),
+    row('endAt', 'is', null).or('endAt', '>', createdAt),
+    row('lastPointAt', '>', createdAt).or(row.not(IS_SUPERSEDED))
+  ])
+  const isShared = row => onlyTripId ? row('trips.id', '=', onlyTripId) : row('trips.id', '=', firstTripId).or(wasNotOver(row))
   const rows = await selectTrips(db).select(IS_ABANDONED.as('isAbandoned')).where('trips.boatId', '=', boatId).where(isShared)
     .orderBy('trips.startAt', 'desc').orderBy('trips.createdAt', 'desc').limit(MAX_TRIPS_PER_LINK).execute()
   return rows.map(row => ({ ...toTrip(row), isAbandoned: !!row.isAbandoned }))

@@ -12,16 +12,16 @@ export function selectTrips (db) {
     .select(['tracks.distanceNm', 'tracks.pointCount', 'tracks.maxSogKn', 'tracks.lastPointAt'])
 }
 
-/**
- * A condition on `trips`: it is open but silent, and a recording that the server learnt of later went on without it.
- * Such a trip is not closed, because its device may only be out of range.
- */
-export const IS_ABANDONED = sql`(trips.end_at is null and exists (
+/** A condition on `trips`: it fell silent, and a recording that the server learnt of later went on without it. */
+export const IS_SUPERSEDED = sql`exists (
   select 1 from trips later join tracks on tracks.trip_id = later.id
   where later.boat_id = trips.boat_id and later.created_at > trips.created_at and later.is_imported = 0
     and coalesce(tracks.last_point_at, later.start_at) - ${sql.lit(MODES.normal.staleMs)} >
       coalesce((select last_point_at from tracks where trip_id = trips.id), trips.start_at)
-))`
+)`
+
+/** The same, of an open trip. Such a trip is not closed, because its device may only be out of range. */
+export const IS_ABANDONED = sql`(trips.end_at is null and ${IS_SUPERSEDED})`
 
 /** A Trip as the API sends it. */
 export const toTrip = row => ({

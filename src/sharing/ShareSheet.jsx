@@ -12,7 +12,7 @@ import { NoteSection } from './NoteSection.jsx'
 import { ReachWarning } from './ReachWarning.jsx'
 
 function promiseOf (trip) {
-  if (!trip) return 'Send it before you leave: it shows the boat from the moment you record. Earlier trips stay private.'
+  if (!trip) return 'Send it before you leave: it shows your next trips, and any that is still open. Finished trips stay private.'
   return `Anyone who has it sees ${trip.endAt ? 'this trip’s track' : 'the boat live, and its track'}, without an account.`
 }
 
