@@ -8,7 +8,7 @@ import { serverApi } from '../apis/serverApi.js'
 import { selectIsVisible } from '../launch/index.js'
 import { selectAccessToken, selectAccount, selectIsSignedIn, selectServerUrl } from '../session/selectors.js'
 import { followFeed } from './feed.js'
-import { selectLiveConnection } from './selectors.js'
+import { selectBoatStatuses, selectLiveConnection } from './selectors.js'
 import { accountChanged, alertsChosen, connectionChanged } from './slice.js'
 
 const selectIsWatching = state => selectIsSignedIn(state) && (selectIsVisible(state) || selectAlarmNeedsLiveFeed(state))
@@ -66,6 +66,7 @@ export function startAccountFeed (context) {
         accessToken = selectAccessToken(getState())
         return { accessToken, alertsOnly }
       },
+      statuses: () => alertsOnly ? [] : selectBoatStatuses(getState()),
       onMessage,
       onLost: code => onLost(code, accessToken)
     }

@@ -5,6 +5,8 @@ import { SECOND_MS } from '../../../lib/time.js'
 const CONNECT_MS = 20 * SECOND_MS
 const SILENCE_MS = 2 * PING_MS + 5 * SECOND_MS
 const PROBE_MS = 5 * SECOND_MS
+// With the probe, this stays under the 15 s after which a racing boat is called out of contact.
+const RACE_QUIET_MS = 7 * SECOND_MS
 
 function parse (text) {
   try {
@@ -17,8 +19,9 @@ function parse (text) {
 /**
  * Keeps one `/live` socket open until `stop()`. `hello()` gives its first message.
  * `onLost(code)` is awaited before each new attempt, and answers true if it removed the cause.
+ * While `showsRace()`, a quiet socket is tested early, so that the viewer's own outage does not pass for the boat's.
  */
-export function keepConnected ({ device, serverUrl, hello, onMessage, onLost }) {
+export function keepConnected ({ device, serverUrl, hello, onMessage, onLost, showsRace }) {
   let attempt = null
   let timer
   let failures = 0
@@ -45,12 +48,18 @@ export function keepConnected ({ device, serverUrl, hello, onMessage, onLost }) 
     else after(backoffMs(failures), connect)
   }
 
+  function probe () {
+    attempt.isProbed = true
+    if (attempt.isReady) attempt.socket.send(JSON.stringify({ type: 'ping' }))
+    after(PROBE_MS, lose)
+  }
+
   function receive (message) {
     if (!message?.type) return
     // A server that greets and then fails must still be retried ever more slowly.
     if (message.type !== 'ready') failures = 0
     Object.assign(attempt, { isReady: true, isProbed: false })
-    after(SILENCE_MS, lose)
+    after(RACE_QUIET_MS, () => showsRace() ? probe() : after(SILENCE_MS - RACE_QUIET_MS, lose))
     onMessage(message)
   }
 
@@ -78,11 +87,8 @@ export function keepConnected ({ device, serverUrl, hello, onMessage, onLost }) 
     retry () {
       if (isStopped) return
       failures = 0
-      if (!attempt) return connect()
-      if (attempt.isProbed) return
-      attempt.isProbed = true
-      if (attempt.isReady) attempt.socket.send(JSON.stringify({ type: 'ping' }))
-      after(PROBE_MS, lose)
+      if (!attempt) connect()
+      else if (!attempt.isProbed) probe()
     },
 
     stop () {

@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals'
 
+import { MODES } from '../../../lib/track/point.js'
 import { keepConnected } from './connection.js'
 import { createReceiver } from './receiver.js'
 
@@ -9,7 +10,7 @@ afterEach(() => jest.useRealTimers())
 const pass = ms => jest.advanceTimersByTimeAsync(ms)
 
 describe('a connection', () => {
-  function connect (onLost = () => false) {
+  function connect (onLost = () => false, showsRace = () => false) {
     const sockets = []
     const heard = []
     function openSocket (url, handlers) {
@@ -18,7 +19,12 @@ describe('a connection', () => {
       return { send: text => socket.sent.push(JSON.parse(text)), close: () => { socket.isClosed = true } }
     }
     const connection = keepConnected({
-      device: { openSocket }, serverUrl: 'https://boats.test', hello: () => ({ shareToken: 'T' }), onMessage: m => heard.push(m), onLost
+      device: { openSocket },
+      serverUrl: 'https://boats.test',
+      hello: () => ({ shareToken: 'T' }),
+      onMessage: m => heard.push(m),
+      onLost,
+      showsRace
     })
     const say = type => sockets.at(-1).onMessage(JSON.stringify({ type }))
     return { ...connection, sockets, heard, say }
@@ -64,6 +70,21 @@ describe('a connection', () => {
     await pass(5000)
     expect(sockets).toMatchObject([{ isClosed: true }, { isClosed: false }])
     expect(heard).toEqual([{ type: 'ping' }])
+  })
+
+  test('finds its own outage before a racing boat would be called out of contact', async () => {
+    const onLost = jest.fn()
+    const { sockets, say } = connect(onLost, () => true)
+    say('positions')
+    await pass(8000)
+    expect(sockets[0].sent).toEqual([{ type: 'ping' }])
+    say('ping')
+    await pass(8000)
+    say('positions')
+    expect(onLost).not.toHaveBeenCalled()
+
+    await pass(MODES.race.staleMs - 2000)
+    expect(onLost).toHaveBeenCalled()
   })
 
   test('on a hint stops waiting, keeps a socket that answers and drops one that does not', async () => {

@@ -2,9 +2,12 @@ import { isRetryHint, networkChanged } from '../launch/index.js'
 import { keepConnected } from './connection.js'
 import { createReceiver } from './receiver.js'
 
+const isRacing = status => status?.trip?.state === 'recording' && status.trip.mode === 'race'
+
 /**
  * Keeps a socket open for as long as `selectKey` gives a key, and a new one for each new key.
- * `describe()` then gives `{serverUrl, shareToken, hello, onMessage?, onLost}`, as `keepConnected` takes them.
+ * `describe()` then gives `{serverUrl, shareToken, hello, onMessage?, onLost}`, as `keepConnected` takes them,
+ * and `statuses()`, those that the socket keeps current.
  */
 export function followFeed (context, selectKey, describe) {
   let connection
@@ -21,12 +24,13 @@ export function followFeed (context, selectKey, describe) {
   context.watch(selectKey, key => {
     stop()
     if (!key) return
-    const { serverUrl, shareToken, hello, onMessage, onLost } = describe()
+    const { serverUrl, shareToken, hello, onMessage, onLost, statuses } = describe()
     const own = receiver = createReceiver(context, shareToken)
     connection = keepConnected({
       device: context.device,
       serverUrl,
       hello,
+      showsRace: () => statuses().some(isRacing),
       onMessage (message) {
         own.receive(message)
         onMessage?.(message)

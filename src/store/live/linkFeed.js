@@ -21,6 +21,7 @@ export function startLinkFeed (context) {
       serverUrl,
       shareToken,
       hello: () => ({ shareToken }),
+      statuses: () => [selectLink(getState())?.status],
       onLost: code => setConnection(code === CLOSE.noAccess ? 'dead' : 'unreachable')
     }
   })
