@@ -2,13 +2,12 @@ import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { formatCount, formatDistance } from '../../lib/format.js'
-import { HOUR_MS, SECOND_MS } from '../../lib/time.js'
+import { SECOND_MS } from '../../lib/time.js'
 import { selectIsKeepingWatch, weighAnchor } from '../../src/store/anchor/index.js'
 import { createAppStore } from '../../src/store/index.js'
 import { lastPointOf } from '../../src/store/queue/head.js'
 import { retryUpload, selectLocalTrips, selectWaitingCount } from '../../src/store/queue/index.js'
 import { tripClosed } from '../../src/store/queue/slice.js'
-import { endRecording } from '../../src/store/recording/actions.js'
 import { selectPlan, selectRecordingStatus, selectRecordingTrip, startRecording, stopRecording } from '../../src/store/recording/index.js'
 import { RECORDER_SERVICES } from '../../src/store/services.js'
 import { selectIsSignedIn } from '../../src/store/session/index.js'
@@ -21,8 +20,6 @@ import { enter } from './signIn.js'
 import { openStorage } from './storage.js'
 
 const GRACE_MS = 5 * SECOND_MS
-/** After a longer break, the boat was laid up rather than the computer restarted. */
-const RESUME_WITHIN_MS = 6 * HOUR_MS
 
 const say = text => console.error(text)
 
@@ -84,9 +81,6 @@ async function recordReplay (store, replay, options) {
 /** Runs until a signal. Ctrl-C ends the trip and the anchor watch. SIGTERM, as at a shutdown, leaves them for the next run. */
 async function recordLive (store, options) {
   const { dispatch, getState } = store
-  const unfinished = selectRecordingTrip(getState())
-  const leftAt = unfinished && (lastTimeOf(getState(), unfinished) ?? unfinished.startAt)
-  if (unfinished && Date.now() - leftAt > RESUME_WITHIN_MS) await dispatch(endRecording('manual', leftAt))
   await enter(store, options)
   const signalled = firstSignal()
   await begin(store, options)

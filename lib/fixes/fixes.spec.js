@@ -29,6 +29,7 @@ describe('the fix filter', () => {
 
   test('lets no future fix block its successors, even as the first', () => {
     expect(seconds([9000, 1, 2, 45, 4, 1e8, 1e8 + 1, 7])).toEqual([1, 2, 4, 7])
+    expect(seconds([0, 1, 9, 3, 4])).toEqual([0, 1, 3, 4])
   })
 
   test('corrects a week rollover before it judges the time', () => {

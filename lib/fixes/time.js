@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time.js'
 
 const GPS_ERA_MS = 1024 * 7 * DAY_MS
 const AGREEMENT_MS = 10 * SECOND_MS
+const LEAP_MS = 1.9 * SECOND_MS
 
 /** A step back in time up to this long is waited out. A longer one means that a clock was set. */
 export const REWIND_MS = MINUTE_MS
@@ -13,6 +14,9 @@ export function undoRollover (t, nowMs) {
 }
 
 const lead = fix => fix.t - fix.receivedAt
+
+// Its time has moved on by seconds more than the clock has. Accepted, it would make the next fixes look old.
+const leaps = (earlier, fix) => [fix.t - earlier.t, lead(fix), lead(fix) - lead(earlier)].every(ms => ms > LEAP_MS)
 
 function follows (earlier, fix) {
   const stepMs = fix.t - earlier.t
@@ -33,7 +37,8 @@ export function createTimeCheck () {
   return fix => {
     if (last && fix.t <= last.t && last.t - fix.t <= REWIND_MS) return []
     const agreesWithClock = Math.abs(lead(fix)) <= AGREEMENT_MS
-    if (last ? follows(last, fix) || (agreesWithClock && fix.t > last.t) : agreesWithClock) {
+    const carriesOn = last && !leaps(last, fix) && (follows(last, fix) || (agreesWithClock && fix.t > last.t))
+    if (last ? carriesOn : agreesWithClock) {
       held = []
       last = fix
       return [fix]

@@ -1,4 +1,4 @@
-import { openTrip } from '../recording/actions.js'
+import { endIfForgotten, openTrip } from '../recording/actions.js'
 import { planChanged } from '../recording/slice.js'
 import { loadQueue } from './load.js'
 import { leadWanted, queueHandedOver, queueLoaded } from './slice.js'
@@ -19,6 +19,7 @@ export function startLeadership (context) {
     if (plan?.tripId && trip?.endAt !== null) dispatch(planChanged(null))
     dispatch(queueLoaded(loaded))
     if (plan?.tripId && !trip) await dispatch(openTrip(plan))
+    else await dispatch(endIfForgotten())
   }
 
   function resign () {

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../../lib/time.js'
+import { HOUR_MS, SECOND_MS } from '../../../lib/time.js'
 import { selectFix } from '../position/selectors.js'
 import { drainQueue, takeLead } from '../queue/actions.js'
 import { lastPointOf } from '../queue/head.js'
@@ -10,6 +10,7 @@ import { selectLastEnd, selectPlan } from './selectors.js'
 import { endNoted, planChanged, windingUp } from './slice.js'
 
 const WIND_UP_MS = 60 * SECOND_MS
+const RESUME_WITHIN_MS = 12 * HOUR_MS
 
 // Trips go by the fixes' time, as their points do, even where the device's clock is wrong.
 function fixTimeNow (state, device) {
@@ -43,6 +44,17 @@ export const endRecording = (endReason, endAt) => async (dispatch, getState, { p
   if (plan.tripId) dispatch(closeTrip(plan.tripId, endReason, endAt))
   await Promise.all([persistence.flush(), pages.flush()])
   dispatch(drainQueue({ withinMs: WIND_UP_MS })).then(persistence.flush).then(() => dispatch(windingUp(false)))
+}
+
+/** At launch. Resumed days later at home, a trip would gain that leg, and show the crew and its links the place. */
+export const endIfForgotten = () => (dispatch, getState, { device }) => {
+  const plan = selectPlan(getState())
+  if (!plan?.tripId) return
+  const { trips, heads } = getState().queue
+  const leftAt = lastPointOf(heads[plan.tripId])?.t ?? trips[plan.tripId].startAt
+  if (device.now() - leftAt <= RESUME_WITHIN_MS) return
+  dispatch(endNoted({ reason: 'interrupted', at: device.now(), plan }))
+  return dispatch(endRecording('manual', leftAt))
 }
 
 export const stopRecording = () => dispatch => {

@@ -249,3 +249,15 @@ test('after a restart the trip goes on, and its uploaded part and the gap draw w
   await rig.app.goOnline()
   expect(await rig.uploaded()).toMatchObject([{ state: 'recording', pointCount: 620 }])
 })
+
+test('a trip that was cut off yesterday is not resumed at home, but ends at its last point', async () => {
+  await rig.record('race')
+  await rig.app.sail(5)
+  const endAt = new Date(rig.app.clock.now).toISOString()
+  await rig.uploaded()
+  rig.app.clock.now += 13 * HOUR_MS
+  await rig.restart()
+  await rig.app.sail(5)
+  expect(await rig.uploaded()).toMatchObject([{ state: 'closed', endAt, pointCount: 5 }])
+  expect(rig.app.notices).toMatchObject([{ title: 'Recording was cut off over 12 hours ago', actions: [{ title: 'Continue' }] }])
+})

@@ -21,6 +21,7 @@ const STEP_WARNINGS = {
 
 function endWarning ({ reason, plan }) {
   if (reason === 'takeover') return ['Another device took over', 'This one has stopped recording.']
+  if (reason === 'interrupted') return ['Recording was cut off over 12 hours ago', 'The trip ends at its last point.']
   if (reason !== 'stationary') return ['The trip was closed elsewhere', 'This device has stopped recording.']
   const next = plan.restartsWhenMoving ? 'A new trip starts when the boat moves.' : 'Recording has stopped.'
   return ['Trip ended after 30 minutes stationary', next]
