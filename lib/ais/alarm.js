@@ -1,17 +1,24 @@
 import { MINUTE_MS, SECOND_MS } from '../time.js'
 
-export const LEVEL = { none: 0, caution: 1, danger: 2, imminent: 3 }
+// A threat grows in two ways, each a bit: it will pass closer, or it is nearly there. Neither implies the other.
+export const LEVEL = { none: 0, caution: 0b001, danger: 0b011, closeCaution: 0b101, closeDanger: 0b111 }
+const CLOSE_BIT = 0b100
 
-const IMMINENT_MIN = 3
-const REPEAT_MS = { [LEVEL.caution]: 60 * SECOND_MS, [LEVEL.danger]: 20 * SECOND_MS, [LEVEL.imminent]: 0 }
+const CLOSE_MIN = 3
+const REPEAT_MS = { [LEVEL.caution]: 60 * SECOND_MS, [LEVEL.danger]: 20 * SECOND_MS }
 /** The traffic is judged about once a second, a little early or late. */
 const EARLY_MS = 500
 /** A CPA wavers with every wave. A level is over only once the target has stayed below it for this long. */
 const LEVEL_LASTS_MS = 2 * MINUTE_MS
 
-export const levelOf = ({ danger, tcpaMin }) => danger === 'danger' && tcpaMin < IMMINENT_MIN ? LEVEL.imminent : LEVEL[danger]
+/** Whether the alarm sounds for it without a pause. */
+export const isClose = ({ danger, tcpaMin }) => danger !== 'none' && tcpaMin < CLOSE_MIN
 
-/** Sorts the gravest and soonest first, and then the nearest. */
+export const levelOf = target => LEVEL[target.danger] | (isClose(target) ? CLOSE_BIT : 0)
+
+const includes = (level, other) => (level & other) === other
+
+/** Sorts the most pressing and soonest first, and then the nearest. */
 export function byUrgency (a, b) {
   const level = levelOf(a)
   return levelOf(b) - level || (level > LEVEL.none ? a.tcpaMin - b.tcpaMin : a.rangeNm - b.rangeNm)
@@ -20,16 +27,17 @@ export function byUrgency (a, b) {
 /** A level for each MMSI, which sinks once its target has long been below it. */
 function createMarks () {
   const marks = new Map()
+  const covers = (mmsi, level) => includes(marks.get(mmsi)?.level ?? LEVEL.none, level)
   return {
-    of: mmsi => marks.get(mmsi)?.level ?? LEVEL.none,
+    covers,
     raise (mmsi, level, nowMs) {
-      if (!(marks.get(mmsi)?.level >= level)) marks.set(mmsi, { level, heldAt: nowMs })
+      if (!covers(mmsi, level)) marks.set(mmsi, { level, heldAt: nowMs })
     },
     sink (levels, nowMs) {
       for (const [mmsi, mark] of marks) {
         const level = levels.get(mmsi) ?? LEVEL.none
-        if (level >= mark.level) mark.heldAt = nowMs
-        else if (Math.abs(nowMs - mark.heldAt) >= LEVEL_LASTS_MS) Object.assign(mark, { level, heldAt: nowMs })
+        if (includes(level, mark.level)) mark.heldAt = nowMs
+        else if (Math.abs(nowMs - mark.heldAt) >= LEVEL_LASTS_MS) Object.assign(mark, { level: level & mark.level, heldAt: nowMs })
         if (mark.level === LEVEL.none) marks.delete(mmsi)
       }
     }
@@ -53,9 +61,10 @@ export function createCollisionAlarm () {
       silenced.sink(levels, nowMs)
       announced.sink(levels, nowMs)
 
-      const threats = all.filter(({ mmsi }) => levels.get(mmsi) > silenced.of(mmsi)).sort(byUrgency)
-      const isNews = threats.some(({ mmsi }) => levels.get(mmsi) > announced.of(mmsi))
-      const isDue = threats.length > 0 && (isNews || Math.abs(nowMs - soundedAt) >= REPEAT_MS[levelOf(threats[0])] - EARLY_MS)
+      const threats = all.filter(({ mmsi }) => !silenced.covers(mmsi, levels.get(mmsi))).sort(byUrgency)
+      const isNews = threats.some(({ mmsi }) => !announced.covers(mmsi, levels.get(mmsi)))
+      const isRepeat = first => isClose(first) || Math.abs(nowMs - soundedAt) >= REPEAT_MS[levelOf(first)] - EARLY_MS
+      const isDue = threats.length > 0 && (isNews || isRepeat(threats[0]))
       if (isDue) soundedAt = nowMs
       for (const { mmsi } of threats) announced.raise(mmsi, levels.get(mmsi), nowMs)
       return { threats, isDue }

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '../time.js'
-import { createCollisionAlarm, LEVEL } from './alarm.js'
+import { createCollisionAlarm, LEVEL, levelOf } from './alarm.js'
 
 const caution = (mmsi = 'A') => ({ mmsi, danger: 'caution', tcpaMin: 20 })
+const closeCaution = (mmsi = 'A') => ({ mmsi, danger: 'caution', tcpaMin: 2.9 })
 const danger = (mmsi = 'A') => ({ mmsi, danger: 'danger', tcpaMin: 8 })
 const imminent = (mmsi = 'A') => ({ mmsi, danger: 'danger', tcpaMin: 2.9 })
 
@@ -24,7 +25,7 @@ test.each([
   ['every 60 s at caution', caution(), [0, 60]],
   ['every 20 s at danger', danger(), [0, 20, 40, 60]],
   ['without a pause under 3 min', imminent(), [...Array(61).keys()]],
-  ['only as caution for a ship that passes well clear in under 3 min', { ...caution(), tcpaMin: 1 }, [0, 60]],
+  ['without a pause under 3 min at caution too', closeCaution(), [...Array(61).keys()]],
   ['not at all for a harmless ship', { mmsi: 'A', danger: 'none', tcpaMin: 1 }, []]
 ])('it sounds %s', (what, target, seconds) => {
   expect(watchTraffic().run(61, () => [target])).toEqual(seconds)
@@ -46,6 +47,17 @@ test('tracking report 19: silencing one level silences neither a higher one nor 
   silence('A', LEVEL.danger)
   expect(run(61, () => [danger(), caution('B')])).toEqual([0, 60])
   expect(run(3, () => [imminent()])).toEqual([0, 1, 2])
+})
+
+test('a caution under 3 min sounds beside a danger, and silencing either level leaves the other', () => {
+  const { run, silence } = watchTraffic()
+  silence('A', LEVEL.caution)
+  expect(run(3, () => [closeCaution(), danger('B')])).toEqual([0, 1, 2])
+  silence('A', levelOf(closeCaution()))
+  expect(run(3, () => [closeCaution()])).toEqual([])
+  expect(run(3, () => [danger()])).toEqual([0])
+  silence('A', LEVEL.danger)
+  expect(run(3, () => [closeCaution()])).toEqual([0, 1, 2])
 })
 
 test('a silence outlasts a brief lull, and ends with the encounter', () => {

@@ -1,7 +1,12 @@
 import { formatCount, formatDistance, UNKNOWN } from '../format.js'
 import { LEVEL, levelOf } from './alarm.js'
 
-const LEVEL_NAMES = { [LEVEL.caution]: 'Caution', [LEVEL.danger]: 'Danger', [LEVEL.imminent]: 'Danger, close' }
+const LEVEL_NAMES = {
+  [LEVEL.caution]: 'Caution',
+  [LEVEL.danger]: 'Danger',
+  [LEVEL.closeCaution]: 'Caution, close',
+  [LEVEL.closeDanger]: 'Danger, close'
+}
 
 export const nameOf = ({ name, mmsi }) => name ?? `MMSI ${mmsi}`
 

@@ -1,4 +1,4 @@
-import { createCollisionAlarm, LEVEL, levelOf } from '../../../lib/ais/alarm.js'
+import { createCollisionAlarm, isClose, levelOf } from '../../../lib/ais/alarm.js'
 import { describeThreats } from '../../../lib/ais/words.js'
 import { MINUTE_MS, SECOND_MS } from '../../../lib/time.js'
 import { holdDuty } from '../duty/hold.js'
@@ -52,7 +52,7 @@ export function startCollisionAlarm (context) {
   function judge () {
     const { threats, isDue } = alarm?.judge(selectTargets(getState()), device.now()) ?? { threats: [] }
     if (threats.length > 0 || selectThreats(getState()).length > 0) dispatch(threatsChanged(Object.freeze(threats)))
-    const isContinuous = threats.length > 0 && levelOf(threats[0]) === LEVEL.imminent
+    const isContinuous = threats.length > 0 && isClose(threats[0])
     if (isContinuous !== selectRinging(getState()).includes(SOUND)) dispatch(ring({ name: SOUND, isOn: isContinuous }))
     if (isDue && !isContinuous) dispatch(playOnce(SOUND))
     notify(threats, isDue)
