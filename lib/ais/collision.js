@@ -12,7 +12,7 @@ const MIN_RELATIVE_KN = 0.01
 const STILL = { eastKn: 0, northKn: 0 }
 
 /** Null when unknown. */
-function velocity ({ sogKn, cogDeg }) {
+export function velocity ({ sogKn, cogDeg }) {
   if (sogKn == null) return null
   if (cogDeg == null) return sogKn < STOPPED_KN ? STILL : null
   return { eastKn: sogKn * Math.sin(cogDeg * RAD_PER_DEG), northKn: sogKn * Math.cos(cogDeg * RAD_PER_DEG) }

@@ -45,10 +45,10 @@ export function createPicture () {
 
   return {
     /** An `ais` reading from the gateway. */
-    hear (report, nowMs) {
-      if (report.isOwn) transponderMmsi = report.mmsi
-      heard.add(report, nowMs)
-    },
+    hear: heard.add,
+
+    /** The MMSI of the transponder aboard, which the portal may hear as any other ship's. */
+    setTransponder (mmsi) { transponderMmsi = mmsi },
 
     /** Targets as `GET /ais` gives them. */
     fetch (targets, nowMs) {

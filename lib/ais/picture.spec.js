@@ -26,10 +26,17 @@ test('a ship goes by the newer of its two reports, and keeps its name', () => {
   expect(picture.assess(OWN, null, 12 * MINUTE_MS)).toEqual([])
 })
 
+test('after the clock is set back, an old report from the portal does not hide the gateway\'s new ones', () => {
+  const picture = pictureOf(aisShip(shipAt(0)))
+  picture.fetch([fromPortal(shipAt(-5 * MINUTE_MS))], 60 * MINUTE_MS)
+  expect(picture.assess(OWN, null, 0)).toMatchObject([{ source: 'gateway', danger: 'danger' }])
+})
+
 test('marine report 4: the own boat is no target in portal AIS either', () => {
   const itself = { ...OWN, mmsi: '211000009' }
   const byMmsi = pictureOf('')
   const byTransponder = pictureOf(aisPosition(itself, 'AIVDO') + aisPosition(itself))
+  byTransponder.setTransponder(itself.mmsi)
   for (const picture of [byMmsi, byTransponder]) picture.fetch([fromPortal(itself)], 0)
   expect(byMmsi.assess(OWN, itself.mmsi, 0)).toEqual([])
   expect(byTransponder.assess(OWN, null, 0)).toEqual([])

@@ -71,5 +71,5 @@ export function createAisReader (onReport, onIncomplete) {
     return total > 1 && total <= MAX_PARTS ? readPart(sentence, tagBlock, total, isOwn) : 'malformed'
   }
 
-  return { readVdm: reader(false), readVdo: reader(true), end: () => [...open.keys()].forEach(abandon) }
+  return { readVdm: reader(false), readVdo: reader(true), ownMmsi: () => ownMmsi, end: () => [...open.keys()].forEach(abandon) }
 }

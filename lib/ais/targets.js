@@ -17,8 +17,8 @@ function lostAfterMs ({ aisClass, sogKn, isCoarse }) {
   return (aisClass === 'A' ? 6 : 10) * MINUTE_MS
 }
 
-/** Whether the position of a target is recent enough to show. */
-export const isCurrent = (target, nowMs) => target.seenAt !== null && nowMs - target.seenAt <= lostAfterMs(target)
+/** Whether the position of a target is recent enough to show. The clock may have been set back since. */
+export const isCurrent = (target, nowMs) => target.seenAt !== null && Math.abs(nowMs - target.seenAt) <= lostAfterMs(target)
 
 const NEW_TARGET = {
   mmsi: null,

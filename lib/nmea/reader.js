@@ -9,7 +9,7 @@ const BACKSLASH = 92
 /**
  * Reads an NMEA 0183 stream, given as text cut anywhere, and calls `onReading` with each fix, wind, depth, water
  * or AIS reading. No input makes it throw: what cannot be used is dropped and counted in `counts`.
- * docs/formats.md describes both. `now` is the wall clock, which dates GLL.
+ * docs/formats.md describes both. `now` is the wall clock, which dates GLL. `ownMmsi()` is the one that VDO last gave.
  */
 export function createNmeaReader (onReading, { now = Date.now } = {}) {
   const counts = {
@@ -63,5 +63,5 @@ export function createNmeaReader (onReading, { now = Date.now } = {}) {
     ais.end()
   }
 
-  return { write: lines.write, end, counts }
+  return { write: lines.write, end, counts, ownMmsi: ais.ownMmsi }
 }

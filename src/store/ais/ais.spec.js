@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
+import { destination, M_PER_NM } from '../../../lib/geo.js'
 import { SECOND_MS } from '../../../lib/time.js'
 import { tcpSource } from '../../../server/ais/tcpSource.js'
 import { startGateway } from '../../../test/support/gateway.js'
-import { aisShip, rmc, withChecksum } from '../../../test/support/nmea.js'
+import { aisPosition, aisShip, rmc, withChecksum } from '../../../test/support/nmea.js'
 import { startServer } from '../../../test/support/server.js'
 import { crossingShip } from '../../../test/support/ships.js'
 import { createTestApp } from '../../../test/support/testDevice.js'
@@ -132,6 +133,35 @@ test('tracking report 21: a boat that barely moves is still warned, by the gatew
   app.fix = () => {}
   await sail(3, t => rmc({ ...drifting, t }) + aisShip(shipAt(t)))
   expect(sounds).toHaveLength(1)
+})
+
+test('a boat whose receiver gives no speed is still warned of a ship that lies in its way', async () => {
+  await goAboard()
+  const anchored = { mmsi: '211000001', name: 'ALPHA', ...destination(app.boat, 0, M_PER_NM), sogKn: 0, cogDeg: 0 }
+  const { fix } = app
+  app.fix = () => fix({ sogKn: null, cogDeg: null })
+  await sail(30, () => aisShip(anchored))
+  expect(app.select(selectThreats)).toMatchObject([{ danger: 'danger', tcpaMin: expect.closeTo(9.5, 0) }])
+})
+
+test('marine report 4: the transponder\'s VDO keeps the own boat out of portal AIS, with no MMSI entered', async () => {
+  await goAboard({ hasFeed: true })
+  const itself = { mmsi: '211000009', name: 'ITSELF', ...app.boat, ...UNDER_WAY }
+  await tellPortal(itself)
+  while (app.select(selectAisSource) !== 'portal') await sail(1, () => aisPosition(itself, 'AIVDO'))
+  await sail(2)
+  expect(app.select(selectTargets)).toEqual([])
+})
+
+test('a gateway without AIS is not taken for an empty sea because the one before it had ships', async () => {
+  await goAboard()
+  const shipAt = shipAhead({ cpaNm: 3 })
+  await sail(12, nowMs => aisShip(shipAt(nowMs)))
+  ;[gateway, feed] = [feed, gateway]
+  await app.dispatch(setGateway({ boatId: boat.id, ...gateway.address }))
+  await gateway.connected()
+  await sail(12, () => WIND)
+  expect(app.select(selectBlindness)).toBe('noAis')
 })
 
 test('a browser ashore judges by the boat\'s live position, and is silent once that is stale', async () => {

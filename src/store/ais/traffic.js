@@ -1,13 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
+import { createMotionEstimator } from '../../../lib/ais/motionEstimator.js'
 import { createPicture } from '../../../lib/ais/picture.js'
 import { STALE_MS } from '../../../lib/instruments.js'
 import { MINUTE_MS, SECOND_MS } from '../../../lib/time.js'
-import { selectGateway, selectGatewayBoat } from '../gateway/selectors.js'
+import { selectGateway, selectGatewayAddress, selectGatewayBoat } from '../gateway/selectors.js'
 import { gatewayHeard } from '../gateway/slice.js'
 import { positionsReceived } from '../live/slice.js'
 import { fixReceived } from '../position/slice.js'
-import { selectAccount } from '../session/selectors.js'
 import { ticked } from '../time/index.js'
 import { selectOwnMotion } from './ownMotion.js'
 import { createPortalPoll, POLL_MS } from './portal.js'
@@ -23,10 +23,13 @@ const ASK_AFTER_MS = STALE_MS / 2
 /** One or two lost polls are no loss of AIS. */
 const PORTAL_LASTS_MS = 3 * POLL_MS
 
+const selectGatewayKey = state => JSON.stringify([selectGatewayBoat(state)?.id, selectGatewayAddress(state)])
+
 /** Keeps the targets and their source current, once a second, while a screen or the alarm needs them. */
 export function startTraffic (context) {
   const { device, dispatch, getState, listen, watch } = context
   const poll = createPortalPoll(context)
+  const withMotion = createMotionEstimator()
   let picture = createPicture()
   let aisAt = null
   let askingSince = null
@@ -50,7 +53,7 @@ export function startTraffic (context) {
     clearTimeout(timer)
     timer = setTimeout(step, STEP_MS)
     const at = device.now()
-    const own = selectOwnMotion(getState(), at)
+    const own = withMotion(selectOwnMotion(getState(), at))
     askingSince = hasGatewayAis(ASK_AFTER_MS) ? null : askingSince ?? at
     const assessed = picture.assess(own, selectGatewayBoat(getState())?.mmsi, at)
     // An empty sea stays the same list, so that nothing is drawn again.
@@ -59,7 +62,8 @@ export function startTraffic (context) {
     if (askingSince !== null) poll(own)
   }
 
-  listen(gatewayHeard, ({ payload: { at, readings } }) => {
+  listen(gatewayHeard, ({ payload: { at, readings, ownMmsi } }) => {
+    if (ownMmsi) picture.setTransponder(ownMmsi)
     for (const reading of readings) {
       if (reading.kind !== 'ais') continue
       picture.hear(reading, at)
@@ -74,7 +78,8 @@ export function startTraffic (context) {
     if (selectIsTrafficNeeded(getState()) && !isWithin(DUE_MS, getState().ais.traffic.at)) step()
   })
 
-  watch(selectAccount, () => {
+  // Another gateway has its own transponder, and may have no AIS at all.
+  watch(selectGatewayKey, () => {
     picture = createPicture()
     aisAt = null
   })

@@ -19,7 +19,7 @@ function createBatcher ({ device, dispatch }) {
   let lastFixT = null
   let timer = null
 
-  const { write, counts } = createNmeaReader(take, { now: device.now })
+  const { write, counts, ownMmsi } = createNmeaReader(take, { now: device.now })
   const countIntact = () => counts.read + counts.unused + counts.void
 
   function cancel () {
@@ -33,7 +33,7 @@ function createBatcher ({ device, dispatch }) {
     const droppedLines = counts.badChecksum + counts.noChecksum + counts.notNmea + counts.malformed
     const batch = readings
     readings = []
-    dispatch(gatewayHeard({ at: told.at, readings: batch, droppedLines }))
+    dispatch(gatewayHeard({ at: told.at, readings: batch, droppedLines, ownMmsi: ownMmsi() }))
     dispatch(tickIfDue())
   }
 

@@ -20,7 +20,7 @@ export const gatewaySlice = createSlice({
       Object.assign(state, { connection }, ['off', 'connecting'].includes(connection.state) && UNHEARD)
     },
 
-    /** Intact sentences have come. `readings` are theirs, as lib/nmea/reader.js gives them. */
+    /** Intact sentences have come. `readings` and `ownMmsi` are theirs, as lib/nmea/reader.js gives them. */
     gatewayHeard (state, { payload: { at, readings, droppedLines } }) {
       const latest = readings.filter(({ kind }) => kind !== 'ais')
         .reduce((held, reading) => withReading(held, reading, at), state.latest)
