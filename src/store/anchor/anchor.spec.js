@@ -11,6 +11,7 @@ import {
   anchorHinted, dropAnchor, orderAnchor, selectAnchorAlarm, selectOwnWatch, selectRemoteWatches, selectShownWatch,
   selectStandbyDevices, silenceAnchorAlarm
 } from './index.js'
+import { devicesReceived } from './remoteSlice.js'
 import { standBy } from './slice.js'
 
 const ANCHOR = { lat: 54.5, lon: 10.25 }
@@ -220,10 +221,39 @@ describe('on other devices', () => {
     expect(phone.sounds).toEqual(['noContact'])
   })
 
+  test('a clock that is set back does not hide lost contact', async () => {
+    const { phone } = await armFromAfar()
+    phone.goOffline()
+    await phone.setVisible(false)
+    phone.skip(-3_600_000)
+    phone.skip(181_000)
+    expect(phone.alarm()).toBe('noContact')
+  })
+
+  test('a watch on a device that is long gone does not hide the one that is kept', async () => {
+    const { phone } = await armFromAfar()
+    phone.goOffline()
+    const [kept] = phone.select(state => state.remoteAnchor.devices)
+    const gone = { ...kept, deviceId: 'gone', contactAt: kept.contactAt - 86_400_000, watch: { ...kept.watch, id: 'old' } }
+    phone.dispatch(devicesReceived([gone, kept]))
+    expect(phone.watch().deviceId).toBe(kept.deviceId)
+  })
+
+  test('it stops relying on a watch that was disarmed from a third device, even if that is never confirmed', async () => {
+    const { aboard, phone } = await armFromAfar()
+    aboard.goOffline()
+    const { id: watchId, deviceId } = phone.watch()
+    await server.api(skipper, 'POST', `/boats/${boat.id}/anchor/${deviceId}/orders`, { id: phone.device.newId(), watchId, kind: 'disarm' })
+    await phone.until(state => selectShownWatch(state) === null)
+    expect(phone.select(selectIsOnDuty)).toBe(false)
+    expect(phone.notices.at(-1)).toMatchObject({ title: 'Anchor watch ended' })
+  })
+
   test('it is told aloud when the watch ends behind its back', async () => {
     const { aboard, phone } = await armFromAfar()
     await aboard.dispatch(orderAnchor(aboard.watch(), { kind: 'disarm' }))
     await phone.until(state => !selectIsOnDuty(state))
     expect(phone.notices.at(-1)).toMatchObject({ title: 'Anchor watch ended', isAudible: true })
+    expect(phone.sounds).toEqual(['notice'])
   })
 })

@@ -1,5 +1,6 @@
 import { selectActiveBoat } from '../apis/boats.js'
-import { selectRemoteWatches } from './remoteSelectors.js'
+import { selectNow } from '../time/index.js'
+import { isInContact, selectRemoteWatches } from './remoteSelectors.js'
 import { selectOwnWatch } from './selectors.js'
 
 export { dropAnchor, listenToWatch, orderAnchor, weighAnchor } from './actions.js'
@@ -8,8 +9,9 @@ export { isInContact, selectListenedWatch, selectMayOrder, selectRemoteWatches, 
 export { anchorHinted } from './remoteSlice.js'
 export { selectIsKeepingWatch, selectOwnWatch } from './selectors.js'
 
-/** The watch that this device keeps, which has no `deviceId`, or else another device's on the active boat, or null. */
+/** The watch that this device keeps, which has no `deviceId`, or else another's on the active boat, first one in contact, or null. */
 export function selectShownWatch (state) {
   const boatId = selectActiveBoat(state)?.id
-  return selectOwnWatch(state) ?? selectRemoteWatches(state).find(watch => watch.boatId === boatId && !watch.isEnding) ?? null
+  const others = selectRemoteWatches(state).filter(watch => watch.boatId === boatId && !watch.isEnding)
+  return selectOwnWatch(state) ?? others.find(watch => isInContact(watch, selectNow(state))) ?? others[0] ?? null
 }

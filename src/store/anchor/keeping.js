@@ -5,6 +5,7 @@ import { quietly } from '../duty/notices.js'
 import { selectFix } from '../position/selectors.js'
 import { selectAccount } from '../session/selectors.js'
 import { ensureDeviceId } from '../settings/slice.js'
+import { playOnce } from '../sound/index.js'
 import { selectOwnWatch } from './selectors.js'
 import { alarmSilenced, circleChanged, watchArmed, watchEnded } from './slice.js'
 
@@ -19,9 +20,11 @@ export const armHere = ({ id, boatId, lat = null, lon = null, radiusM, armedBy }
   dispatch(watchArmed({ watch: { id: id ?? device.newId(), account: selectAccount(getState()), boatId, ...place, radiusM, armedBy }, at: device.now() }))
 }
 
-/** Says aloud that a watch ended without anyone here asking for it. */
-export const announceEnd = body => (dispatch, getState, { device }) =>
+/** Says aloud that a watch ended without anyone here asking for it, also where notifications are denied or muted. */
+export const announceEnd = body => (dispatch, getState, { device }) => {
+  dispatch(playOnce('notice'))
   quietly(device.notifications.show({ id: 'anchor-ended', title: 'Anchor watch ended', body, isAudible: true }))
+}
 
 /** Each order names its watch, and a silence its alarm, so that one which comes late cannot touch a newer one. */
 export const carryOut = (boatId, { id, kind, watchId, alarmAt, ...circle }) => (dispatch, getState, { device }) => {

@@ -64,7 +64,7 @@ export function startAnchorListener (context) {
   watch(selectIsListening, (isListening, wasListening) => {
     if (wasListening && getState().remoteAnchor.listeningTo) {
       dispatch(listeningChanged(null))
-      dispatch(announceEnd('The device that was to keep it is not doing so.'))
+      dispatch(announceEnd('It was disarmed, or the device that was to keep it is not doing so.'))
     }
     if (wasListening !== undefined) return persistence.flush()
   })

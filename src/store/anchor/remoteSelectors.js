@@ -37,7 +37,8 @@ export const selectStandbyDevices = (state, boatId) =>
 /** Crew see a watch and hear its alarm, but cannot change it. */
 export const selectMayOrder = (state, { boatId, deviceId }) => !deviceId || selectBoats(state)?.find(({ id }) => id === boatId)?.role !== 'viewer'
 
-export const selectListenedWatch = state => selectRemoteWatches(state).find(({ id }) => id === state.remoteAnchor.listeningTo) ?? null
+export const selectListenedWatch = state =>
+  selectRemoteWatches(state).find(({ id, isEnding }) => id === state.remoteAnchor.listeningTo && !isEnding) ?? null
 
 /** Whether this device stays awake and connected to repeat another's alarm. */
 export const selectIsListening = state => selectListenedWatch(state) !== null

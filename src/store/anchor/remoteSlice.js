@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+import { ticked } from '../time/index.js'
+
 // What the server last said of the devices that keep watch, with `contactAt` in ms on this device's clock.
 // That wavers from one answer to the next, so it is `reportId` that tells one report from another.
 // `listeningTo` is the id of the watch for which this device stays awake.
@@ -24,7 +26,11 @@ export const remoteAnchorSlice = createSlice({
     },
     listeningChanged (state, { payload: watchId }) { state.listeningTo = watchId },
     alarmHushed (state, { payload: { watchId, key, at } }) { state.hushed[watchId] = { key, at } }
-  }
+  },
+  extraReducers: builder => builder.addCase(ticked, (state, { payload: now }) => {
+    // The clock may have been set back.
+    for (const device of state.devices) device.contactAt = Math.min(device.contactAt, now)
+  })
 })
 
 export const { accountChanged, anchorHinted, devicesReceived, orderPlaced, listeningChanged, alarmHushed } = remoteAnchorSlice.actions
