@@ -4,11 +4,15 @@ import { createElement } from 'react'
 import App from './src/App.jsx'
 import { device } from './src/device/index.js'
 import { registerBackgroundWork } from './src/device/notifications'
+import { onWakeUp } from './src/device/wakeUps'
 import { createAppStore } from './src/store/index.js'
+import { refreshDueAreas } from './src/store/offline/index.js'
 
 registerBackgroundWork()
 
 // Made here and not in a component: Android destroys the screens, or never makes them, while recording goes on.
-export const { store } = createAppStore(device)
+export const { store, ready } = createAppStore(device)
+
+onWakeUp(() => ready.then(() => store.dispatch(refreshDueAreas())))
 
 registerRootComponent(() => createElement(App, { store }))

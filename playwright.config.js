@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     reducedMotion: 'reduce',
+    // A service worker would take requests past page.route. The offline spec allows it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure'
   }
 })

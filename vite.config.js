@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vite'
 import { compression } from 'vite-plugin-compression2'
 
+import { offlinePortal } from './web/offlinePortal.js'
 import { slimFonts } from './web/slimFonts.js'
 
 // react-native-qrcode-svg ships JSX in .js files.
@@ -13,8 +14,13 @@ const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url))
 export default defineConfig(({ mode }) => ({
   root: pathTo('web'),
   base: '/app/',
-  // The server sends the .gz beside a file, which spares a link's visitor 1.8 MB.
-  plugins: [react(), slimFonts(pathTo('src')), compression({ algorithms: ['gzip'], include: /\.(js|css)$/ })],
+  plugins: [
+    react(),
+    slimFonts(pathTo('src')),
+    // The server sends the .gz beside a file, which spares a link's visitor 1.8 MB.
+    compression({ algorithms: ['gzip'], include: /\.(js|css)$/ }),
+    offlinePortal(pathTo('web/serviceWorker.js'))
+  ],
   resolve: {
     extensions: ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'],
     alias: [

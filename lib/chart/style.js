@@ -77,6 +77,12 @@ function baseLayers (colors) {
   ]
 }
 
+/** The revision in a tile's address gets an import past caches, and tells the tiles of two offline copies apart. */
+export function atRevision (style, revision) {
+  const source = style.sources[CHART_SOURCE]
+  return revision ? { ...style, sources: { [CHART_SOURCE]: { ...source, tiles: [`${source.tiles[0]}?v=${revision}`] } } } : style
+}
+
 /**
  * The chart's style, valid for both Mapbox and MapLibre. The app builds it for itself, so that boat and
  * track draw while the server is out of reach. Both themes have the same layers and differ only in paint.

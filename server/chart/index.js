@@ -7,9 +7,9 @@ import { gunzip } from 'node:zlib'
 import fastifyPlugin from 'fastify-plugin'
 
 import { CHART_PALETTES } from '../../lib/chart/palette.js'
-import { CHART_FONT, CHART_FONTS, chartStyle, MAX_TILE_ZOOM, SYMBOL_FONT } from '../../lib/chart/style.js'
+import { atRevision, CHART_FONT, CHART_FONTS, chartStyle, MAX_TILE_ZOOM, SYMBOL_FONT } from '../../lib/chart/style.js'
 import { notFound } from '../http/errors.js'
-import { object, oneOf } from '../http/schemas.js'
+import { TEXT, object, oneOf } from '../http/schemas.js'
 import { createCatalog } from './catalog.js'
 import { createTiles } from './tiles.js'
 
@@ -19,6 +19,8 @@ const GLYPHS_PER_FILE = 256
 const INDEX = { type: 'integer', minimum: 0 }
 const ZOOM = { ...INDEX, maximum: MAX_TILE_ZOOM, description: `Tiles go from zoom 0 to ${MAX_TILE_ZOOM}.` }
 const RANGE = { type: 'string', pattern: '^[0-9]{1,5}-[0-9]{1,5}$', description: 'Use a range of 256 characters, such as 0-255.' }
+const SERVER = { ...TEXT, maxLength: 300, pattern: '^https?://\\S+$', description: 'Use the address at which you reach this server.' }
+const REVISION = { ...TEXT, pattern: '^\\w{1,40}$', description: 'Use a revision from /chart/sources.json.' }
 
 // A stale copy is better than a grey one.
 const CACHING = 'public, max-age=3600, stale-while-revalidate=31536000, stale-if-error=31536000'
@@ -36,15 +38,24 @@ export const chart = fastifyPlugin(async app => {
   const catalog = createCatalog(app.config, app.log)
   const tiles = createTiles(catalog)
   let symbolFont = null
-  app.decorate('chart', { tile: tiles.get, catalog })
+
+  async function glyphs (font, first) {
+    if (font !== SYMBOL_FONT) return readFile(join(FONT_DIR, `${first}-${first + GLYPHS_PER_FILE - 1}.pbf`))
+    // An offline pack asks for every range of a font, and may never finish if one is refused.
+    if (first > 0) return Buffer.alloc(0)
+    return (symbolFont ??= Buffer.from(await app.workers.run(new URL('./symbols/font.js', import.meta.url))))
+  }
+
+  app.decorate('chart', { tile: tiles.get, glyphs, catalog })
   app.addHook('onClose', tiles.close)
 
   app.get(
     '/chart/style.json',
     open('The chart\'s style, for Mapbox or MapLibre', {
-      querystring: object({ theme: { ...oneOf(Object.keys(CHART_PALETTES)), default: 'light' } })
+      querystring: object({ theme: { ...oneOf(Object.keys(CHART_PALETTES)), default: 'light' }, server: SERVER, revision: REVISION })
     }),
-    async ({ query }) => chartStyle(app.publicUrl(), query.theme, { sources: (await catalog()).charts.map(toSource) })
+    async ({ query: { theme, server = app.publicUrl(), revision } }) =>
+      atRevision(chartStyle(server, theme, { sources: (await catalog()).charts.map(toSource) }), revision)
   )
 
   app.get('/chart/sources.json', open('What is imported into the chart, and where'), async () => {
@@ -71,13 +82,10 @@ export const chart = fastifyPlugin(async app => {
     open('Glyphs for the chart\'s labels and symbols', { params: object({ font: oneOf(CHART_FONTS), range: RANGE }) }),
     async ({ params: { font, range } }, reply) => {
       const [first, last] = range.split('-').map(Number)
-      const lastGlyph = font === SYMBOL_FONT ? 0xff : 0xffff
-      if (first % GLYPHS_PER_FILE !== 0 || last !== first + GLYPHS_PER_FILE - 1 || last > lastGlyph) throw notFound('range of glyphs')
-      const glyphs = font === SYMBOL_FONT
-        ? symbolFont ??= Buffer.from(await app.workers.run(new URL('./symbols/font.js', import.meta.url)))
-        : await readFile(join(FONT_DIR, `${first}-${last}.pbf`))
+      if (first % GLYPHS_PER_FILE !== 0 || last !== first + GLYPHS_PER_FILE - 1 || last > 0xffff) throw notFound('range of glyphs')
+      const body = await glyphs(font, first)
       reply.type('application/x-protobuf').header('cache-control', CACHING)
-      return glyphs
+      return body
     }
   )
 })

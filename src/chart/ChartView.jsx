@@ -2,11 +2,13 @@ import { useEffect, useMemo, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectCopyInUse } from '../store/offline/index.js'
 import { selectServerUrl } from '../store/session/index.js'
 import { useStyles } from '../styles/index.js'
 import { createCameraGate } from './cameraGate.js'
 import { ChartContext, useChartColors } from './chartContext.js'
 import { ChartControls } from './ChartControls.jsx'
+import { OfflineBadge } from './OfflineBadge.jsx'
 import { ZOOM_RANGE } from './surface/limits.js'
 import { MapSurface } from './surface/MapSurface'
 import { useChartStyle } from './useChartStyle.js'
@@ -34,6 +36,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
   const [size, setSize] = useState(null)
   const [footerHeight, setFooterHeight] = useState(0)
   const [view, reportView] = useView()
+  const offlineCopy = useSelector(state => tileServerUrl === selectServerUrl(state) && selectCopyInUse(state, view?.center))
 
   useEffect(() => gate.dispose, [gate])
 
@@ -73,7 +76,7 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
             key={tileServerUrl}
             ref={surface}
             mapStyle={mapStyle}
-            revision={revision}
+            revision={offlineCopy ? offlineCopy.revision : revision}
             inset={inset}
             onCamera={reportView}
             onGesture={handleGesture}
@@ -84,7 +87,12 @@ export function ChartView ({ serverUrl, buttons, legends, footer, margins = NO_M
             {children}
           </MapSurface>
         )}
-        <ChartControls {...{ buttons, legends, footer, margins, sources }} onZoom={zoomBy} onFooterHeight={setFooterHeight} />
+        <ChartControls
+          {...{ buttons, footer, margins, sources }}
+          legends={<>{!!offlineCopy && <OfflineBadge copy={offlineCopy} />}{legends}</>}
+          onZoom={zoomBy}
+          onFooterHeight={setFooterHeight}
+        />
       </View>
     </ChartContext>
   )

@@ -8,6 +8,7 @@ import { location } from './location'
 import { network } from './network'
 import { nmea } from './nmea'
 import { notifications, service } from './notifications'
+import { packs } from './packs'
 import { createLocalPush } from './push.js'
 import { readiness } from './readiness'
 import { screen } from './screen.js'
@@ -15,6 +16,7 @@ import { openSocket } from './socket.js'
 import { sound } from './sound'
 import { storage } from './storage.js'
 import { tabs } from './tabs'
+import { wakeUps } from './wakeUps'
 
 export const device = {
   ...identity,
@@ -34,5 +36,7 @@ export const device = {
   battery,
   tabs,
   files,
+  packs,
+  wakeUps,
   push: createLocalPush(notifications)
 }

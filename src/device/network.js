@@ -18,6 +18,12 @@ function probe (serverUrl) {
 }
 
 export const network = {
+  async isOnWifi () {
+    const { type, details } = await NetInfo.fetch()
+    // Another phone's hotspot is Wi-Fi too, but costs data.
+    return ['wifi', 'ethernet'].includes(type) && !details?.isConnectionExpensive
+  },
+
   watch (serverUrl, onChange) {
     listeners.add(onChange)
     if (serverUrl !== probedUrl) probe(serverUrl)

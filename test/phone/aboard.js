@@ -2,7 +2,7 @@ import { LEG, unpackVertex } from '../../lib/track/line.js'
 import { startServerProcess } from '../support/serverProcess.js'
 import { Phone, PLATFORM } from './fake/phone.js'
 
-const STORE_DOMAINS = ['anchor', 'duty', 'ais', 'gateway', 'launch', 'position', 'queue', 'readiness', 'recording', 'session', 'settings']
+const STORE_DOMAINS = ['anchor', 'duty', 'ais', 'gateway', 'launch', 'offline', 'position', 'queue', 'readiness', 'recording', 'session', 'settings', 'synced']
 
 /**
  * Runs a real server for the calling spec file. Returns `goAboard(phoneOptions)`, which gives a phone whose app is

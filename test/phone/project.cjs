@@ -15,11 +15,13 @@ module.exports = platform => ({
   sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: {
     '^expo$|/App\\.jsx$': '<rootDir>/test/phone/fake/noScreens.js',
+    '^expo-(background-task|task-manager)$': '<rootDir>/test/phone/fake/expoTasks.js',
+    '^@rnmapbox/maps$': '<rootDir>/test/phone/fake/mapbox.js',
     '^expo-audio$': '<rootDir>/test/phone/fake/expoAudio.js'
   },
   transform: {
     '\\.(js|jsx|ts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     '\\.wav$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
   },
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@notifee|immer|@reduxjs))']
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@notifee|@rnmapbox|immer|@reduxjs))']
 })

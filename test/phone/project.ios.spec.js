@@ -7,8 +7,9 @@ import { readBuild, readProjectFile, ROOT } from './fake/build.js'
 const { info, ...build } = readBuild()
 
 describe('the iOS project', () => {
-  test('runs in the background for location and alarms', () => {
-    expect(info.UIBackgroundModes).toEqual(['audio', 'location'])
+  test('runs in the background for location, alarms and offline areas', () => {
+    expect(info.UIBackgroundModes).toEqual(['audio', 'location', 'processing'])
+    expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing'])
   })
 
   test('explains each thing that it asks for, and asks for no microphone', () => {

@@ -14,7 +14,10 @@ module.exports = {
   resolver: preset.resolver,
   testEnvironment: preset.testEnvironment,
   setupFiles: [...preset.setupFiles, '@rnmapbox/maps/setup-jest', '<rootDir>/test/screens/support/views.js'],
-  moduleNameMapper: { '^expo-audio$': '<rootDir>/test/phone/fake/expoAudio.js' },
+  moduleNameMapper: {
+    '^expo-(background-task|task-manager)$': '<rootDir>/test/phone/fake/expoTasks.js',
+    '^expo-audio$': '<rootDir>/test/phone/fake/expoAudio.js'
+  },
   transform: {
     '\\.(js|jsx|ts|tsx)$': ['babel-jest', {
       caller: { name: 'metro', bundler: 'metro', platform },

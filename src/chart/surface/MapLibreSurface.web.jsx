@@ -3,18 +3,12 @@ import 'maplibre-gl/dist/maplibre-gl.css'
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url'
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react'
 
-import { CHART_SOURCE } from '../../../lib/chart/style.js'
+import { atRevision, CHART_SOURCE } from '../../../lib/chart/style.js'
 import { WORLD_VIEW, ZOOM_RANGE } from './limits.js'
 import { MapContext } from './mapContext.web.js'
 import { retryFailedTiles, watchMap } from './mapEvents.web.js'
 
 setWorkerUrl(workerUrl)
-
-// The revision in a tile's address gets an import past the browser's cache.
-function atRevision (style, revision) {
-  const source = style.sources[CHART_SOURCE]
-  return revision ? { ...style, sources: { [CHART_SOURCE]: { ...source, tiles: [`${source.tiles[0]}?v=${revision}`] } } } : style
-}
 
 function createMap (container, style) {
   const map = new MapLibre({

@@ -2,6 +2,7 @@ import { Camera, MapView } from '@rnmapbox/maps'
 import { useImperativeHandle, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { atRevision } from '../../../lib/chart/style.js'
 import { normalBounds } from '../../../lib/chart/view.js'
 import { wrapLon } from '../../../lib/geo.js'
 import { WORLD_VIEW, ZOOM_RANGE } from './limits.js'
@@ -35,12 +36,12 @@ function toCameraStop ({ center, zoom, pitch, bearing, inset, durationMs }) {
 }
 
 /** The phone's map. MapSurface.web.jsx has the same props. */
-export function MapSurface ({ ref, mapStyle, inset, onCamera, onGesture, onPress, onLongPress, children }) {
+export function MapSurface ({ ref, mapStyle, revision, inset, onCamera, onGesture, onPress, onLongPress, children }) {
   const mapbox = useMapbox()
   const camera = useRef(null)
   const lastZoom = useRef(null)
   const [isLoaded, setIsLoaded] = useState(false)
-  const styleJSON = useMemo(() => JSON.stringify(mapStyle), [mapStyle])
+  const styleJSON = useMemo(() => JSON.stringify(atRevision(mapStyle, revision)), [mapStyle, revision])
 
   useImperativeHandle(ref, () => ({ moveTo: stop => camera.current?.setCamera(toCameraStop(stop)) }), [])
 

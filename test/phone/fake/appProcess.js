@@ -16,6 +16,7 @@ export class AppProcess {
   service = null
   /** iOS: whether Core Location keeps the app running. */
   isLocatingInBackground = () => false
+  isRunningScheduledTask = false
   /** Functions that the native modules want called when the process ends. */
   onExit = []
 
@@ -63,7 +64,7 @@ export class AppProcess {
 
   get isSuspended () {
     const { phone } = this
-    if (phone.isAndroid || phone.isAppInFront || this.isLocatingInBackground()) return false
+    if (phone.isAndroid || phone.isAppInFront || this.isLocatingInBackground() || this.isRunningScheduledTask) return false
     return phone.clock.now > this.#awakeUntil
   }
 
@@ -74,7 +75,7 @@ export class AppProcess {
   nextTimer () {
     const { phone } = this
     const timer = this.#timers.next()
-    if (!timer || phone.isAppInFront || this.isLocatingInBackground()) return timer
+    if (!timer || phone.isAppInFront || this.isLocatingInBackground() || this.isRunningScheduledTask) return timer
     // JavaTimerManager.kt: timers stand still in the background unless a headless task is pending.
     if (phone.isAndroid && this.#headlessTasks.size === 0) return null
     const isCpuOn = this.service?.hasWakeLock || Math.max(timer.at, phone.clock.now) <= this.#awakeUntil

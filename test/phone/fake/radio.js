@@ -4,6 +4,8 @@ const realFetch = fetch
 export class Radio {
   /** 'online', 'airplane', or 'noInternet': a Wi-Fi that takes requests and never answers. */
   mode = 'online'
+  /** 'wifi' or 'cellular'. */
+  carrier = 'wifi'
   /** While this says yes to a request, the server gets it but its reply is lost. */
   losesReply = () => false
   /** Android: whether the whole process has been tied to the boat's Wi-Fi, which has no internet. */

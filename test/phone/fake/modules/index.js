@@ -4,13 +4,17 @@ import { files } from './files.js'
 import { geolocation } from './geolocation.js'
 import { networking } from './networking.js'
 import { notifee } from './notifee.js'
+import { offlinePacks } from './offlinePacks.js'
 import { permissions } from './permissions.js'
 import { storage } from './storage.js'
 import { system } from './system.js'
+import { tasks } from './tasks.js'
 import { tcpSocket } from './tcpSocket.js'
 
 /**
  * Each is `(phone, app) => ({ NativeModuleName: members })`, called once per process. A library with native code
  * gets a file here. What has to outlive the process belongs on the phone.
  */
-export const NATIVE_MODULES = [audio, documentPicker, files, geolocation, networking, notifee, permissions, storage, system, tcpSocket]
+export const NATIVE_MODULES = [
+  audio, documentPicker, files, geolocation, networking, notifee, offlinePacks, permissions, storage, system, tasks, tcpSocket
+]

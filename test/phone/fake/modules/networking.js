@@ -51,7 +51,7 @@ function socketModule (phone, app) {
 function netInfoModule (phone, app) {
   const { radio } = phone
   const state = () => ({
-    type: radio.mode === 'airplane' ? 'none' : 'wifi',
+    type: radio.mode === 'airplane' ? 'none' : radio.carrier,
     isConnected: radio.mode !== 'airplane',
     // Android gives the system's verdict. On iOS the library probes an address.
     ...phone.isAndroid && { isInternetReachable: radio.mode === 'online' }

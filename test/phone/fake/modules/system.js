@@ -12,7 +12,7 @@ export function system (phone, app) {
     HeadlessJsTaskSupport: { notifyTaskFinished: id => app.finishHeadlessTask(id) },
     IntentAndroid: { sendIntent: async action => { phone.user.settingsPages.push(action) } },
     RNCClipboard: { setString: text => { phone.user.clipboard = text } },
-    RNCConfigModule: { getConfig: () => ({ config: {} }) },
+    RNCConfigModule: { getConfig: () => ({ config: { MAPBOX_TOKEN: phone.settings.mapboxToken } }) },
     RNGetRandomValues: { getRandomBase64: count => randomBytes(count).toString('base64') },
     RNDeviceInfo: {
       model: phone.isAndroid ? 'Pixel 8' : 'iPhone 15',
