@@ -12,7 +12,7 @@ const npm = (args, cwd) => execFileSync('npm', [...args, '--loglevel=error'], { 
 
 const folder = mkdtempSync(join(tmpdir(), 'btr-install-'))
 const sources = {
-  tarball: join(folder, npm(['pack', '--pack-destination', folder]).trim()),
+  tarball: join(folder, npm(['pack', '--pack-destination', folder]).trim().split('\n').at(-1)),
   git: `git+${pathToFileURL('.')}`
 }
 
