@@ -4,6 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time.js'
 const RMC_SILENCE_MS = 10 * SECOND_MS
 const MAX_HELD_FIXES = 1000
 
+// No fix, dead reckoning, or typed in. An anchor watch would take the last two for a boat that holds.
+const isNotMeasured = mode => mode === 'N' || mode === 'E' || mode === 'M'
+
 // Like Sentence.number, these give null for an empty field and NaN for a malformed one.
 
 function readDegrees (sentence, field, max, positive, negative) {
@@ -53,7 +56,7 @@ export function createFixReader (onFix, now) {
   let held = []
 
   function readRmc (sentence) {
-    if (sentence.string(2) !== 'A' || sentence.string(12) === 'N') return 'void'
+    if (sentence.string(2) !== 'A' || isNotMeasured(sentence.string(12))) return 'void'
     const ddmmyy = sentence.number(9)
     if (ddmmyy !== date) midnight = toMidnight(date = ddmmyy)
     const timeOfDay = readTimeOfDay(sentence, 1)
@@ -84,7 +87,7 @@ export function createFixReader (onFix, now) {
   }
 
   function readGll (sentence) {
-    if (sentence.string(6) === 'V' || sentence.string(7) === 'N') return 'void'
+    if (sentence.string(6) === 'V' || isNotMeasured(sentence.string(7))) return 'void'
     const timeOfDay = readTimeOfDay(sentence, 5)
     const lat = readDegrees(sentence, 1, 90, 'N', 'S')
     const lon = readDegrees(sentence, 3, 180, 'E', 'W')
