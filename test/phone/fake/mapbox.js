@@ -1,7 +1,5 @@
 // The library's own offline managers, without its views. They load on first use, which most specs never make.
-import { NativeModules } from 'react-native'
-
 module.exports = {
-  setAccessToken: token => NativeModules.RNMBXOfflineModuleLegacy.setAccessToken(token),
+  setAccessToken: async () => {},
   get offlineManagerLegacy () { return require('../../../node_modules/@rnmapbox/maps/lib/module/modules/offline/offlineManagerLegacy.js').default }
 }

@@ -32,6 +32,8 @@ registerBackgroundWork()
 export async function closeApp () {
   cleanup()
   await app?.dispose()
+  // Unmounting can leave this on, and a test may open the app again.
+  global.IS_REACT_ACT_ENVIRONMENT = false
   app = null
 }
 
