@@ -3,4 +3,16 @@ export const MINUTE_MS = 60 * SECOND_MS
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 
-export const toIso = ms => new Date(ms).toISOString()
+const lastMinute = { startMs: NaN, prefix: '' }
+
+/** As `Date.toISOString`, which is slow enough to be worth calling only once for each minute of a track. */
+export function toIso (ms) {
+  if (!Number.isInteger(ms)) return new Date(ms).toISOString()
+  const startMs = Math.floor(ms / MINUTE_MS) * MINUTE_MS
+  if (startMs !== lastMinute.startMs) {
+    lastMinute.prefix = new Date(startMs).toISOString().slice(0, -'00.000Z'.length)
+    lastMinute.startMs = startMs
+  }
+  const digits = String(ms - startMs).padStart(5, '0')
+  return `${lastMinute.prefix}${digits.slice(0, 2)}.${digits.slice(2)}Z`
+}

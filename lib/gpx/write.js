@@ -1,6 +1,6 @@
 import { wrapLon } from '../geo.js'
-import { MINUTE_MS, toIso } from '../time.js'
-import { POSITION_SCALE, READINGS } from '../track/point.js'
+import { toIso } from '../time.js'
+import { POSITION_SCALE, READINGS, toDecimal } from '../track/point.js'
 
 export const GPX_MIME_TYPE = 'application/gpx+xml'
 
@@ -39,32 +39,9 @@ function element (name, text) {
   return `<${name}>${text.replace(NOT_XML, '').replace(/[&<>\r]/g, character => ENTITIES[character])}</${name}>`
 }
 
-const toSteps = deg => Math.round(deg * POSITION_SCALE)
-
-/** Never with an exponent, which the schema refuses. Whole numbers turn into text much faster than toFixed works. */
-function decimal (steps) {
-  const size = Math.abs(steps)
-  const fraction = String(POSITION_SCALE + size % POSITION_SCALE).slice(1)
-  return `${steps < 0 ? '-' : ''}${Math.floor(size / POSITION_SCALE)}.${fraction}`
-}
-
 /** The schema refuses exactly 180°, so longitude is wrapped after rounding. */
 const position = ({ lat, lon }) =>
-  `lat="${decimal(toSteps(lat))}" lon="${decimal(toSteps(wrapLon(toSteps(lon) / POSITION_SCALE)))}"`
-
-/** As toIso, which is slow enough to be worth calling only once for each minute of a track. */
-function createTimeWriter () {
-  let minute = null
-  let prefix = ''
-  return t => {
-    if (Math.floor(t / MINUTE_MS) !== minute) {
-      minute = Math.floor(t / MINUTE_MS)
-      prefix = toIso(minute * MINUTE_MS).slice(0, -'00.000Z'.length)
-    }
-    const digits = String(Math.floor(t - minute * MINUTE_MS)).padStart(5, '0')
-    return `${prefix}${digits.slice(0, 2)}.${digits.slice(2)}Z`
-  }
-}
+  `lat="${toDecimal(lat)}" lon="${toDecimal(wrapLon(Math.round(lon * POSITION_SCALE) / POSITION_SCALE))}"`
 
 function place (tag, point) {
   const time = point.t == null ? '' : `<time>${toIso(point.t)}</time>`
@@ -77,13 +54,12 @@ export const toGpxTrackHead = ({ name, description }) =>
   `${HEAD}<trk>${element('name', name)}${element('desc', description)}<trkseg>\n`
 
 export function toGpxTrackPoints (points) {
-  const time = createTimeWriter()
   let text = ''
   for (const point of points) {
     let readings = ''
     for (const write of READING_WRITERS) readings += write(point)
     const extensions = readings && `<extensions>${readings}</extensions>`
-    text += `<trkpt ${position(point)}><time>${time(point.t)}</time>${extensions}</trkpt>\n`
+    text += `<trkpt ${position(point)}><time>${toIso(point.t)}</time>${extensions}</trkpt>\n`
   }
   return text
 }

@@ -46,5 +46,13 @@ export function toPoint (fix) {
 export const joinPoints = (some, others) =>
   [...new Map([...some, ...others].map(point => [point.t, point])).values()].sort((a, b) => a.t - b.t)
 
+/** A latitude or longitude in full, never with an exponent. Whole numbers turn into text much faster than toFixed works. */
+export function toDecimal (deg) {
+  const steps = Math.round(deg * POSITION_SCALE)
+  const size = Math.abs(steps)
+  const fraction = String(POSITION_SCALE + size % POSITION_SCALE).slice(1)
+  return `${steps < 0 ? '-' : ''}${Math.floor(size / POSITION_SCALE)}.${fraction}`
+}
+
 export const toWire = point => ({ ...point, t: toIso(point.t) })
 export const fromWire = point => ({ ...point, t: Date.parse(point.t) })

@@ -6,15 +6,17 @@ import { TEXT } from '../http/schemas.js'
 const RENDER_PAGE = new URL('./renderPage.js', import.meta.url)
 
 export function serveExports (app) {
-  // A page is made only when the client has taken the one before, so memory does not grow with the trip.
+  // One page is made while the client takes the one before, and no more, so memory does not grow with the trip.
   async function * fileOf (format, trip, boat) {
     const { head, tail } = EXPORT_FORMATS[format]
     yield head(trip, boat.name)
-    for (let from = null; ;) {
-      const page = await app.workers.run(RENDER_PAGE, { format, tripId: trip.id, from })
-      if (!page) break
+    const render = from => app.workers.run(RENDER_PAGE, { format, tripId: trip.id, from })
+    for (let page = await render(null); page;) {
+      const next = render(page.lastPointAt + 1)
+      // The client may leave before it is awaited.
+      next.catch(() => {})
       yield page.bytes
-      from = page.lastPointAt + 1
+      page = await next
     }
     yield tail
   }
