@@ -26,6 +26,9 @@ const COMMANDS = [
   moveToPostgres
 ]
 
+// Redux runs slow checks meant for developers unless told not to.
+process.env.NODE_ENV ??= 'production'
+
 const { description, version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'))
 program.name('btr').description(description).version(version).showHelpAfterError('Add --help for usage.')
 for (const addCommand of COMMANDS) addCommand(program)
