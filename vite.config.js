@@ -16,7 +16,7 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   plugins: [
     react(),
-    slimFonts(pathTo('src')),
+    slimFonts(pathTo('src'), pathTo('lib/routes')),
     // The server sends the .gz beside a file, which spares a link's visitor 1.8 MB.
     compression({ algorithms: ['gzip'], include: /\.(js|css)$/ }),
     offlinePortal(pathTo('web/serviceWorker.js'))

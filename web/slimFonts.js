@@ -20,7 +20,7 @@ function stringsIn (folder) {
     .flatMap(file => readFileSync(join(folder, file), 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? [])
 }
 
-export function slimFonts (sourceFolder) {
+export function slimFonts (...sourceFolders) {
   let glyphs
 
   return {
@@ -29,7 +29,7 @@ export function slimFonts (sourceFolder) {
     enforce: 'pre',
 
     buildStart () {
-      const strings = new Set([sourceFolder, PAPER_SOURCE].flatMap(stringsIn))
+      const strings = new Set([...sourceFolders, PAPER_SOURCE].flatMap(stringsIn))
       glyphs = Object.entries(JSON.parse(readFileSync(GLYPH_MAP, 'utf8'))).filter(([name]) => strings.has(name))
     },
 

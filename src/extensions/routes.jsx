@@ -30,8 +30,8 @@ function RouteButton () {
   const role = useSelector(state => selectActiveBoat(state)?.role)
   const draw = () => navigation.navigate('RouteEditor', view ? { ...view.center, zoom: view.zoom } : {})
 
-  if (role === 'viewer') return <ChartButton icon='vector-polyline' label='Follow a route' onPress={() => navigation.navigate('Routes')} />
-  return role === 'owner' && <ChartButton icon='vector-polyline' label='Draw a route' onPress={draw} />
+  if (role === 'viewer') return <ChartButton icon='routes' label='Follow a route' onPress={() => navigation.navigate('Routes')} />
+  return role === 'owner' && <ChartButton icon='routes' label='Draw a route' onPress={draw} />
 }
 
 /** The route or waypoint that is being followed, and the button that draws a new route. */

@@ -89,8 +89,8 @@ export function GuidanceStrip () {
 const stylesFor = ({ colors, isWide, space }) => ({
   band: {
     ...isWide && { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-    borderBottomWidth: 2,
-    borderColor: colors.tertiary,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.raised
   },
   head: { ...isWide && { width: 400 }, flexDirection: 'row', alignItems: 'center', paddingLeft: space(2), paddingRight: space(0.5) },

@@ -49,6 +49,7 @@ test('acceptance 12: a long press makes a waypoint with symbol 7, and Go to show
 
   await chart(page).click({ position: { x: 100, y: 120 }, delay: 900 })
   await field(page, 'Name').fill('Cod bank')
+  expect(new Set(await page.getByRole('radio').allTextContents()).size).toBe(20)
   await page.getByRole('radio', { name: /^Symbol 7:/ }).click()
   await button(page, 'Save').click()
   await button(page, 'Go to').click()

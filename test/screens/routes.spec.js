@@ -23,11 +23,9 @@ const expectOnServer = (path, items) => waitFor(async () => expect(await server.
 const handle = number => screen.UNSAFE_getAllByType(PointAnnotation)[number - 1]
 const seeFigure = name => screen.findByLabelText(name)
 
-async function sailUntil (check) {
-  await waitFor(async () => {
-    await phone.wait(SECOND_MS)
-    check()
-  })
+async function sailOn () {
+  await screen.findByLabelText('Stop following')
+  await phone.wait(3 * SECOND_MS)
 }
 
 test('acceptance 4: a route is drawn, dragged, trimmed, saved, exported and deleted', async () => {
@@ -67,13 +65,15 @@ test('acceptance 12: a long press makes a waypoint with symbol 7, and Go to show
   await press('Save')
   await press('Go to')
 
-  await sailUntil(() => screen.getByLabelText(/^ETA( \+1 d)? \d\d:\d\d$/))
+  await sailOn()
+  await seeFigure(/^ETA( \+1 d)? \d\d:\d\d$/)
   await seeFigure(/^Distance 3\.0\d nm$/)
   await screen.findByRole('img', { name: 'Fishing: Cod bank' })
   await expectOnServer('/waypoints', [{ name: 'Cod bank', symbol: 7, lat: 54.95, lon: 12.7 }])
 
   phone.gps.boat.sogKn = 0.4
-  await sailUntil(() => screen.getByLabelText('ETA —'))
+  await sailOn()
+  await seeFigure('ETA —')
 
   pressChart({ lat: 54.95, lon: 12.7 })
   await press('Edit')
@@ -91,12 +91,14 @@ test('a followed route keeps its next point across a restart', async () => {
   await press('Menu')
   await press('Routes')
   await press('Follow Round the bank')
-  await sailUntil(() => screen.getByText(/^To point 2 of 3/))
+  await sailOn()
+  await see(/^To point 2 of 3/)
   await press('Skip this point')
   await closeApp()
 
   await openApp()
-  await sailUntil(() => screen.getByText(/^To point 3 of 3/))
+  await sailOn()
+  await see(/^To point 3 of 3/)
 })
 
 test('a viewer follows a route by the boat\'s live position, and can change nothing', async () => {
@@ -110,7 +112,8 @@ test('a viewer follows a route by the boat\'s live position, and can change noth
   await press(/3 points/)
   await see('View')
   for (const name of ['New route', 'View or edit', 'Delete']) expect(screen.queryByText(name)).toBeNull()
-  await press('Follow')
+  await press('Close')
+  await press('Follow Round the bank')
   await seeFigure('Remaining 1.50 nm')
 })
 

@@ -58,5 +58,5 @@ export default function RouteEditorScreen ({ navigation, route: { params = {} } 
   const reason = params.routeId
     ? { title: 'No such route', message: 'It has been deleted, or has not reached this device yet.' }
     : { title: 'No boat of your own', message: 'Only a boat’s owner can draw its routes.' }
-  return <Screen title='Route'>{isKnown ? <EmptyState icon='vector-polyline' {...reason} /> : <Skeleton />}</Screen>
+  return <Screen title='Route'>{isKnown ? <EmptyState icon='routes' {...reason} /> : <Skeleton />}</Screen>
 }

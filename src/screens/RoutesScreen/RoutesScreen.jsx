@@ -16,7 +16,7 @@ function emptyFor (boat, navigation) {
   const message = boat.role === 'owner'
     ? 'Draw one on the chart. Following it shows the bearing, the distance and your ETA.'
     : `Routes appear here when ${boat.ownerName} saves them.`
-  return { icon: 'vector-polyline', title: 'No routes yet', message }
+  return { icon: 'routes', title: 'No routes yet', message }
 }
 
 export default function RoutesScreen ({ navigation }) {

@@ -23,7 +23,7 @@ export const selectItems = createSelector(
 
 /** The writes that the server refused, as `{ id, collection, name, isDeletion, refusal }`. */
 export const selectRefusedWrites = createSelector([selectRows], rows => Object.entries(rows)
-  .filter(([, { write }]) => write?.refusal)
+  .filter(([, { copy, write }]) => write?.refusal && (write.fields || copy))
   .map(([id, { collection, copy, write: { fields, refusal } }]) =>
     ({ id, collection, name: (fields ?? copy)?.name, isDeletion: !fields, refusal })))
 

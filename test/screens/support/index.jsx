@@ -1,7 +1,7 @@
 // The phone comes first: the app's libraries look for their native modules as they are imported.
 import { phone } from './litPhone.js'
 
-import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native'
+import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native'
 import { format } from 'node:util'
 import { Dimensions, Linking } from 'react-native'
 
@@ -30,7 +30,7 @@ registerBackgroundWork()
 
 /** Ends the app, and leaves the phone's disk as it is. */
 export async function closeApp () {
-  cleanup()
+  await cleanupAsync()
   await app?.dispose()
   // Unmounting can leave this on, and a test may open the app again.
   global.IS_REACT_ACT_ENVIRONMENT = false

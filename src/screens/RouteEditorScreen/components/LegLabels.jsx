@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { metresPerPx, nearestInView } from '../../../../lib/chart/view.js'
@@ -20,19 +21,22 @@ export function LegLabels ({ points }) {
   const units = useSelector(selectUnits)
   if (!view) return null
 
+  const text = { variant: 'labelMedium', allowFontScaling: false, style: [styles.text, { color: route }] }
   const labels = legsOf(points)
     .map((leg, index) => ({ ...leg, index, ...destination(leg.from, leg.bearingDeg, leg.distanceNm * M_PER_NM / 2) }))
     .filter(({ lat, distanceNm }) => distanceNm * M_PER_NM >= MIN_LEG_PX * metresPerPx(lat, view.zoom))
 
   return nearestInView(labels, view, MAX_LABELS).map(label => (
     <ChartMarker key={label.index} position={label}>
-      <Text variant='labelMedium' allowFontScaling={false} style={[styles.label, { color: route, borderColor: route, backgroundColor: paper }]}>
-        {`${formatDistance(label.distanceNm, units)}\n${formatCourse(label.bearingDeg)}`}
-      </Text>
+      <View style={[styles.label, { borderColor: route, backgroundColor: paper }]}>
+        <Text {...text}>{formatDistance(label.distanceNm, units)}</Text>
+        <Text {...text}>{formatCourse(label.bearingDeg)}</Text>
+      </View>
     </ChartMarker>
   ))
 }
 
 const stylesFor = () => ({
-  label: { paddingHorizontal: 4, borderWidth: 1, borderRadius: 3, lineHeight: 15, textAlign: 'center' }
+  label: { alignItems: 'center', paddingHorizontal: 4, paddingVertical: 1, borderWidth: 1, borderRadius: 3 },
+  text: { lineHeight: 15 }
 })

@@ -19,7 +19,7 @@ export function RouteRow ({ route, onPress }) {
 
   return (
     <Row
-      icon={kind === 'weather' ? 'weather-windy' : 'vector-polyline'}
+      icon={kind === 'weather' ? 'weather-windy' : 'routes'}
       iconColor={colors.tertiary}
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
