@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, toIso } from '../../lib/time.js'
 import { watchDrawnTrack } from './support/drawnTrack.js'
-import { button, expect, field, logTrip, NO_CONNECTION, sail, signIn, test } from './support/index.js'
+import { button, expect, field, logTrip, NO_CONNECTION, sail, savedBy, signIn, test } from './support/index.js'
 
 const figure = (page, name) => page.getByRole('group', { name })
 
@@ -100,5 +100,5 @@ test('a link is watched without the account that is signed in, and cannot name a
 
   await page.goto('/app/boats')
   await expect(page.getByText('Puffin').last()).toBeVisible()
-  expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain('Marlin')
+  expect(await savedBy(page)).not.toContain('Marlin')
 })

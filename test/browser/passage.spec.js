@@ -1,14 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '../../lib/time.js'
 import { watchDrawnTrack } from './support/drawnTrack.js'
-import { button, expect, field, NO_CONNECTION, PASSWORD, refusedWith, signIn } from './support/index.js'
+import { button, expect, field, NO_CONNECTION, PASSWORD, refusedWith, savedBy, signIn } from './support/index.js'
 import { linkIn, test } from './support/mailingServer.js'
 import { startVoyage } from './support/voyage.js'
 
 const text = (page, words) => page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true })
 const distance = (page, nm) => page.getByRole('group', { name: new RegExp(`^(Distance|Trip) ${nm}`) })
-
-// Everything that the portal has saved, wherever the browser keeps it.
-const savedBy = async page => JSON.stringify(await page.context().storageState({ indexedDB: true }))
 
 test('crew and a link follow a passage through 72 hours without coverage, until they are revoked', async ({
   server, smtp, skipper, boat, page: aboard, newPage, watchdog
