@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../../../lib/time.js'
 
 const [DENIED, UNAVAILABLE] = [1, 2]
 const DEFAULT_FILTER_M = 100
-// Android gives a background app "a few fixes an hour". The iOS figure is from the library's issue 281.
+// Android gives a background app "a few fixes an hour". The iOS figure is from a user's report to the library.
 const THROTTLED_MS = 20 * MINUTE_MS
 const PAUSES_AFTER_MS = 20 * MINUTE_MS
 
