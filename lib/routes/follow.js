@@ -16,6 +16,9 @@ const angleAt = (corner, a, b) => (bearingDeg(corner, a) - bearingDeg(corner, b)
 
 const isPastAbeam = ({ from, to }, boat) => !isSamePlace(from, to) && Math.cos(angleAt(to, from, boat)) < 0
 
+// A point that is there twice makes a leg without a direction, which could never be passed abeam.
+const isSailed = (leg, boat) => isSamePlace(leg.from, leg.to) || isAt(leg.to, boat) || isPastAbeam(leg, boat)
+
 function isAlongside ({ from, to }, boat) {
   const offTrackM = distanceM(to, boat) * Math.abs(Math.sin(angleAt(to, from, boat)))
   const isBetween = !isPastAbeam({ from, to }, boat) && !isPastAbeam({ from: to, to: from }, boat)
@@ -50,7 +53,7 @@ function resume (points, leg, boat) {
  */
 export function advance (points, leg, boat) {
   let current = resume(points, leg, boat)
-  while (current.index < points.length - 1 && (isAt(current.to, boat) || isPastAbeam(current, boat))) {
+  while (current.index < points.length - 1 && isSailed(current, boat)) {
     current = { index: current.index + 1, from: current.to, to: points[current.index + 1] }
   }
   return current

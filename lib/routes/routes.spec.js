@@ -100,3 +100,9 @@ describe('a typed position', () => {
     expect(parsePosition(text)).toBeNull()
   })
 })
+
+test('a point that a route holds twice is left behind once it is passed abeam', () => {
+  const points = [0, 0.1, 0.1, 0.2].map(lat => ({ lat, lon: 0 }))
+  const leg = { index: 1, from: points[0], to: points[1] }
+  expect(advance(points, leg, { lat: 0.11, lon: 0.005 }).index).toBe(3)
+})
