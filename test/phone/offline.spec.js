@@ -79,6 +79,27 @@ test('a download that a kill interrupts goes on at the next launch, also off Wi-
   await deleteArea()
 })
 
+test('an area whose rectangle has changed is not ready until it is downloaded again', async () => {
+  await downloadArea()
+  await aboard.act('saveItem', AREAS, { id, name: 'The Sound', bbox: [12.6, 55.9, 12.7, 55.93] })
+  expect(stateOfArea()).toBe('queued')
+  await downloadArea()
+  await deleteArea()
+})
+
+test('a download that grows past 500 MB fails, frees its room, and is not tried again', async () => {
+  await aboard.act('downloadArea', id)
+  await waitUntil(() => tileRequests().length > 1)
+  phone.disk.mapbox.files.set(tileRequests()[0].url, { length: 501e6 })
+  await reach('failed')
+  expect(read('selectFailure', id).message).toBe('An area can hold 500 MB at most.')
+
+  phone.radio.carrier = 'wifi'
+  await aboard.act('refreshDueAreas')
+  expect([stateOfArea(), phone.disk.mapbox.packs.size]).toEqual(['failed', 0])
+  await deleteArea()
+})
+
 test('a day-old copy is refreshed in the background on Wi-Fi only, and a failed refresh keeps it', async () => {
   await downloadArea()
   const first = read('selectCopy', id)

@@ -1,7 +1,7 @@
 import { boundsHold } from '../../../lib/chart/view.js'
 import { AREAS } from '../../../lib/offline/area.js'
 import { DAY_MS } from '../../../lib/time.js'
-import { selectItems } from '../synced/selectors.js'
+import { selectItem, selectItems } from '../synced/selectors.js'
 import { selectNow } from '../time/index.js'
 
 export const selectAreas = state => selectItems(state, AREAS)
@@ -16,12 +16,15 @@ export const selectHasCopies = state => Object.values(state.offline.held).some((
 /** A copy dated ahead of the clock has an unknown age. */
 export const isStale = (copy, now) => Math.abs(now - copy.downloadedAt) >= DAY_MS
 
+/** An area's rectangle can be changed through the API. */
+export const isCopyOf = (copy, area) => !!copy && copy.bbox.join() === area?.bbox.join()
+
 /** 'queued', 'downloading', 'ready', 'stale' or 'failed'. */
 export function selectAreaState (state, id) {
   const copy = selectCopy(state, id)
   if (selectPercent(state, id) !== null) return 'downloading'
   if (selectFailure(state, id)) return 'failed'
-  if (!copy || selectIsAsked(state, id)) return 'queued'
+  if (!isCopyOf(copy, selectItem(state, id)) || selectIsAsked(state, id)) return 'queued'
   return isStale(copy, selectNow(state)) ? 'stale' : 'ready'
 }
 

@@ -5,7 +5,7 @@ import { OFFLINE_CONTENTS } from '../../extensions/offlineContents.js'
 import { isRetryHint, selectIsReady } from '../launch/index.js'
 import { selectAccount, selectIsSignedIn } from '../session/selectors.js'
 import { download } from './download.js'
-import { isStale, selectAreas, selectFailure, selectIsAsked } from './selectors.js'
+import { isCopyOf, isStale, selectAreas, selectFailure, selectIsAsked } from './selectors.js'
 import { downloadArea, heldChanged, upkeepEnded, upkeepWanted } from './slice.js'
 
 const CHECK_MS = 10 * MINUTE_MS
@@ -33,7 +33,7 @@ export function startAreaUpkeep (context) {
     const { copy, attempt } = held()[id] ?? {}
     if (selectIsAsked(getState(), id) || attempt?.isAsked) return true
     if (selectFailure(getState(), id)?.isTooLarge) return false
-    const isWanting = !copy || isStale(copy, device.now()) || copy.bbox.join() !== bbox.join() || !!selectFailure(getState(), id)
+    const isWanting = !isCopyOf(copy, { bbox }) || isStale(copy, device.now()) || !!selectFailure(getState(), id)
     return isWanting && device.network.isOnWifi()
   }
 
