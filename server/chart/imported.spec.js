@@ -30,6 +30,9 @@ const buoy = (lon, lat) => ({
     'seamark:light:period': '15'
   }
 })
+const tiffFile = tags => Buffer.from(writeArrayBuffer(new Float32Array([-7, -9999, -7, -9999]), {
+  width: 2, height: 2, ModelPixelScale: [0.02, 0.02, 0], ModelTiepoint: [0, 0, 0, -179.52, 0.52, 0], GDAL_NODATA: '-9999', GTModelTypeGeoKey: 2, GeographicTypeGeoKey: 4326, ...tags
+}))
 
 let dataDir, server
 
@@ -78,14 +81,16 @@ const store = (name, about, shapes) => writeChart(dataDir, name, writer => {
   })
 
   test('a finer grid wins, except where it has no value, and a grid may cross 180°', async () => {
-    const tiff = writeArrayBuffer(new Float32Array([-7, -9999, -7, -9999]), {
-      width: 2, height: 2, ModelPixelScale: [0.02, 0.02, 0], ModelTiepoint: [0, 0, 0, -179.52, 0.52, 0], GDAL_NODATA: '-9999', GTModelTypeGeoKey: 2, GeographicTypeGeoKey: 4326
-    })
-    await bring('fine', Buffer.from(tiff))
+    await bring('fine', tiffFile())
     await bring('coarse', depthGridFile([179, 0, 181, 1], () => -300, { attributes: { scale_factor: 0.1 } }))
 
     const bands = await Promise.all([179.5, -179.51, -179.49].map(async lon => (await at(0.5, lon)).topOf('depth').minM))
     expect(bands).toEqual([20, 5, 20])
+  })
+
+  test('a grid that counts downwards is read so, however it spells that', async () => {
+    const file = depthGridFile([0, 0, 1, 1], lon => lon < 0.5 ? 3 : -80, { attributes: { positive: 'Down' } })
+    expect((await bring('down', file)).lines[0]).toMatch(/down to 3 m/)
   })
 
   test('GeoJSON land takes the place of a coarser coast within its bbox, and only there', async () => {
@@ -146,6 +151,7 @@ const store = (name, about, shapes) => writeChart(dataDir, name, writer => {
     ['a zip', 'PK\x03\x04...', /Unpack it/],
     ['a grid of rain', depthGridFile([0, 0, 1, 1], () => 3), /nothing in it lies below sea level/],
     ['a grid in feet', depthGridFile([0, 0, 1, 1], () => -3, { attributes: { units: 'feet' } }), /"feet", not in metres/],
+    ['a GeoTIFF in feet', tiffFile({ GeoKeyDirectory: [1, 1, 0, 2, 1024, 0, 1, 2, 4099, 0, 1, 9002] }), /not in metres/],
     ['a projected grid', depthGridFile([5e5, 6e6, 6e5, 7e6], () => -3), /not longitudes/],
     ['a thinned GSHHG', netCdfFile({ Bin_size_in_minutes: { type: 'int', values: [120] }, Embedded_node_levels_in_a_bin: { type: 'short', values: [0] } }), /full one/],
     ['half a cell', '015823LE1 0900201 ! 3404 DSID DSPM', /cut short/],

@@ -9,6 +9,11 @@ const MAX_COLS = 100_000
 // No sea is deeper and no mountain higher, so such a value stands for "unknown", declared or not.
 const MAX_RELIEF_M = 12_000
 
+/** Feet taken for metres would make the sea three times as deep. */
+export function refuseUnlessMetres (units) {
+  if (units && !/^m(et(er|re)s?)?\b/i.test(units)) throw new Refusal(`Its heights are in "${units}", not in metres.`)
+}
+
 function boundsOf ({ lon, lat, lonStep, latStep, cols, rows }) {
   const [south, north] = [lat - latStep / 2, lat + (rows - 0.5) * latStep].sort((a, b) => a - b)
   const isOnEarth = lonStep > 0 && south < north && Math.max(-south, north) <= 90 + Math.abs(latStep) &&

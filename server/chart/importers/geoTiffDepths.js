@@ -1,9 +1,10 @@
 import { Refusal, refuseOver } from '../../imports/refusal.js'
 import { writeChart } from '../store/write.js'
-import { addDepthGrid, MAX_GRID_BYTES } from './depthGrid.js'
+import { addDepthGrid, MAX_GRID_BYTES, refuseUnlessMetres } from './depthGrid.js'
 
 const GEOGRAPHIC = 2
 const PIXEL_IS_POINT = 2
+const METRE = 9001
 // A strip or tile is unpacked whole.
 const MAX_CHUNK_CELLS = 100e6
 
@@ -28,7 +29,9 @@ async function readGrid ({ path, name, size }) {
   const [cols, rows] = [image.getWidth(), image.getHeight()]
   const toCentre = keys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0 : 0.5
   const noData = image.getGDALNoData() ?? NaN
-  const { SCALE = 1, OFFSET = 0 } = await image.getGDALMetadata(0) ?? {}
+  const { SCALE = 1, OFFSET = 0, UNITTYPE } = await image.getGDALMetadata(0) ?? {}
+  refuseUnlessMetres(UNITTYPE)
+  if ((keys.VerticalUnitsGeoKey || METRE) !== METRE) refuseUnlessMetres(`EPSG:${keys.VerticalUnitsGeoKey}`)
   const [factor, offset] = [Number(SCALE), Number(OFFSET)]
   return {
     grid: { lon: lon + lonStep * toCentre, lat: lat + latStep * toCentre, lonStep, latStep, cols, rows },

@@ -1,7 +1,7 @@
 import { isNetCdf, openNetCdf } from '../../imports/netCdf.js'
 import { Refusal } from '../../imports/refusal.js'
 import { writeChart } from '../store/write.js'
-import { addDepthGrid, MAX_GRID_BYTES } from './depthGrid.js'
+import { addDepthGrid, MAX_GRID_BYTES, refuseUnlessMetres } from './depthGrid.js'
 
 const VARIABLES = ['elevation', 'z', 'Band1', 'altitude', 'topo', 'depth']
 
@@ -22,8 +22,8 @@ function readGrid (netCdf, fileName) {
   const [lat, latStep] = axisOf(netCdf, dimensions[0], /^(y|lat)/i)
   const [lon, lonStep] = axisOf(netCdf, dimensions[1], /^(x|lon)/i)
   const { _FillValue: fill, missing_value: missing, scale_factor: factor = 1, add_offset: offset = 0, units } = attributes
-  if (units && !/^m(et(er|re)s?)?\b/i.test(units)) throw new Refusal(`Its heights are in "${units}", not in metres.`)
-  const sign = (attributes.positive ?? (name === 'depth' ? 'down' : 'up')) === 'down' ? 1 : -1
+  refuseUnlessMetres(units)
+  const sign = /^down/i.test(attributes.positive ?? (name === 'depth' ? 'down' : 'up')) ? 1 : -1
   return {
     grid: { lon, lat, lonStep, latStep, cols, rows },
     readRows: read,
