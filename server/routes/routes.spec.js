@@ -104,3 +104,10 @@ test('at the limit, a new route is refused and an old one can still be changed',
   id = randomUUID()
   expect(await put()).toMatchObject({ status: 409, body: { code: 'too_many_items' } })
 })
+
+test('a route that is fetched, changed and sent back with its old time is stored', async () => {
+  const { body: fetched } = await put({})
+  expect((await put({ updatedAt: fetched.updatedAt })).body).toEqual(fetched)
+  const { body } = await put({ name: 'Away', updatedAt: fetched.updatedAt })
+  expect([body.name, body.updatedAt > fetched.updatedAt]).toEqual(['Away', true])
+})

@@ -38,14 +38,16 @@ async function refuseTooMany (trx, { name, noun, limit }, ownerId) {
   if (count >= limit) throw new ApiError(409, 'too_many_items', `An account can hold ${limit} ${noun}s at most. Delete one first.`)
 }
 
-/** Stores the item unless a version as new is there already, and resolves to the one that stands. */
+/** Stores the item unless a newer version is there already, and resolves to the one that stands. */
 export function putItem ({ db, clock }, collection, { id, ownerId, boatId, fields, updatedAt }) {
   return inTurn(db, ownerId, async trx => {
     if (await findDeleted(trx, id)) throw await missingError(trx, collection.noun, id, ownerId)
     const stored = await findRow(trx, id)
     if (stored && stored.ownerId !== ownerId) throw notFound(collection.noun)
 
-    const isCredible = updatedAt !== null && updatedAt <= clock.now() + MAX_AHEAD_MS
+    // A program may fetch an item, change it, and send it back with the time that it came with.
+    const isUnstampedEdit = updatedAt === stored?.updatedAt && JSON.stringify(fields) !== stored.fields
+    const isCredible = updatedAt !== null && !isUnstampedEdit && updatedAt <= clock.now() + MAX_AHEAD_MS
     const change = {
       fields: JSON.stringify(fields),
       updatedAt: isCredible ? updatedAt : Math.max(clock.now(), (stored?.updatedAt ?? 0) + 1)
