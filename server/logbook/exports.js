@@ -2,22 +2,26 @@ import { Readable } from 'node:stream'
 
 import { EXPORT_FORMATS } from '../../lib/track/fileFormats.js'
 import { TEXT } from '../http/schemas.js'
+import { findPageEnd } from '../points/read.js'
 
 const RENDER_PAGE = new URL('./renderPage.js', import.meta.url)
+const PAGES_AT_ONCE = 3
 
 export function serveExports (app) {
-  // One page is made while the client takes the one before, and no more, so memory does not grow with the trip.
+  // Only a few pages are made ahead of the client, so memory does not grow with the trip.
   async function * fileOf (format, trip, boat) {
     const { head, tail } = EXPORT_FORMATS[format]
     yield head(trip, boat.name)
-    const render = from => app.workers.run(RENDER_PAGE, { format, tripId: trip.id, from })
-    for (let page = await render(null); page;) {
-      const next = render(page.lastPointAt + 1)
+    const pages = []
+    for (let from = null; from !== undefined;) {
+      const to = await findPageEnd(app.db, trip.id, from)
+      pages.push(app.workers.run(RENDER_PAGE, { format, tripId: trip.id, from, to }))
       // The client may leave before it is awaited.
-      next.catch(() => {})
-      yield page.bytes
-      page = await next
+      pages.at(-1).catch(() => {})
+      if (pages.length === PAGES_AT_ONCE) yield pages.shift()
+      from = to === undefined ? undefined : to + 1
     }
+    yield * pages
     yield tail
   }
 

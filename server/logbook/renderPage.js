@@ -2,8 +2,9 @@
 import { EXPORT_FORMATS } from '../../lib/track/fileFormats.js'
 import { readPoints } from '../points/read.js'
 
-/** The next few thousand points from time `from` as `{ bytes, lastPointAt }`, or null after the last. */
-export default async function renderPage ({ format, tripId, from }, { db }) {
-  const { value: points } = await readPoints(db, tripId, { from }).next()
-  return points ? { bytes: Buffer.from(EXPORT_FORMATS[format].rows(points)), lastPointAt: points.at(-1).t } : null
+/** The rows of the points from time `from` to time `to`, as bytes. */
+export default async function renderPage ({ format, tripId, from, to }, { db }) {
+  let text = ''
+  for await (const points of readPoints(db, tripId, { from, to })) text += EXPORT_FORMATS[format].rows(points)
+  return Buffer.from(text)
 }

@@ -36,6 +36,13 @@ export async function * readPoints (db, tripId, { from, to } = {}) {
   }
 }
 
+/** The time at which a page of `readPoints` that begins at `from` ends, or undefined if the track ends in it. */
+export async function findPageEnd (db, tripId, from) {
+  const chunk = await db.selectFrom('trackChunks').select('lastPointAt').where('tripId', '=', tripId)
+    .where('lastPointAt', '>=', from ?? -END_OF_TIME).orderBy('lastPointAt').limit(1).offset(CHUNKS_PER_PAGE - 1).executeTakeFirst()
+  return chunk?.lastPointAt
+}
+
 /** The first `limit` of the points that `readPoints` gives. */
 export async function listPoints (db, tripId, { from, to, limit }) {
   let points = []
