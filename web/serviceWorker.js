@@ -19,6 +19,14 @@ self.addEventListener('activate', event => event.waitUntil(takeOver()))
 
 const ownFile = path => caches.match(path, { cacheName: CACHE, ignoreVary: true })
 
+// Where areas overlap, the badge speaks of the one that was downloaded last. Caches are listed oldest first.
+async function newestCopy (path) {
+  for (const cacheName of (await caches.keys()).reverse()) {
+    const copy = await caches.match(path, { cacheName })
+    if (copy) return copy
+  }
+}
+
 /** The server's answer, unless it fails or is slow and there is a copy. */
 async function freshOr (request, finding) {
   const copy = await finding
@@ -37,6 +45,6 @@ self.addEventListener('fetch', event => {
   } else if (BUILD.files.includes(pathname)) {
     event.respondWith(ownFile(pathname).then(copy => copy ?? fetch(request)))
   } else if (/^\/chart\/(tiles|glyphs)\//.test(pathname) && request.cache !== 'no-cache') {
-    event.respondWith(freshOr(request, caches.match(pathname)))
+    event.respondWith(freshOr(request, newestCopy(pathname)))
   }
 })

@@ -18,7 +18,7 @@ function layerNamedBy (text) {
   const words = textOf(text)?.toLowerCase().replace(/no[^a-z]?go/, 'nogo').split(/[^a-z]+/) ?? []
   const has = pattern => words.some(word => pattern.test(word))
   if (has(/^(closed|zones?|nogo|restricted|prohibited|exclusion)$/)) return 'zone'
-  if (has(/^(land|islands?|coast|coastlines?)$/)) return 'land'
+  if (has(/^(land|coastlines?)$/)) return 'land'
 }
 
 function parse (text) {

@@ -37,6 +37,7 @@ test('a bbox across 180° covers both sides', () => {
 
 test.each([
   [geoJsonFile([box(SQUARE)]), 'finland.json', /Feature 1: Nothing says what it is/],
+  [geoJsonFile([box(SQUARE)]), 'rhode-island-marinas.geojson', /Nothing says what it is/],
   [geoJsonFile([box(SQUARE)]).slice(0, -3), 'land.json', /not whole JSON/],
   ['{"name": "a package"}', 'land.json', /not GeoJSON/],
   [geoJsonFile([]), 'land.json', /no polygons/],

@@ -4,7 +4,8 @@ import { selectHasCopies } from './selectors.js'
 import { serverProbed } from './slice.js'
 
 const PROBE_MS = 15 * SECOND_MS
-const TIMEOUT_MS = 8 * SECOND_MS
+// No longer than the portal's service worker waits before it draws a copy, so that none shows without the badge.
+const TIMEOUT_MS = 4 * SECOND_MS
 
 const selectIsOfUse = state => selectIsVisible(state) && selectHasCopies(state)
 
